@@ -1,0 +1,38 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface NoticeContent {
+  tone: 'info' | 'success' | 'warning';
+  /** In the user's words. */
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Notice extends NoticeContent {
+  id: number;
+}
+
+/** The queue of toasts. The root layout shows the first one. */
+export interface Notices {
+  state: StoreApi<{ queue: Notice[] }>;
+  /** Replaces any queued notice that has the same message. */
+  showNotice: (content: NoticeContent) => void;
+  dismissNotice: (id: number) => void;
+}
+
+export function createNotices(): Notices {
+  const state = createStore<{ queue: Notice[] }>(() => ({ queue: [] }));
+  let nextId = 0;
+
+  return {
+    state,
+    showNotice(content) {
+      const otherNotices = state
+        .getState()
+        .queue.filter(({ message }) => message !== content.message);
+      state.setState({ queue: [...otherNotices, { ...content, id: nextId++ }] });
+    },
+    dismissNotice(id) {
+      state.setState(({ queue }) => ({ queue: queue.filter((notice) => notice.id !== id) }));
+    },
+  };
+}
