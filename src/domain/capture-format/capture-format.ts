@@ -1,0 +1,18 @@
+import type { CameraConfiguration, Lens, VideoFormat } from '@capture-engine/contract';
+
+import type { CaptureMode, Resolution } from '../take/take';
+
+/** A lens in one of its formats. */
+export interface LensFormat {
+  lens: Lens;
+  videoFormat: VideoFormat;
+}
+
+/** What the camera captures: the user's settings reduced to what the phone and the tier allow. */
+export interface CaptureFormat extends LensFormat {
+  mode: CaptureMode;
+  resolution: Resolution;
+  /** The inset camera of Dual, or the other camera of Vlog. */
+  secondary: LensFormat | null;
+  configuration: CameraConfiguration;
+}
