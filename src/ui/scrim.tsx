@@ -1,0 +1,42 @@
+import { BlurView } from 'expo-blur';
+import { GlassView, isGlassEffectAPIAvailable } from 'expo-glass-effect';
+import { createContext, type ReactElement, use } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { colors, radii } from './theme';
+
+const GLASS_TINT = 'rgba(10,10,12,0.45)';
+
+/** Whether the user has turned on the glass look. */
+export const GlassContext = createContext(false);
+
+/** The surface of anything that lies over the picture. */
+export function Scrim({ style, ...viewProps }: ViewProps): ReactElement {
+  const isGlassEnabled = use(GlassContext);
+
+  if (!isGlassEnabled) return <View {...viewProps} style={[styles.shape, styles.fill, style]} />;
+  if (isGlassEffectAPIAvailable()) {
+    return (
+      <GlassView
+        {...viewProps}
+        colorScheme="dark"
+        tintColor={GLASS_TINT}
+        style={[styles.shape, style]}
+      />
+    );
+  }
+  return (
+    <BlurView
+      {...viewProps}
+      tint="dark"
+      intensity={80}
+      style={[styles.shape, styles.clipped, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shape: { borderRadius: radii.overlay },
+  fill: { backgroundColor: colors.scrim },
+  clipped: { overflow: 'hidden' },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from './app-text';
+import { Icon, type IconComponent } from './icon';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from './theme';
+import { Touchable } from './touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconComponent;
+  isDisabled?: boolean;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View accessibilityRole="radiogroup" aria-label={label} style={[styles.group, style]}>
+      <View style={styles.track} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const unselectedColor = option.isDisabled ? 'textDisabled' : 'textSecondary';
+        const color = isSelected ? 'background' : unselectedColor;
+        return (
+          <Touchable
+            key={option.label}
+            accessibilityRole="radio"
+            aria-label={option.accessibilityLabel ?? option.label}
+            aria-checked={isSelected}
+            disabled={option.isDisabled}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+              <AppText variant="chip" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', alignSelf: 'center', paddingHorizontal: 2 },
+  // The track is drawn shorter than the 44-point touch targets that lie on it.
+  track: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 5,
+    bottom: 5,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
+  target: { justifyContent: 'center' },
+  segment: {
+    height: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+  },
+  selectedSegment: { backgroundColor: colors.text },
+});

@@ -1,0 +1,74 @@
+import type { TextStyle } from 'react-native';
+
+export const colors = {
+  background: '#000000',
+  surface: '#141416',
+  surfaceRaised: '#1C1C1F',
+  outline: '#26262A',
+  /** Toasts and the track of a toggle that is off. */
+  surfaceHighest: '#303035',
+  /** A translucent fill that lightens whatever surface it lies on. */
+  highlight: 'rgba(255,255,255,0.12)',
+  scrim: 'rgba(10,10,12,0.68)',
+  /** Behind a dialog or sheet. */
+  backdrop: 'rgba(0,0,0,0.72)',
+  text: '#F5F5F7',
+  textSecondary: '#9B9CA4',
+  /** Secondary text on `scrim`, where `textSecondary` lacks contrast over a white picture. */
+  textOnScrim: '#D6D7DC',
+  textDisabled: '#74757C',
+  accent: '#D4FF4F',
+  accentMuted: 'rgba(212,255,79,0.13)',
+  onAccent: '#101400',
+  danger: '#FF453A',
+  dangerMuted: 'rgba(255,69,58,0.1)',
+  warning: '#FFB340',
+  warningMuted: 'rgba(255,179,64,0.13)',
+} as const;
+
+export type ColorName = keyof typeof colors;
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = { badge: 6, small: 12, overlay: 14, card: 18, sheet: 32, full: 999 } as const;
+
+/** The minimum width and height of anything tappable, in points. */
+export const TOUCH_TARGET_SIZE = 44;
+
+/** Limits the system text size in controls whose container cannot grow or scroll. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
+
+/** Each weight is its own family, so styles set `fontFamily` and never `fontWeight`. */
+export const fonts = {
+  regular: 'Geist_400Regular',
+  medium: 'Geist_500Medium',
+  semibold: 'Geist_600SemiBold',
+  bold: 'Geist_700Bold',
+  mono: 'GeistMono_500Medium',
+  monoSemibold: 'GeistMono_600SemiBold',
+} as const;
+
+export const textStyles = {
+  title: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 37, letterSpacing: -0.9 },
+  subtitle: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 25, letterSpacing: -0.3 },
+  heading: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
+  callout: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
+  label: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 17 },
+  chip: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 17 },
+  footnote: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  timer: { fontFamily: fonts.monoSemibold, fontSize: 15, lineHeight: 20 },
+  monitorValue: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 17 },
+  monoSmall: { fontFamily: fonts.mono, fontSize: 11, lineHeight: 15 },
+  monitorLabel: {
+    fontFamily: fonts.semibold,
+    fontSize: 9,
+    lineHeight: 12,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textStyles;

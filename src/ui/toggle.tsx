@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { colors, radii } from './theme';
+import { Touchable } from './touchable';
+
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 2;
+
+interface ToggleProps {
+  /** Read by screen readers. */
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function Toggle({ label, value, onChange, isDisabled = false }: ToggleProps): ReactElement {
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+  }));
+
+  return (
+    <Touchable
+      accessibilityRole="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={[styles.target, isDisabled && styles.disabled]}
+    >
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbPosition]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  disabled: { opacity: 0.4 },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceHighest,
+  },
+  checkedTrack: { backgroundColor: colors.accent },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.text,
+  },
+  checkedThumb: { backgroundColor: colors.onAccent },
+});
