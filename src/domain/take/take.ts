@@ -43,7 +43,9 @@ export interface Take {
   driveBookmark: string | null;
   /** The captured file, which is never modified. For an `external` take, its name on the drive. */
   sourcePath: string;
-  /** The finished video of a mode that composites or retimes its source. */
+  /** False when the writer did not close the source, which then ends at its last fragment. */
+  isSourceFinalized: boolean;
+  /** The finished video of a mode that composites or retimes its source, or a repaired source. */
   renderedPath: string | null;
   verticalPath: string | null;
   thumbnailPath: string | null;
@@ -53,10 +55,22 @@ export interface Take {
   sizeBytes: number;
   photoLibraryId: string | null;
   verticalPhotoLibraryId: string | null;
+  /** True until the automatic copy to the photo library is confirmed. */
+  isAutoSavePending: boolean;
 
+  /** When `verticalStatus` is `failed` too, only the vertical failed and the original plays. */
   status: TakeStatus;
   verticalStatus: VerticalStatus;
+  /** True while processing waits for the take's drive; `status` is then `ready`. */
+  isWaitingForDrive: boolean;
+  /** Whether the detections file covers the whole take. */
+  areDetectionsComplete: boolean;
+  /** How often the process died while this take was being processed. */
+  crashCount: number;
+  /** Whether the take was charged to a day's quota. */
   followCounted: boolean;
+  /** Whether a vertical that follows a target, not a centered one, was ever completed. */
+  hasFollowedVertical: boolean;
   /** The reason for a failure, in the user's words. */
   errorMessage: string | null;
 }

@@ -1,0 +1,32 @@
+import type { Take } from './take';
+
+const INITIAL_FIELDS = {
+  durationSec: 0,
+  capturedDurationMs: 0,
+  storage: 'internal',
+  driveBookmark: null,
+  isSourceFinalized: false,
+  renderedPath: null,
+  verticalPath: null,
+  thumbnailPath: null,
+  thumbnailCropCenterX: null,
+  sizeBytes: 0,
+  photoLibraryId: null,
+  verticalPhotoLibraryId: null,
+  isAutoSavePending: false,
+  status: 'recording',
+  verticalStatus: 'none',
+  isWaitingForDrive: false,
+  areDetectionsComplete: false,
+  crashCount: 0,
+  followCounted: false,
+  hasFollowedVertical: false,
+  errorMessage: null,
+} satisfies Partial<Take>;
+
+type NewTakeFields = Omit<Take, keyof typeof INITIAL_FIELDS> & Partial<Take>;
+
+/** Returns a take as it is before its first frame, unless `fields` says otherwise. */
+export function createTake(fields: NewTakeFields): Take {
+  return { ...INITIAL_FIELDS, ...fields };
+}

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import type { Row } from 'tinybase/store';
+import { useRow, useSortedRowIds } from 'tinybase/ui-react';
+import { useStore } from 'zustand';
+
+import type { Take } from '@/domain/take/take';
+
+import type { AppStore } from './app-store';
+import { useAppStore } from './store-context';
+
+export type TakeChanges = Partial<Omit<Take, 'id'>>;
+
+/** The table schema gives every existing row each cell of `Take`; a missing row is empty. */
+function convertRowToTake(id: string, row: Row): Take | null {
+  return 'status' in row ? ({ ...row, id } as Take) : null;
+}
+
+export function getTake(store: AppStore, takeId: string): Take | null {
+  return convertRowToTake(takeId, store.library.tables.getRow('takes', takeId));
+}
+
+/** Returns the ids of the takes whose field `key` equals `value`, oldest first. */
+export function findTakeIds<Key extends keyof TakeChanges>(
+  { library: { tables } }: AppStore,
+  key: Key,
+  value: Take[Key],
+): string[] {
+  const getCreatedAt = (id: string): number => Number(tables.getCell('takes', id, 'createdAt'));
+  return tables
+    .getRowIds('takes')
+    .filter((id) => tables.getCell('takes', id, key) === value)
+    .sort((firstId, secondId) => getCreatedAt(firstId) - getCreatedAt(secondId));
+}
+
+export function insertTake(store: AppStore, { id, ...cells }: Take): void {
+  store.library.tables.setRow('takes', id, cells);
+}
+
+/** Does nothing when the take was deleted, so a late result cannot bring it back. */
+export function updateTake(store: AppStore, takeId: string, changes: TakeChanges): void {
+  const { tables } = store.library;
+  if (tables.hasRow('takes', takeId)) tables.setPartialRow('takes', takeId, changes);
+}
+
+export function useIsLibraryLoaded(): boolean {
+  return useStore(useAppStore().library.state, ({ loadStatus }) => loadStatus !== 'loading');
+}
+
+export function useTake(takeId: string | null): Take | null {
+  const rowId = takeId ?? '';
+  const row = useRow('takes', rowId, useAppStore().library.tables);
+  return useMemo(() => convertRowToTake(rowId, row), [rowId, row]);
+}
+
+/** Newest first. Empty while the library loads, which avoids sorting again after every row. */
+export function useTakeIds(limit?: number): string[] {
+  const { tables } = useAppStore().library;
+  const loadedTables = useIsLibraryLoaded() ? tables : undefined;
+  return useSortedRowIds('takes', 'createdAt', true, 0, limit, loadedTables);
+}
+
+export function useLatestTakeId(): string | null {
+  return useTakeIds(1)[0] ?? null;
+}
