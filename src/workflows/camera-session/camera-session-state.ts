@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import type { LensPreference } from '@/domain/capture-format/select-nearest-candidate';
 import type {
+  AppliedConfiguration,
   CameraCapabilities,
   CameraControls,
   InterruptionState,
@@ -10,12 +12,22 @@ import type {
 export interface CameraSessionState {
   /** `starting` also covers a change of configuration. Recording requires `running`. */
   status: 'stopped' | 'starting' | 'running' | 'failed';
+  /** Whether the viewfinder is on screen. */
+  isVisible: boolean;
   capabilities: CameraCapabilities | null;
   /** The format that was last applied. It is kept while the camera is stopped. */
   format: CaptureFormat | null;
+  /** What the camera reported after applying `format`; its stabilization can be lower. */
+  applied: AppliedConfiguration | null;
+  /** The user's choice. `format.lens` is the nearest lens that the mode can use. */
+  lensPreference: LensPreference;
+  reactionClipUri: string | null;
   controls: CameraControls;
   interruption: InterruptionState;
+  /** True from the start of a countdown until its take has finished. */
   isFormatLocked: boolean;
+  /** True between the first frame of a take and its end. */
+  isRecording: boolean;
 }
 
 export type CameraSessionStore = StoreApi<CameraSessionState>;
@@ -28,8 +40,12 @@ export const NO_INTERRUPTION: InterruptionState = {
 export function createCameraSessionStore(): CameraSessionStore {
   return createStore<CameraSessionState>(() => ({
     status: 'stopped',
+    isVisible: false,
     capabilities: null,
     format: null,
+    applied: null,
+    lensPreference: { position: 'back', magnification: 1 },
+    reactionClipUri: null,
     controls: {
       orientation: 'portrait',
       zoomFactor: 1,
@@ -45,5 +61,15 @@ export function createCameraSessionStore(): CameraSessionStore {
     },
     interruption: NO_INTERRUPTION,
     isFormatLocked: false,
+    isRecording: false,
   }));
+}
+
+export function updateControls(state: CameraSessionStore, changes: Partial<CameraControls>): void {
+  state.setState(({ controls }) => ({ controls: { ...controls, ...changes } }));
+}
+
+/** Clears the controls that describe the view through one lens. */
+export function resetFraming(state: CameraSessionStore): void {
+  updateControls(state, { zoomFactor: 1, focusPoint: null });
 }

@@ -1,0 +1,14 @@
+import type { Services } from '@/services/services';
+import type { AppStore } from '@/store/app-store';
+
+import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
+import type { Notices } from '../notices/notices';
+import type { Permissions } from '../permissions/permissions';
+
+export interface CameraSessionDependencies {
+  services: Pick<Services, 'camera' | 'motion' | 'display' | 'appState'>;
+  store: AppStore;
+  permissions: Permissions;
+  notices: Notices;
+  diagnosticsLog: DiagnosticsLog;
+}

@@ -1,0 +1,25 @@
+import type { CameraSessionDependencies } from './camera-session-dependencies';
+import type { CameraSessionStore } from './camera-session-state';
+import { createCoalescedTask } from './create-coalesced-task';
+
+/**
+ * Sends `controls` to the camera when it starts running and whenever they change. At most one
+ * command is in flight, so that a gesture cannot queue stale values.
+ */
+export function forwardControls(
+  state: CameraSessionStore,
+  { services, diagnosticsLog }: CameraSessionDependencies,
+): void {
+  const sendControls = createCoalescedTask(async () => {
+    try {
+      await services.camera.setCameraControls(state.getState().controls);
+    } catch (error) {
+      diagnosticsLog.logError('setCameraControls', error);
+    }
+  });
+
+  state.subscribe(({ status, controls }, previous) => {
+    const hasChanged = controls !== previous.controls || status !== previous.status;
+    if (status === 'running' && hasChanged) sendControls();
+  });
+}
