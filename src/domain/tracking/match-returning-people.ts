@@ -1,0 +1,40 @@
+import { computeAppearanceDistance, type Appearance } from './appearance';
+import { getCenterX } from './box-geometry';
+import type { Observation } from './observation';
+import { solveAssignment } from './solve-assignment';
+
+/** A person's mean appearance, with the observation at which they left or arrived. */
+export interface PersonProfile {
+  observation: Observation;
+  appearance: Appearance | null;
+}
+
+/** sRGB levels. The mean appearances of two people usually differ by more than this. */
+export const SAME_PERSON_LEVELS = 30;
+/** The distance assumed without an appearance, which leaves position and size to decide. */
+const UNKNOWN_APPEARANCE_LEVELS = 18;
+/** The penalty for returning a frame width away, or at e times the height. */
+const DISPLACEMENT_LEVELS = 10;
+
+/** Pairs people who arrived with people who left earlier, however long ago. */
+export function matchReturningPeople<Arrival extends PersonProfile, Absent extends PersonProfile>(
+  arrivals: readonly Arrival[],
+  absentPeople: readonly Absent[],
+  canPair: (arrival: Arrival, absentPerson: Absent) => boolean,
+): Map<Arrival, Absent> {
+  return solveAssignment(arrivals, absentPeople, (arrival, absentPerson) =>
+    canPair(arrival, absentPerson) ? computeReturnCost(arrival, absentPerson) : Infinity,
+  );
+}
+
+function computeReturnCost(arrival: PersonProfile, absentPerson: PersonProfile): number {
+  const entryBox = arrival.observation.box;
+  const exitBox = absentPerson.observation.box;
+  const displacement =
+    Math.abs(getCenterX(entryBox) - getCenterX(exitBox)) +
+    Math.abs(Math.log(entryBox.height / exitBox.height));
+  const distance =
+    computeAppearanceDistance(arrival.appearance, absentPerson.appearance) ??
+    UNKNOWN_APPEARANCE_LEVELS;
+  return distance + DISPLACEMENT_LEVELS * displacement - SAME_PERSON_LEVELS;
+}

@@ -1,0 +1,82 @@
+import type { DetectionFrame, NormalizedRect } from '@capture-engine/contract';
+
+import { clipToFrame, computeOverlapArea, getArea, getCenterX } from './box-geometry';
+import { readObservations, type Observation } from './observation';
+import { solveAssignment } from './solve-assignment';
+
+/** Bounds the work for one frame. In a larger crowd, the smallest boxes are ignored. */
+const MAX_BOX_COUNT = 20;
+/** A box with less than this share of an overlapping box's confidence is a duplicate of it. */
+const DUPLICATE_CONFIDENCE_RATIO = 0.45;
+/** The size of a standing adult, in face widths and face heights. */
+const BODY_WIDTH_IN_FACES = 3;
+const BODY_HEIGHT_IN_FACES = 8;
+/** A face box ends at the forehead; the head extends above it by this many face heights. */
+const CROWN_HEIGHT_IN_FACES = 0.4;
+/** A body estimated from a face is much less exact than a detected one. */
+const ESTIMATED_BODY_NOISE_SCALE = 4;
+
+/** Returns one observation for each person: a body with its face, or a face's estimated body. */
+export function observePeople(frame: DetectionFrame): Observation[] {
+  const bodies = removeDuplicates(keepLargest(readObservations(frame, 'body')));
+  const faces = keepLargest(readObservations(frame, 'face'));
+  const faceByBody = solveAssignment(bodies, faces, computeFaceCost);
+  const mergedFaces = new Set(faceByBody.values());
+  const maxConfidence = Math.max(...bodies.map((body) => body.confidence));
+  return [
+    ...bodies.map((body) => ({
+      ...body,
+      face: faceByBody.get(body)?.box ?? null,
+      noiseScale: Math.min(maxConfidence / body.confidence, ESTIMATED_BODY_NOISE_SCALE),
+    })),
+    ...faces.filter((face) => !mergedFaces.has(face)).map(estimateBody),
+  ];
+}
+
+function keepLargest(observations: Observation[]): Observation[] {
+  return observations
+    .sort((first, second) => getArea(second.box) - getArea(first.box))
+    .slice(0, MAX_BOX_COUNT);
+}
+
+function isMostlyInside(inner: NormalizedRect, outer: NormalizedRect): boolean {
+  return computeOverlapArea(inner, outer) > getArea(inner) / 2;
+}
+
+function removeDuplicates(bodies: Observation[]): Observation[] {
+  return bodies.filter(
+    (body) =>
+      !bodies.some(
+        (other) =>
+          body.confidence < DUPLICATE_CONFIDENCE_RATIO * other.confidence &&
+          isMostlyInside(body.box, other.box),
+      ),
+  );
+}
+
+/** Ranges from -2, for a face at the top center of the body, to 0 for a face outside it. */
+function computeFaceCost({ box: body }: Observation, { box: face }: Observation): number {
+  if (!isMostlyInside(face, body)) return 0;
+  const offsetX = Math.abs(getCenterX(face) - getCenterX(body)) / body.width;
+  const offsetY = Math.abs(face.y - body.y) / body.height;
+  return offsetX + offsetY - 2;
+}
+
+function estimateBody(observation: Observation): Observation {
+  const face = observation.box;
+  const width = BODY_WIDTH_IN_FACES * face.width;
+  const body = clipToFrame({
+    x: getCenterX(face) - width / 2,
+    y: face.y - CROWN_HEIGHT_IN_FACES * face.height,
+    width,
+    height: BODY_HEIGHT_IN_FACES * face.height,
+  });
+  return {
+    ...observation,
+    box: body ?? face,
+    face,
+    noiseScale: ESTIMATED_BODY_NOISE_SCALE,
+    // The colors of a face cannot be compared with those of a body.
+    appearance: null,
+  };
+}
