@@ -11,7 +11,7 @@ export interface Notice extends NoticeContent {
   id: number;
 }
 
-/** The queue of toasts. The root layout shows the first one. */
+/** The queue of toasts. The focused route shows the first one. */
 export interface Notices {
   state: StoreApi<{ queue: Notice[] }>;
   /** Replaces any queued notice that has the same message. */

@@ -1,0 +1,46 @@
+import { type ErrorBoundaryProps, router, Stack, useCanGoBack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RecoveryScreen } from '@/features/root/recovery-screen';
+import { RouteOverlays } from '@/features/root/route-overlays';
+import { UiProviders } from '@/features/root/ui-providers';
+
+/** Every other route has its main action at the bottom, so its toasts appear near the top. */
+const BOTTOM_TOAST_ROUTES = ['library'];
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const canGoBack = useCanGoBack();
+  return (
+    <RecoveryScreen
+      error={error}
+      onRetry={() => void retry()}
+      onBack={canGoBack ? () => router.back() : undefined}
+    />
+  );
+}
+
+// The anchor keeps Camera under any screen that a link opens.
+export const unstable_settings = { anchor: 'index', screenErrorBoundary: ErrorBoundary };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <UiProviders>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <RouteOverlays
+            toastPosition={BOTTOM_TOAST_ROUTES.includes(route.name) ? 'bottom' : 'top'}
+          >
+            {children}
+          </RouteOverlays>
+        )}
+      >
+        <Stack.Screen name="index" />
+        <Stack.Screen
+          name="pro"
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
+      </Stack>
+    </UiProviders>
+  );
+}

@@ -1,0 +1,79 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/ui/app-text';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
+import type { Notice } from '@/workflows/notices/notices';
+
+/** Clears a screen's header with the control under it, and the camera's monitor and timer. */
+const TOP_OFFSET = 104;
+
+export type ToastPosition = 'top' | 'bottom';
+
+interface ToastProps {
+  notice: Notice;
+  position: ToastPosition;
+  onDismiss: () => void;
+}
+
+export function Toast({ notice, position, onDismiss }: ToastProps): ReactElement {
+  const { tone, message, action } = notice;
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  useAnnouncement(message);
+
+  return (
+    <Snackbar
+      visible
+      duration={Infinity}
+      elevation={0}
+      onDismiss={onDismiss}
+      // Paper follows Reduce Motion only under its default theme.
+      theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
+      wrapperStyle={[styles.wrapper, position === 'top' && { top: insets.top + TOP_OFFSET }]}
+      style={styles.toast}
+      contentStyle={styles.content}
+    >
+      <View style={styles.row}>
+        {tone === 'success' && <Icon icon={CircleCheck} color="accent" />}
+        {tone === 'warning' && <Icon icon={TriangleAlert} color="warning" />}
+        <AppText
+          variant="callout"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            label={action.label}
+            variant="link"
+            size="compact"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { maxWidth: 440, alignSelf: 'center', paddingHorizontal: spacing.sm },
+  toast: { marginBottom: spacing.md, borderRadius: radii.overlay },
+  content: { marginVertical: 0 },
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { marginRight: -spacing.lg },
+});

@@ -1,0 +1,34 @@
+import { DarkTheme, type Theme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+
+import { useServices } from '@/services/services-context';
+import { useSetting } from '@/store/settings';
+import { paperTheme } from '@/ui/paper-theme';
+import { GlassContext } from '@/ui/scrim';
+import { colors } from '@/ui/theme';
+
+const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background },
+};
+
+export function UiProviders({ children }: PropsWithChildren): ReactElement {
+  const { SafeAreaProvider } = useServices();
+  const isGlassEnabled = useSetting('isGlassEnabled');
+
+  return (
+    <SafeAreaProvider>
+      <GestureHandlerRootView>
+        <ThemeProvider value={navigationTheme}>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar style="light" />
+            <GlassContext value={isGlassEnabled}>{children}</GlassContext>
+          </PaperProvider>
+        </ThemeProvider>
+      </GestureHandlerRootView>
+    </SafeAreaProvider>
+  );
+}

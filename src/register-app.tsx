@@ -1,0 +1,51 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, Suspense, use, useEffect } from 'react';
+
+import { AppProviders } from '@/features/root/app-providers';
+import { loadFonts } from '@/features/root/load-fonts';
+import type { Services } from '@/services/services';
+import { createWorkflows, type Workflows } from '@/workflows/create-workflows';
+
+const routeContext = require.context('./app');
+
+async function loadApp(services: Services): Promise<Workflows> {
+  // A font that fails to load falls back to the system font, which must not block the camera.
+  const [workflows] = await Promise.all([
+    createWorkflows(services),
+    Promise.allSettled([loadFonts()]),
+  ]);
+  return workflows;
+}
+
+interface AppProps {
+  services: Services;
+  workflowsPromise: Promise<Workflows>;
+}
+
+function App({ services, workflowsPromise }: AppProps): ReactElement {
+  const workflows = use(workflowsPromise);
+
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  return (
+    <AppProviders services={services} workflows={workflows}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}
+
+/** Starts the workflows on `services` and mounts the routes. Each entry point calls it once. */
+export function registerApp(services: Services): Promise<Workflows> {
+  void SplashScreen.preventAutoHideAsync();
+  const workflowsPromise = loadApp(services);
+  registerRootComponent(() => (
+    <Suspense>
+      <App services={services} workflowsPromise={workflowsPromise} />
+    </Suspense>
+  ));
+  return workflowsPromise;
+}

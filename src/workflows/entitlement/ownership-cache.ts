@@ -1,0 +1,70 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Ownership } from '@/services/purchases';
+import type { Services } from '@/services/services';
+import type { AppStore } from '@/store/app-store';
+import { getEntitlement, setEntitlement } from '@/store/entitlement';
+
+import type { Notices } from '../notices/notices';
+
+export interface OwnershipCacheDependencies {
+  services: Pick<Services, 'purchases' | 'appState' | 'clock'>;
+  store: AppStore;
+  notices: Notices;
+  recorder: { state: Pick<StoreApi<{ phase: string }>, 'getState' | 'subscribe'> };
+}
+
+interface OwnershipCache {
+  applyOwnership: (ownership: Ownership) => void;
+}
+
+export function isOwned(ownership: Ownership): ownership is 'purchase' | 'family' {
+  return ownership === 'purchase' || ownership === 'family';
+}
+
+/** Keeps the cached entitlement equal to the store's latest definite answer. */
+export function createOwnershipCache({
+  services,
+  store,
+  notices,
+  recorder,
+}: OwnershipCacheDependencies): OwnershipCache {
+  let isRevocationDeferred = false;
+  let answerCount = 0;
+
+  function applyOwnership(ownership: Ownership): void {
+    if (ownership === 'unknown') return;
+    answerCount++;
+
+    const isRevocation = ownership === 'not_owned' && getEntitlement(store).isPro;
+    isRevocationDeferred = isRevocation && recorder.state.getState().phase !== 'idle';
+    if (isRevocationDeferred) return;
+
+    setEntitlement(store, {
+      isPro: isOwned(ownership),
+      source: isOwned(ownership) ? ownership : 'none',
+      verifiedAt: services.clock.getTimeMs(),
+    });
+    if (isRevocation) {
+      notices.showNotice({ tone: 'warning', message: 'Pro is no longer on this store account' });
+    }
+  }
+
+  async function refreshOwnership(): Promise<void> {
+    const answerCountBeforeQuery = answerCount;
+    const ownership = await services.purchases.getOwnership();
+    // A purchase that completed during the query is newer than the query's result.
+    if (answerCount === answerCountBeforeQuery) applyOwnership(ownership);
+  }
+
+  services.purchases.addOwnershipListener(applyOwnership);
+  services.appState.addForegroundListener((isInForeground) => {
+    if (isInForeground) void refreshOwnership();
+  });
+  recorder.state.subscribe(({ phase }) => {
+    if (isRevocationDeferred && phase === 'idle') applyOwnership('not_owned');
+  });
+  void refreshOwnership();
+
+  return { applyOwnership };
+}
