@@ -1,15 +1,11 @@
 const preset = require('jest-expo/ios/jest-preset');
 
 const ES_MODULE_PACKAGES = 'tinybase|@formatjs|@shopify/flash-list|fast-check|pure-rand';
+const DOMAIN_DIRECTORY = '<rootDir>/src/domain/';
 
-module.exports = {
-  preset: 'jest-expo/ios',
-  // Without this resolver, expo-router's testing library replaces Reanimated with an empty object.
-  resolver: 'react-native-reanimated/jest/resolver',
+const sharedConfig = {
   setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console-error.ts'],
-  // With a cold cache, the first renderRouter call transforms every route import.
-  testTimeout: 300_000,
-  testMatch: ['**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['/\\.build/', '<rootDir>/(ios|android|dist)/'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@capture-engine/(.*)$': '<rootDir>/modules/capture-engine/src/$1',
@@ -20,4 +16,28 @@ module.exports = {
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
   ),
+};
+
+module.exports = {
+  // With a cold cache, the first renderRouter call transforms every route import.
+  testTimeout: 300_000,
+  projects: [
+    {
+      // Domain code imports neither React nor Expo, so its tests skip React Native's slow setup.
+      ...sharedConfig,
+      displayName: 'domain',
+      testMatch: [`${DOMAIN_DIRECTORY}**/*.test.ts`],
+      transform: preset.transform,
+    },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: 'jest-expo/ios',
+      // Without this resolver, expo-router's testing library replaces Reanimated with an empty object.
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['@shopify/flash-list/jestSetup.js'],
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['/node_modules/', DOMAIN_DIRECTORY],
+    },
+  ],
 };
