@@ -61,22 +61,15 @@ export function createConfigurator(
     }
   }
 
-  async function loadCapabilities(): Promise<CameraCapabilities> {
-    state.setState({ status: 'starting' });
-    const capabilities = await camera.getCapabilities();
-    state.setState({ capabilities });
-    return capabilities;
-  }
-
-  async function runCamera(): Promise<void> {
-    const format = resolveFormat(state.getState().capabilities ?? (await loadCapabilities()));
+  async function runCamera(capabilities: CameraCapabilities): Promise<void> {
+    const format = resolveFormat(capabilities);
     if (isRunningIn(format)) return;
 
     state.setState({ status: 'starting' });
     const applied = await applyFormat(format);
     if (!applied) {
       rejectedFormatKeys.add(getFormatKey(format));
-      return runCamera();
+      return runCamera(capabilities);
     }
     if (format.lens.id !== state.getState().format?.lens.id) resetFraming(state);
     state.setState({ status: 'running', format, applied });
@@ -88,14 +81,25 @@ export function createConfigurator(
     await camera.stopCamera();
   }
 
+  async function loadCapabilities(): Promise<CameraCapabilities> {
+    const capabilities = await camera.getCapabilities();
+    state.setState({ capabilities });
+    return capabilities;
+  }
+
+  async function configureCamera(): Promise<void> {
+    if (state.getState().isFormatLocked) return;
+    if (permissions.state.getState().camera !== 'granted') return stopCamera();
+    // Other screens describe the phone too, so capabilities load even while the camera is hidden.
+    const capabilities = state.getState().capabilities ?? (await loadCapabilities());
+    return state.getState().isVisible ? runCamera(capabilities) : stopCamera();
+  }
+
   return createCoalescedTask(async () => {
-    const { isFormatLocked, isVisible } = state.getState();
-    if (isFormatLocked) return;
-    const shouldRun = isVisible && permissions.state.getState().camera === 'granted';
     try {
-      await (shouldRun ? runCamera() : stopCamera());
+      await configureCamera();
     } catch (error) {
-      diagnosticsLog.logError(shouldRun ? 'applyConfiguration' : 'stopCamera', error);
+      diagnosticsLog.logError('configureCamera', error);
       // A refusal may have had the same temporary cause as this failure.
       rejectedFormatKeys.clear();
       state.setState({ status: 'failed' });

@@ -1,0 +1,27 @@
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import type { ReactElement } from 'react';
+
+import { useWorkflows } from '@/features/root/workflows-context';
+import { useServices } from '@/services/services-context';
+
+import { CameraIconButton } from './camera-icon-button';
+import { useModeLenses } from './use-mode-lenses';
+import { CameraRegion } from '../layout/camera-region';
+
+export function FlipButton(): ReactElement | null {
+  const { haptics } = useServices();
+  const { cameraSession } = useWorkflows();
+  const positions = new Set(useModeLenses().map(({ position }) => position));
+
+  function flipCamera(): void {
+    haptics.playHaptic('tick');
+    cameraSession.flipCamera();
+  }
+
+  if (positions.size < 2) return null;
+  return (
+    <CameraRegion name="flipButton">
+      <CameraIconButton icon={SwitchCamera} label="Switch camera" onPress={flipCamera} />
+    </CameraRegion>
+  );
+}

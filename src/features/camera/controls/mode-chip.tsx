@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import { MODES } from '@/domain/modes/modes';
+import type { CaptureMode } from '@/domain/take/take';
+import { useRequirePro } from '@/features/pro/use-require-pro';
+import { useServices } from '@/services/services-context';
+import { useIsPro } from '@/store/entitlement';
+import { updateSettings } from '@/store/settings';
+import { useAppStore } from '@/store/store-context';
+import { AppText } from '@/ui/app-text';
+import { ProBadge } from '@/ui/pro-badge';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+interface ModeChipProps {
+  mode: CaptureMode;
+  isSelected: boolean;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function ModeChip({ mode, isSelected, onLayout }: ModeChipProps): ReactElement {
+  const { haptics } = useServices();
+  const store = useAppStore();
+  const requirePro = useRequirePro();
+  const isLocked = !useIsPro() && MODES[mode].isPro;
+  const { label } = MODES[mode];
+
+  function selectMode(): void {
+    haptics.playHaptic('tick');
+    updateSettings(store, { mode });
+  }
+
+  return (
+    <Touchable
+      accessibilityRole="tab"
+      aria-label={isLocked ? `${label}, Pro` : label}
+      aria-selected={isSelected}
+      onLayout={onLayout}
+      onPress={isLocked ? () => requirePro(selectMode) : selectMode}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <AppText
+          variant="chip"
+          color={isSelected ? 'onAccent' : 'text'}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+        {isLocked && <ProBadge />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  chip: {
+    height: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 11,
+    borderRadius: radii.full,
+  },
+  selected: { backgroundColor: colors.accent },
+});

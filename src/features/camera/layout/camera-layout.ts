@@ -1,0 +1,49 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** In points, from the screen's top-left corner. */
+export interface Rect extends Size {
+  left: number;
+  top: number;
+}
+
+export interface CameraLayoutInput {
+  screen: Size;
+  insets: { top: number; right: number; bottom: number; left: number };
+  /** The edge of a landscape screen at which the phone's cameras are. */
+  lensSide: 'left' | 'right';
+  /** The long edge of the captured frame divided by its short edge. */
+  frameAspectRatio: number;
+  isTeleprompterVisible: boolean;
+}
+
+export interface CameraRegions {
+  /** The whole captured frame. */
+  preview: Rect;
+  /** Darkens the picture where the portrait mode chips and record button overlap it. */
+  controlsBackdrop: Rect;
+  recordButton: Rect;
+  lastTakeButton: Rect;
+  libraryButton: Rect;
+  flipButton: Rect;
+  settingsButton: Rect;
+  scopesButton: Rect;
+  teleprompterButton: Rect;
+  selfTimerButton: Rect;
+  lensSwitcher: Rect;
+  modeChips: Rect;
+  /** One row of cells in landscape, two in portrait. */
+  monitor: Rect;
+  teleprompter: Rect;
+  /** Covers the controls nearest to the bottom of the picture. */
+  dial: Rect;
+  /** The area that no fixed control covers. Badges, the timer and hints align to its edges. */
+  content: Rect;
+}
+
+export interface CameraLayout {
+  isLandscape: boolean;
+  regions: CameraRegions;
+}

@@ -1,0 +1,45 @@
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CameraRegions } from './camera-layout';
+import { GAP } from './layout-metrics';
+import { doRectsOverlap } from './rect';
+import { useCameraLayout } from './use-camera-layout';
+
+/** Whether the enclosing `CameraRegion` overlaps the picture. */
+export const IsOverPictureContext = createContext(true);
+
+interface CameraRegionProps {
+  name: keyof CameraRegions;
+  /** Where the children, stacked in a column, lie within the region. */
+  align?: keyof typeof alignments;
+  children: ReactNode;
+}
+
+/** Positions its children in one region of the layout. Touches beside them pass through. */
+export function CameraRegion({
+  name,
+  align = 'center',
+  children,
+}: CameraRegionProps): ReactElement {
+  const { regions } = useCameraLayout();
+  return (
+    <View style={[styles.region, regions[name], alignments[align]]}>
+      <IsOverPictureContext value={doRectsOverlap(regions[name], regions.preview)}>
+        {children}
+      </IsOverPictureContext>
+    </View>
+  );
+}
+
+const alignments = StyleSheet.create({
+  center: { alignItems: 'center', justifyContent: 'center' },
+  topLeft: { alignItems: 'flex-start' },
+  top: { alignItems: 'center' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  fill: { alignItems: 'stretch' },
+});
+
+const styles = StyleSheet.create({
+  region: { position: 'absolute', gap: GAP, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getFrameSize } from '@/domain/capture-format/get-frame-size';
+import { useIsPro } from '@/store/entitlement';
+import { useSetting } from '@/store/settings';
+import type { CameraSessionState } from '@/workflows/camera-session/camera-session-state';
+
+import type { CameraLayout } from './camera-layout';
+import { computeCameraLayout } from './compute-camera-layout';
+import { useCameraState } from '../use-camera-state';
+
+function selectFrameAspectRatio({ format }: CameraSessionState): number {
+  if (!format) return 16 / 9;
+  const { width, height } = getFrameSize(format, 'landscape_left');
+  return width / height;
+}
+
+/** Also valid in a transparent modal over the Camera screen. */
+export function useCameraLayout(): CameraLayout {
+  const screen = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const frameAspectRatio = useCameraState(selectFrameAspectRatio);
+  const lensSide = useCameraState(({ controls }) =>
+    controls.orientation === 'landscape_right' ? 'right' : 'left',
+  );
+  const isPro = useIsPro();
+  const isTeleprompterVisible = useSetting('isTeleprompterVisible') && isPro;
+
+  return useMemo(
+    () =>
+      computeCameraLayout({ screen, insets, lensSide, frameAspectRatio, isTeleprompterVisible }),
+    [screen, insets, lensSide, frameAspectRatio, isTeleprompterVisible],
+  );
+}

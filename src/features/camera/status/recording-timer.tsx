@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formatTimecode } from '@/domain/text/format-duration';
+import { useWorkflows } from '@/features/root/workflows-context';
+import { AppText } from '@/ui/app-text';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+
+import { useRecorderPhase } from '../use-recorder-phase';
+
+/** Darker than `colors.danger`, on which the digits would have a contrast of only 3.1. */
+const TIMER_COLOR = '#D7261C';
+
+export function RecordingTimer(): ReactElement | null {
+  const phase = useRecorderPhase();
+  const timecode = useStore(useWorkflows().recorder.state, ({ elapsedMs }) =>
+    formatTimecode(elapsedMs),
+  );
+
+  if (phase !== 'recording' && phase !== 'stopping') return null;
+  return (
+    <View accessible role="timer" aria-label={`Recording time ${timecode}`} style={styles.timer}>
+      <AppText variant="timer" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        {timecode}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timer: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: TIMER_COLOR,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/ui/app-text';
+import { Icon, type IconComponent } from '@/ui/icon';
+import { Scrim } from '@/ui/scrim';
+import { type ColorName, colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+
+interface StatusPillProps {
+  message: string;
+  /** What to do next; follows `message`. */
+  detail?: string;
+  /** Replaces the dot before `message`. */
+  icon?: IconComponent;
+  /** The color of the dot or icon. */
+  markColor?: ColorName;
+}
+
+/** One line of status over the picture. Touches pass through it. */
+export function StatusPill({
+  message,
+  detail,
+  icon,
+  markColor = 'text',
+}: StatusPillProps): ReactElement {
+  return (
+    <Scrim style={styles.pill}>
+      {icon ? (
+        <Icon icon={icon} size={16} color={markColor} />
+      ) : (
+        <View style={[styles.dot, { backgroundColor: colors[markColor] }]} />
+      )}
+      <View accessible style={styles.texts}>
+        <AppText variant="chip" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {message}
+        </AppText>
+        {detail !== undefined && (
+          <AppText
+            variant="caption"
+            color="textOnScrim"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </Scrim>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    pointerEvents: 'none',
+  },
+  dot: { width: 7, height: 7, borderRadius: radii.full },
+  texts: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+
+import type { RecorderPhase } from '@/workflows/recording/recorder';
+
+import { useWorkflows } from '../root/workflows-context';
+
+export function useRecorderPhase(): RecorderPhase {
+  return useStore(useWorkflows().recorder.state, ({ phase }) => phase);
+}

@@ -1,0 +1,74 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useWorkflows } from '@/features/root/workflows-context';
+import { colors, radii } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { createCenteredSquare } from '../layout/rect';
+import { useCameraLayout } from '../layout/use-camera-layout';
+import { useCameraState, useIsPreviewMirrored } from '../use-camera-state';
+
+const SIZE = 64;
+const INITIAL_SCALE = 1.4;
+const RESTING_OPACITY = 0.4;
+const DIM_DELAY_MS = 1200;
+
+/** Marks the tapped point for as long as the camera meters on it. Tapping the mark releases it. */
+export function FocusReticle(): ReactElement | null {
+  const { cameraSession } = useWorkflows();
+  const { preview } = useCameraLayout().regions;
+  const isMirrored = useIsPreviewMirrored();
+  const focusPoint = useCameraState(({ controls }) => controls.focusPoint);
+  const scale = useSharedValue(INITIAL_SCALE);
+  const opacity = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ scale: scale.get() }],
+  }));
+
+  useEffect(() => {
+    if (!focusPoint) return;
+    scale.set(INITIAL_SCALE);
+    scale.set(withTiming(1, { duration: 220, easing: Easing.out(Easing.cubic) }));
+    opacity.set(1);
+    opacity.set(withDelay(DIM_DELAY_MS, withTiming(RESTING_OPACITY), ReduceMotion.Never));
+  }, [focusPoint, scale, opacity]);
+
+  if (!focusPoint) return null;
+  const centerX = (isMirrored ? 1 - focusPoint.x : focusPoint.x) * preview.width;
+  const rect = createCenteredSquare(centerX, focusPoint.y * preview.height, SIZE);
+  return (
+    <Animated.View style={[styles.position, rect, animatedStyle]}>
+      <Touchable
+        aria-label="Reset focus"
+        onPress={() => cameraSession.updateControls({ focusPoint: null })}
+        style={styles.frame}
+      >
+        <View style={styles.dot} />
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { position: 'absolute' },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.small,
+    borderWidth: 1.5,
+    borderColor: colors.text,
+    boxShadow: '0 0 0 1px rgba(0,0,0,0.3)',
+  },
+  dot: { width: 4, height: 4, borderRadius: radii.full, backgroundColor: colors.text },
+});

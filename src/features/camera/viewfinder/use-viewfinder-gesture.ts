@@ -1,0 +1,55 @@
+import {
+  type ComposedGesture,
+  useCompetingGestures,
+  useLongPressGesture,
+  usePinchGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+import { clampNumber } from '@/domain/clamp-number';
+import { useWorkflows } from '@/features/root/workflows-context';
+import { useIsTrackingActive } from '@/features/tracking/use-is-tracking-active';
+import { useServices } from '@/services/services-context';
+import type { NormalizedPoint } from '@capture-engine/contract';
+
+import { useCameraLayout } from '../layout/use-camera-layout';
+import { useIsPreviewMirrored } from '../use-camera-state';
+
+/** On the picture, a tap focuses, a touch and hold follows an object, and a pinch zooms. */
+export function useViewfinderGesture(): ComposedGesture {
+  const { haptics } = useServices();
+  const { cameraSession, liveTracking } = useWorkflows();
+  const { preview } = useCameraLayout().regions;
+  const isMirrored = useIsPreviewMirrored();
+  const isTrackingActive = useIsTrackingActive();
+
+  function normalizeTouch(touch: { x: number; y: number }): NormalizedPoint {
+    const x = clampNumber(touch.x / preview.width, 0, 1);
+    return { x: isMirrored ? 1 - x : x, y: clampNumber(touch.y / preview.height, 0, 1) };
+  }
+
+  const focusTap = useTapGesture({
+    testID: 'focus-tap',
+    runOnJS: true,
+    maxDistance: 16,
+    onActivate: (touch) => cameraSession.updateControls({ focusPoint: normalizeTouch(touch) }),
+  });
+  const objectHold = useLongPressGesture({
+    testID: 'object-hold',
+    runOnJS: true,
+    enabled: isTrackingActive,
+    onActivate: (touch) => {
+      haptics.playHaptic('impact');
+      void liveTracking.selectObject(normalizeTouch(touch));
+    },
+  });
+  const zoomPinch = usePinchGesture({
+    testID: 'zoom-pinch',
+    runOnJS: true,
+    onUpdate: ({ scaleChange }) => {
+      cameraSession.setZoomFactor(cameraSession.state.getState().controls.zoomFactor * scaleChange);
+    },
+  });
+
+  return useCompetingGestures(zoomPinch, objectHold, focusTap);
+}

@@ -1,0 +1,31 @@
+import type { VisiblePerson } from '@/domain/tracking/visible-person';
+
+/** Rings are mounted in advance, so that a person who enters the picture causes no render. */
+export const RING_SLOT_COUNT = 12;
+
+export type RingSlots = (VisiblePerson | null)[];
+
+function compareProminence(first: VisiblePerson, second: VisiblePerson): number {
+  'worklet';
+  return Number(second.isTarget) - Number(first.isTarget) || second.box.height - first.box.height;
+}
+
+/**
+ * Gives each person a slot that stays the same while they are visible. Newcomers take the free slots
+ * in the order of `people`. In a crowd, the target and the tallest people get the slots.
+ */
+export function assignRingSlots(previousSlots: RingSlots, people: VisiblePerson[]): RingSlots {
+  'worklet';
+  const prominentPeople = [...people].sort(compareProminence).slice(0, RING_SLOT_COUNT);
+  const newcomers = people.filter(
+    (person) =>
+      prominentPeople.includes(person) && !previousSlots.some((slot) => slot?.id === person.id),
+  );
+  return Array.from(
+    { length: RING_SLOT_COUNT },
+    (_, index) =>
+      prominentPeople.find(({ id }) => id === previousSlots[index]?.id) ??
+      newcomers.shift() ??
+      null,
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type DerivedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { computeCropWidth, computeCropX } from '@/domain/crop/crop-geometry';
+import { colors } from '@/ui/theme';
+
+import { INTERPOLATION, type PictureSize } from './use-marker-style';
+
+interface CropRectangleProps {
+  /** A fraction of the picture's width. */
+  centerX: DerivedValue<number>;
+  pictureSize: PictureSize;
+}
+
+/** Outlines the 9:16 crop in a parent of `pictureSize`, and dims the picture beside it. */
+export function CropRectangle({ centerX, pictureSize }: CropRectangleProps): ReactElement {
+  const { width } = pictureSize;
+  const cropWidth = computeCropWidth(pictureSize);
+  // The outline moves together with a picture-wide panel on each side, so no frame needs a layout.
+  const rowStyle = useAnimatedStyle(() => {
+    const cropLeft = computeCropX(centerX.get(), cropWidth) * width;
+    return { transform: [{ translateX: withTiming(cropLeft, INTERPOLATION) }] };
+  });
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.clip]}>
+      <Animated.View testID="crop-rectangle" style={[styles.row, { left: -width }, rowStyle]}>
+        <View style={[styles.dimmed, { width }]} />
+        <View style={[styles.outline, { width: cropWidth * width }]} />
+        <View style={[styles.dimmed, { width }]} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden', pointerEvents: 'none' },
+  row: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
+  dimmed: { backgroundColor: 'rgba(0,0,0,0.4)' },
+  outline: { borderWidth: 2, borderRadius: 10, borderColor: colors.accent },
+});

@@ -1,0 +1,60 @@
+import type { ViewStyle } from 'react-native';
+import {
+  type AnimatedStyle,
+  type DerivedValue,
+  Easing,
+  ReduceMotion,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+/** Spans the interval between two detections. Without it, reduced motion would be a 10 Hz jitter. */
+export const INTERPOLATION = {
+  duration: 110,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
+
+const FADE = { duration: 180 };
+
+/** The size of the picture that an overlay covers, in points. */
+export interface PictureSize {
+  width: number;
+  height: number;
+}
+
+export interface Marker {
+  /** The marker glides while this stays the same, and otherwise fades in at its new position. */
+  id: number;
+  /** In points. */
+  rect: { left: number; top: number; width: number; height: number };
+}
+
+/** Returns the style of a view that follows `marker`, and takes no touch or focus while it is null. */
+export function useMarkerStyle(marker: DerivedValue<Marker | null>): AnimatedStyle<ViewStyle> {
+  const rect = useSharedValue({ left: 0, top: 0, width: 0, height: 0 });
+  const opacity = useSharedValue(0);
+
+  useAnimatedReaction(
+    () => marker.get(),
+    (current, previous) => {
+      if (!current) {
+        if (previous) opacity.set(withTiming(0, FADE));
+      } else if (current.id === previous?.id) {
+        rect.set(withTiming(current.rect, INTERPOLATION));
+      } else {
+        rect.set(current.rect);
+        opacity.set(0);
+        opacity.set(withTiming(1, FADE));
+      }
+    },
+  );
+
+  return useAnimatedStyle(() => ({
+    ...rect.get(),
+    opacity: opacity.get(),
+    display: opacity.get() > 0 ? 'flex' : 'none',
+  }));
+}
