@@ -5,7 +5,7 @@ import type { AppStore } from './app-store';
 export type PendingDeletion = Pick<Take, 'id' | 'driveBookmark' | 'sourcePath'>;
 
 /** Replaces the take's row with a record of the files that are still to be deleted. */
-export function startDeletion(store: AppStore, take: Take): void {
+export function startDeletion(store: AppStore, take: PendingDeletion): void {
   const { tables } = store.library;
   const { id, driveBookmark, sourcePath } = take;
   tables.transaction(() => {

@@ -75,6 +75,7 @@ const TAKE_CELLS: RowSchema<Take> = {
   verticalPhotoLibraryId: NULLABLE_STRING,
   isAutoSavePending: BOOLEAN,
   status: STRING,
+  isOriginalReady: BOOLEAN,
   verticalStatus: STRING,
   isWaitingForDrive: BOOLEAN,
   areDetectionsComplete: BOOLEAN,

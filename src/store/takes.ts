@@ -19,6 +19,11 @@ export function getTake(store: AppStore, takeId: string): Take | null {
   return convertRowToTake(takeId, store.library.tables.getRow('takes', takeId));
 }
 
+/** In no particular order. */
+export function getTakeIds(store: AppStore): string[] {
+  return store.library.tables.getRowIds('takes');
+}
+
 /** Returns the ids of the takes whose field `key` equals `value`, oldest first. */
 export function findTakeIds<Key extends keyof TakeChanges>(
   { library: { tables } }: AppStore,
@@ -40,6 +45,17 @@ export function insertTake(store: AppStore, { id, ...cells }: Take): void {
 export function updateTake(store: AppStore, takeId: string, changes: TakeChanges): void {
   const { tables } = store.library;
   if (tables.hasRow('takes', takeId)) tables.setPartialRow('takes', takeId, changes);
+}
+
+/** Calls `listener` when field `key` of any take changes. It must defer writes to the library. */
+export function addTakeFieldListener(
+  store: AppStore,
+  key: keyof TakeChanges,
+  listener: (takeId: string) => void,
+): void {
+  store.library.tables.addCellListener('takes', null, key, (_tables, _tableId, takeId) =>
+    listener(takeId),
+  );
 }
 
 export function useIsLibraryLoaded(): boolean {

@@ -15,6 +15,7 @@ const INITIAL_FIELDS = {
   verticalPhotoLibraryId: null,
   isAutoSavePending: false,
   status: 'recording',
+  isOriginalReady: false,
   verticalStatus: 'none',
   isWaitingForDrive: false,
   areDetectionsComplete: false,

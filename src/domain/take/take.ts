@@ -58,8 +58,10 @@ export interface Take {
   /** True until the automatic copy to the photo library is confirmed. */
   isAutoSavePending: boolean;
 
-  /** When `verticalStatus` is `failed` too, only the vertical failed and the original plays. */
+  /** Covers the vertical too: a take is `processing` or `failed` when its vertical is. */
   status: TakeStatus;
+  /** True once the original is verified, so that it can be played, shared and saved. */
+  isOriginalReady: boolean;
   verticalStatus: VerticalStatus;
   /** True while processing waits for the take's drive; `status` is then `ready`. */
   isWaitingForDrive: boolean;

@@ -1,0 +1,84 @@
+import type { Services } from '@/services/services';
+import { type AppStore, openAppStore } from '@/store/app-store';
+
+import { type CameraSession, createCameraSession } from './camera-session/camera-session';
+import { createDiagnosticsLog, type DiagnosticsLog } from './diagnostics/diagnostics-log';
+import { createEntitlement, type EntitlementWorkflow } from './entitlement/entitlement';
+import { createLiveTracking, type LiveTracking } from './live-tracking/live-tracking';
+import { createNotices, type Notices } from './notices/notices';
+import { reportStoreFailures } from './notices/report-store-failures';
+import { createPermissions, type Permissions } from './permissions/permissions';
+import { createProcessing, type Processing } from './processing/processing';
+import { createRecorder, type Recorder } from './recording/recorder';
+import { recoverLibrary } from './recovery/recover-library';
+import { resumeDeferredWork } from './recovery/resume-deferred-work';
+import { createStorageMonitor, type StorageMonitor } from './storage/storage-monitor';
+import { startAutoSave } from './takes/auto-save';
+import { createPhotoLibrarySaver } from './takes/photo-library-saver';
+import { createTakeActions, type TakeActions } from './takes/take-actions';
+import { createTakeRepository } from './takes/take-repository';
+
+/** The app's long-running logic. It lives as long as the process, whatever screen is shown. */
+export interface Workflows {
+  store: AppStore;
+  notices: Notices;
+  diagnosticsLog: DiagnosticsLog;
+  permissions: Permissions;
+  entitlement: EntitlementWorkflow;
+  cameraSession: CameraSession;
+  liveTracking: LiveTracking;
+  storageMonitor: StorageMonitor;
+  recorder: Recorder;
+  processing: Processing;
+  takeActions: TakeActions;
+}
+
+/** Resolves when the preferences are loaded. The library loads and recovers in the background. */
+export async function createWorkflows(services: Services): Promise<Workflows> {
+  const diagnosticsLog = createDiagnosticsLog(services.clock);
+  const notices = createNotices();
+  const permissions = createPermissions({ services, diagnosticsLog });
+  const store = await openAppStore(services, diagnosticsLog.logError);
+  const takeRepository = createTakeRepository({ services, store, diagnosticsLog });
+  const common = { services, store, notices, diagnosticsLog, permissions, takeRepository };
+
+  const cameraSession = createCameraSession(common);
+  const liveTracking = createLiveTracking({ ...common, cameraSession });
+  const storageMonitor = createStorageMonitor(common);
+  const processing = createProcessing(common);
+  const recorder = createRecorder({
+    ...common,
+    cameraSession,
+    liveTracking,
+    storageMonitor,
+    processing,
+  });
+  const entitlement = createEntitlement({ ...common, recorder });
+  const photoLibrarySaver = createPhotoLibrarySaver(common);
+  const takeActions = createTakeActions({
+    ...common,
+    processing,
+    storageMonitor,
+    photoLibrarySaver,
+  });
+
+  reportStoreFailures(common);
+  void recoverLibrary({ ...common, processing }).then(() =>
+    resumeDeferredWork({ ...common, processing }),
+  );
+  void startAutoSave({ ...common, photoLibrarySaver });
+
+  return {
+    store,
+    notices,
+    diagnosticsLog,
+    permissions,
+    entitlement,
+    cameraSession,
+    liveTracking,
+    storageMonitor,
+    recorder,
+    processing,
+    takeActions,
+  };
+}

@@ -1,0 +1,107 @@
+import type { CropPath } from '@/domain/crop/crop-path';
+import { getProcessingFields } from '@/domain/take/get-processing-fields';
+import type { Take } from '@/domain/take/take';
+import { getVerticalPolicy } from '@/domain/take/vertical-policy';
+import { refundFollowQuota } from '@/store/follow-quota';
+import { getTake, type TakeChanges } from '@/store/takes';
+import type { Subscription } from '@capture-engine/contract';
+
+import { createSerialQueue } from '../takes/serial-queue';
+import { readTakeLog } from '../takes/take-logs';
+import { completeProcessing } from './processing-outcomes';
+import { createProcessingQueue } from './processing-queue';
+import {
+  createProcessingStore,
+  type ProcessingDependencies,
+  type ProcessingStore,
+} from './processing-state';
+import { watchPowerLimit } from './watch-power-limit';
+
+/** Turns recorded takes into finished ones. A command resolves when it is saved, and never rejects. */
+export interface Processing {
+  state: ProcessingStore;
+  /** Renders the vertical from the take's current selections, replacing any existing one. */
+  requestVertical: (takeId: string) => Promise<void>;
+  /** Restarts a take that has failed or that waits for its drive. */
+  retryTake: (takeId: string) => Promise<void>;
+  /** Stops the render and refunds it. An earlier vertical is kept. */
+  cancelVertical: (takeId: string) => Promise<void>;
+  /** Available before the render ends. Null when the take has no vertical, or a blocked one. */
+  loadCropPath: (takeId: string) => Promise<CropPath | null>;
+  /** Queues a take whose saved `status` is `processing`. */
+  enqueueTake: (takeId: string) => void;
+  /** Resolves when processing no longer uses the take's files. */
+  removeTake: (takeId: string) => Promise<void>;
+  /** Gives the codecs to a recording until the subscription is removed. */
+  pauseProcessing: () => Subscription;
+}
+
+export function createProcessing(dependencies: ProcessingDependencies): Processing {
+  const { services, store, takeRepository, diagnosticsLog } = dependencies;
+  const state = createProcessingStore();
+  const queue = createProcessingQueue(dependencies, state);
+  const enqueueCommand = createSerialQueue();
+
+  /** Stops the take's job first, so that no step changes the take while `execute` does. */
+  function runCommand(
+    takeId: string,
+    isApplicable: (take: Take) => boolean,
+    execute: (take: Take) => Promise<void>,
+  ): Promise<void> {
+    return enqueueCommand(async () => {
+      const take = getTake(store, takeId);
+      if (!take || !isApplicable(take)) return;
+      await queue.removeJob(takeId);
+      const stoppedTake = getTake(store, takeId);
+      if (stoppedTake) await execute(stoppedTake);
+      if (getTake(store, takeId)?.status === 'processing') queue.addJob(takeId);
+    });
+  }
+
+  function restartTake(take: Take, changes?: TakeChanges): Promise<void> {
+    return takeRepository.saveTake(take.id, { ...getProcessingFields(take), ...changes });
+  }
+
+  async function discardRender(take: Take): Promise<void> {
+    refundFollowQuota(store, take.id);
+    await takeRepository.saveTake(
+      take.id,
+      take.verticalPath === null
+        ? { verticalStatus: 'none', thumbnailCropCenterX: null }
+        : { verticalStatus: 'ready' },
+    );
+    if (take.isOriginalReady) await completeProcessing(dependencies, take.id);
+  }
+
+  async function loadCropPath(takeId: string): Promise<CropPath | null> {
+    const verticalStatus = getTake(store, takeId)?.verticalStatus ?? 'none';
+    if (verticalStatus === 'none' || verticalStatus === 'blocked') return null;
+    try {
+      const cropPath = await readTakeLog(services.files, takeId, 'crop-path');
+      return cropPath.length > 0 ? cropPath : null;
+    } catch (error) {
+      diagnosticsLog.logError('loadCropPath', error);
+      return null;
+    }
+  }
+
+  watchPowerLimit(dependencies, state);
+
+  return {
+    state,
+    requestVertical: (takeId) =>
+      runCommand(
+        takeId,
+        (take) => take.status !== 'recording' && getVerticalPolicy(take) !== 'never',
+        (take) => restartTake(take, { verticalStatus: 'processing' }),
+      ),
+    retryTake: (takeId) =>
+      runCommand(takeId, (take) => take.status === 'failed' || take.isWaitingForDrive, restartTake),
+    cancelVertical: (takeId) =>
+      runCommand(takeId, (take) => take.verticalStatus === 'processing', discardRender),
+    loadCropPath,
+    enqueueTake: queue.addJob,
+    removeTake: queue.removeJob,
+    pauseProcessing: queue.pauseQueue,
+  };
+}

@@ -1,0 +1,88 @@
+import type { Take } from '@/domain/take/take';
+import { type TakeChanges, updateTake } from '@/store/takes';
+import type { Subscription } from '@capture-engine/contract';
+
+import { throwIfAborted } from '../takes/time-slicing';
+import type { ProcessingDependencies } from './processing-state';
+import type { ProcessingStep, StepContext } from './processing-step';
+
+interface StepRun extends Pick<StepContext, 'take' | 'results' | 'signal' | 'publishCropPath'> {
+  /** Receives the completed fraction of the step's media job. */
+  onProgress: (fraction: number) => void;
+}
+
+/**
+ * Counts a crash in advance, until the subscription is removed. The count is withdrawn in the
+ * background, where the system ends processes that have done nothing wrong.
+ */
+function markPossibleCrash({ services, store }: ProcessingDependencies, take: Take): Subscription {
+  const setMarked = (isMarked: boolean): void =>
+    updateTake(store, take.id, { crashCount: take.crashCount + (isMarked ? 1 : 0) });
+  const subscription = services.appState.addForegroundListener(setMarked);
+  setMarked(true);
+  return {
+    remove() {
+      subscription.remove();
+      setMarked(false);
+    },
+  };
+}
+
+async function runMediaJob(
+  { services, diagnosticsLog }: ProcessingDependencies,
+  { signal, onProgress }: StepRun,
+  startJob: (jobId: string) => Promise<void>,
+): Promise<void> {
+  throwIfAborted(signal);
+  const jobId = services.system.createUuid();
+  const cancelJob = (): void => {
+    services.mediaProcessor
+      .cancelJob(jobId)
+      .catch((error: unknown) => diagnosticsLog.logError('cancelJob', error));
+  };
+  const subscriptions = [
+    // A locked screen would suspend the job.
+    services.display.keepAwake(),
+    services.mediaProcessor.addListener('onJobProgress', (progress) => {
+      if (progress.jobId === jobId && !signal.aborted) onProgress(progress.fraction);
+    }),
+  ];
+  signal.addEventListener('abort', cancelJob);
+  try {
+    await startJob(jobId);
+  } finally {
+    signal.removeEventListener('abort', cancelJob);
+    for (const subscription of subscriptions) subscription.remove();
+  }
+}
+
+/** Runs one step, saves its changes and logs its duration. */
+export async function runStep(
+  dependencies: ProcessingDependencies,
+  step: ProcessingStep,
+  stepRun: StepRun,
+): Promise<void> {
+  const { services, store, takeRepository, diagnosticsLog } = dependencies;
+  const takeId = stepRun.take.id;
+  const startTimeMs = performance.now();
+  const context: StepContext = {
+    ...stepRun,
+    services,
+    store,
+    runMediaJob: (startJob) => runMediaJob(dependencies, stepRun, startJob),
+  };
+
+  const crashMark = markPossibleCrash(dependencies, stepRun.take);
+  let changes: TakeChanges | null;
+  try {
+    await store.library.flushChanges();
+    throwIfAborted(stepRun.signal);
+    changes = await step.run(context);
+  } finally {
+    crashMark.remove();
+  }
+  if (changes) await takeRepository.saveTake(takeId, changes);
+
+  const durationMs = performance.now() - startTimeMs;
+  diagnosticsLog.logStageTiming({ takeId, stage: step.name, durationMs });
+}

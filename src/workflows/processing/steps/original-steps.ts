@@ -1,0 +1,69 @@
+import { buildRepairPlan } from '@/domain/render-plan/build-repair-plan';
+import type { Take } from '@/domain/take/take';
+import { getTakeFilePath } from '@/domain/take/take-paths';
+
+import { resolveSourceUri, resolveTakeUri } from '../../takes/take-media';
+import type { ProcessingStep } from '../processing-step';
+import { commitOutput, renderOutput } from '../render-output';
+
+const THUMBNAIL_MAX_EDGE_PIXELS = 720;
+
+/** The middle of a take shows its subject more often than the start does. */
+export function getThumbnailTimeMs(take: Take): number {
+  return Math.round((take.durationSec * 1000) / 2);
+}
+
+export const inspectStep: ProcessingStep = {
+  name: 'inspect',
+  isNeeded: (take) => !take.isOriginalReady,
+  async run({ services, take }) {
+    const sourceUri = await resolveSourceUri(services, take);
+    const { durationMs, width, height, sizeBytes } =
+      await services.mediaProcessor.inspectMedia(sourceUri);
+    const capturedDurationMs = take.isSourceFinalized ? take.capturedDurationMs : durationMs;
+    return { durationSec: durationMs / 1000, capturedDurationMs, width, height, sizeBytes };
+  },
+};
+
+/** Other apps may refuse a file that was never closed, so its fragments are copied into a new one. */
+export const repairStep: ProcessingStep = {
+  name: 'repair',
+  isOptional: true,
+  progressShare: 0.1,
+  isNeeded: (take) =>
+    !take.isOriginalReady &&
+    !take.isSourceFinalized &&
+    take.storage === 'internal' &&
+    take.renderedPath === null,
+  async run(context) {
+    const { services, take } = context;
+    const plan = buildRepairPlan(take, await resolveSourceUri(services, take));
+    await renderOutput(context, 'rendered', plan);
+    const output = await commitOutput(context, 'rendered', plan);
+    return { renderedPath: output.path, sizeBytes: take.sizeBytes + output.sizeBytes };
+  },
+};
+
+export const thumbnailStep: ProcessingStep = {
+  name: 'thumbnail',
+  isOptional: true,
+  isNeeded: (take) => take.thumbnailPath === null,
+  async run({ services, take }) {
+    const thumbnailPath = getTakeFilePath(take.id, 'thumbnail.jpg');
+    await services.mediaProcessor.createThumbnail({
+      sourceUri: await resolveTakeUri(services, take, 'original'),
+      outputUri: services.files.getUri(thumbnailPath),
+      tMs: getThumbnailTimeMs(take),
+      maxEdgePixels: THUMBNAIL_MAX_EDGE_PIXELS,
+      colorTableUri: null,
+    });
+    return { thumbnailPath };
+  },
+};
+
+/** Makes the original available, also to automatic saving, without waiting for the vertical. */
+export const publishOriginalStep: ProcessingStep = {
+  name: 'publish',
+  isNeeded: (take) => !take.isOriginalReady,
+  run: () => Promise.resolve({ isOriginalReady: true }),
+};

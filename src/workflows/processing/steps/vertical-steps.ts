@@ -1,0 +1,65 @@
+import { buildFollowPlan } from '@/domain/render-plan/build-follow-plan';
+import type { Take } from '@/domain/take/take';
+import { chargeFollowQuota } from '@/store/follow-quota';
+
+import { resolveTakeUri } from '../../takes/take-media';
+import { runTimeSliced } from '../../takes/time-slicing';
+import { getStepResult, type ProcessingStep } from '../processing-step';
+import { commitOutput, renderOutput } from '../render-output';
+
+function isVerticalDue(take: Take): boolean {
+  return take.verticalStatus === 'processing';
+}
+
+export const chargeStep: ProcessingStep = {
+  name: 'charge',
+  // It waits with the render, so that the charge falls on the day on which the render starts.
+  isPowerIntensive: true,
+  isNeeded: isVerticalDue,
+  async run({ services, store, take, results }) {
+    const { hasTarget } = getStepResult(results, 'follow');
+    const timeMs = services.clock.getTimeMs();
+    if (chargeFollowQuota(store, { take, hasTarget, timeMs }) === 'blocked') {
+      return { verticalStatus: 'blocked' };
+    }
+    await store.library.flushChanges();
+    return null;
+  },
+};
+
+export const renderVerticalStep: ProcessingStep = {
+  name: 'render',
+  isPowerIntensive: true,
+  progressShare: 1,
+  isNeeded: isVerticalDue,
+  async run(context) {
+    const { services, take, results, signal } = context;
+    const planning = buildFollowPlan({
+      take,
+      sourceUri: await resolveTakeUri(services, take, 'original'),
+      cropPath: getStepResult(results, 'follow').cropPath,
+      colorTableUri: null,
+    });
+    results.verticalPlan = await runTimeSliced(planning, signal);
+    await renderOutput(context, 'vertical', results.verticalPlan);
+    return null;
+  },
+};
+
+export const verifyVerticalStep: ProcessingStep = {
+  name: 'verify',
+  isNeeded: isVerticalDue,
+  async run(context) {
+    const { services, take, results } = context;
+    const replacedBytes =
+      take.verticalPath === null ? null : await services.files.getSizeBytes(take.verticalPath);
+    const output = await commitOutput(context, 'vertical', getStepResult(results, 'verticalPlan'));
+    return {
+      verticalPath: output.path,
+      verticalStatus: 'ready',
+      verticalPhotoLibraryId: null,
+      hasFollowedVertical: take.hasFollowedVertical || getStepResult(results, 'follow').hasTarget,
+      sizeBytes: take.sizeBytes - (replacedBytes ?? 0) + output.sizeBytes,
+    };
+  },
+};

@@ -1,0 +1,40 @@
+import { MIN_BATTERY_LEVEL } from '@/domain/take/recording-limits';
+import type { BatteryStatus } from '@/services/system';
+import type { ThermalState } from '@capture-engine/contract';
+
+import type { ProcessingDependencies, ProcessingStore } from './processing-state';
+
+/** Keeps `powerLimit` current. */
+export function watchPowerLimit(
+  { services: { battery, camera, appState }, diagnosticsLog }: ProcessingDependencies,
+  state: ProcessingStore,
+): void {
+  let batteryLimit: 'low_battery' | null = null;
+  let heatLimit: 'critical_heat' | null = null;
+
+  function applyBatteryStatus({ level, isCharging }: BatteryStatus): void {
+    // The system reports a 32-bit float, in which 5% is slightly more than 0.05.
+    const isLow = level !== null && Math.round(level * 100) / 100 <= MIN_BATTERY_LEVEL;
+    batteryLimit = isLow && !isCharging ? 'low_battery' : null;
+    state.setState({ powerLimit: heatLimit ?? batteryLimit });
+  }
+
+  function applyThermalState(thermalState: ThermalState): void {
+    heatLimit = thermalState === 'critical' ? 'critical_heat' : null;
+    state.setState({ powerLimit: heatLimit ?? batteryLimit });
+  }
+
+  function refreshPowerLimit(): void {
+    Promise.all([
+      battery.getStatus().then(applyBatteryStatus),
+      camera.getThermalState().then(applyThermalState),
+    ]).catch((error: unknown) => diagnosticsLog.logError('refreshPowerLimit', error));
+  }
+
+  refreshPowerLimit();
+  battery.addStatusListener(applyBatteryStatus);
+  camera.addListener('onThermalStateChange', ({ thermalState }) => applyThermalState(thermalState));
+  appState.addForegroundListener((isInForeground) => {
+    if (isInForeground) refreshPowerLimit();
+  });
+}

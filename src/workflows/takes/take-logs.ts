@@ -1,0 +1,69 @@
+import type { CropKeyframe } from '@/domain/crop/crop-path';
+import type { CameraSwitch, InsetLayoutChange } from '@/domain/take/take-events';
+import { getTakeFilePath } from '@/domain/take/take-paths';
+import type { TargetSelection } from '@/domain/tracking/target-selection';
+import type { TrackSample } from '@/domain/tracking/track-samples';
+import type { Files } from '@/services/files';
+import type { DetectionFrame } from '@capture-engine/contract';
+
+import { appendJsonLine, readJsonLines, writeJsonLines } from './json-lines';
+
+/** The JSON Lines files in a take's directory, and the entry that each holds. */
+interface TakeLogEntries {
+  detections: DetectionFrame;
+  selections: TargetSelection;
+  'camera-switches': CameraSwitch;
+  'inset-layouts': InsetLayoutChange;
+  'track-samples': TrackSample;
+  'crop-path': CropKeyframe;
+}
+
+export type TakeLogName = keyof TakeLogEntries;
+export type TakeLogEntry<Name extends TakeLogName> = TakeLogEntries[Name];
+
+function isObject(value: unknown): boolean {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Checks what readers dereference. Tracking discards invalid numbers by itself. */
+function hasEntryShape(logName: TakeLogName, record: Record<string, unknown>): boolean {
+  const { tMs, detections, box } = record;
+  if (typeof tMs !== 'number') return false;
+  if (logName === 'detections') return Array.isArray(detections) && detections.every(isObject);
+  return logName !== 'selections' || isObject(box);
+}
+
+export function getTakeLogPath(takeId: string, logName: TakeLogName): string {
+  return getTakeFilePath(takeId, `${logName}.jsonl`);
+}
+
+export function appendTakeLog<Name extends TakeLogName>(
+  files: Files,
+  takeId: string,
+  logName: Name,
+  entry: TakeLogEntry<Name>,
+): Promise<void> {
+  return appendJsonLine(files, getTakeLogPath(takeId, logName), entry);
+}
+
+/** Only the logs that are computed from the others can be replaced. */
+export function replaceTakeLog<Name extends 'track-samples' | 'crop-path'>(
+  files: Files,
+  takeId: string,
+  logName: Name,
+  entries: TakeLogEntry<Name>[],
+  signal?: AbortSignal,
+): Promise<void> {
+  return writeJsonLines(files, getTakeLogPath(takeId, logName), entries, signal);
+}
+
+export function readTakeLog<Name extends TakeLogName>(
+  files: Files,
+  takeId: string,
+  logName: Name,
+  signal?: AbortSignal,
+): Promise<TakeLogEntry<Name>[]> {
+  const isEntry = (record: object): record is TakeLogEntry<Name> =>
+    hasEntryShape(logName, record as Record<string, unknown>);
+  return readJsonLines(files, getTakeLogPath(takeId, logName), isEntry, signal);
+}
