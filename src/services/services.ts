@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type {
   CameraModule,
@@ -24,6 +24,8 @@ export interface Services {
   CameraPreview: ComponentType<CameraPreviewViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   StillImage: ComponentType<StillImageProps>;
+  /** Supplies the safe-area frame and insets. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   database: Database;
   files: Files;
   purchases: Purchases;
