@@ -8,7 +8,7 @@ import { loadFonts } from '@/features/root/load-fonts';
 import type { Services } from '@/services/services';
 import { createWorkflows, type Workflows } from '@/workflows/create-workflows';
 
-const routeContext = require.context('./app');
+import { routeContext } from './route-context';
 
 async function loadApp(services: Services): Promise<Workflows> {
   // A font that fails to load falls back to the system font, which must not block the camera.

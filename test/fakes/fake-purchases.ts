@@ -54,9 +54,9 @@ export function createFakePurchases(
     async restorePro() {
       const outcome = await requestOutcome();
       if (outcome !== 'success' && outcome !== 'pending') return { outcome };
-      const ownership = (disk.readText(ACCOUNT_URI) ?? 'not_owned') as AccountOwnership;
-      await process.commitWrite('restore', () => saveOwnership(ownership));
-      return { outcome: 'success', ownership };
+      const ownership = disk.readText(ACCOUNT_URI) as AccountOwnership | null;
+      if (ownership) await process.commitWrite('restore', () => saveOwnership(ownership));
+      return { outcome: 'success', ownership: ownership ?? emptyOwnership };
     },
     addOwnershipListener: (listener) => events.addListener('change', listener),
 

@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/device/create-device-services';
+import { registerApp } from '@/register-app';
+
+void registerApp(createDeviceServices());

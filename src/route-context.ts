@@ -1,0 +1,2 @@
+/** The route modules, listed by Metro. Both entries share them, though `dev/` is another project. */
+export const routeContext = require.context('./app');
