@@ -1,0 +1,38 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useIsInForeground } from '@/features/root/use-is-in-foreground';
+import { useServices } from '@/services/services-context';
+
+import type { Playback } from './use-playback';
+
+interface PlaybackVideoProps {
+  /** Give the component a new `key` with each `uri`, so that it opens at the current position. */
+  uri: string;
+  playback: Playback;
+  onError: () => void;
+}
+
+/** Fills its parent with a video that `playback` controls. */
+export function PlaybackVideo({ uri, playback, onError }: PlaybackVideoProps): ReactElement {
+  const { VideoPlayer } = useServices();
+  const [initialTimeMs] = useState(() => playback.state.getState().tMs);
+  const isHeld = useStore(playback.state, ({ isPaused, isScrubbing }) => isPaused || isScrubbing);
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const { attachPlayer, reportTime } = playback;
+
+  return (
+    <VideoPlayer
+      ref={attachPlayer}
+      uri={uri}
+      initialTimeMs={initialTimeMs}
+      isPlaying={isFocused && isInForeground && !isHeld}
+      onTimeUpdate={reportTime}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import type { Take, TakeVersion } from '@/domain/take/take';
+import { type Playback, usePlayback } from '@/features/playback/use-playback';
+import { useIsLandscape } from '@/ui/use-is-landscape';
+
+import { MessageFrame } from './message-frame';
+import type { ReviewStage } from './review-stage';
+import { StageMessage } from './stage-message';
+import { TakePlayer } from './take-player';
+import { useCropPath } from './use-crop-path';
+
+const VERTICAL_ASPECT_RATIO = 9 / 16;
+
+interface ReviewPictureProps {
+  take: Take;
+  version: TakeVersion;
+  stage: ReviewStage;
+}
+
+function VerticalPreview({ take, playback }: { take: Take; playback: Playback }): ReactElement {
+  const cropPath = useCropPath(take.id);
+  if (!cropPath) return <MessageFrame take={take} aspectRatio={VERTICAL_ASPECT_RATIO} />;
+  return (
+    <TakePlayer
+      take={take}
+      version="original"
+      aspectRatio={VERTICAL_ASPECT_RATIO}
+      cropPath={cropPath}
+      playback={playback}
+    />
+  );
+}
+
+export function ReviewPicture({ take, version, stage }: ReviewPictureProps): ReactElement {
+  // One playback serves both versions, so that switching between them keeps the position.
+  const playback = usePlayback();
+  const isLandscape = useIsLandscape();
+  const aspectRatio = version === 'vertical' ? VERTICAL_ASPECT_RATIO : take.width / take.height;
+  // Text does not fit a frame that lies across the screen's orientation.
+  const messageAspectRatio = aspectRatio > 1 === isLandscape ? aspectRatio : null;
+
+  switch (stage) {
+    case 'ready':
+      return (
+        <TakePlayer take={take} version={version} aspectRatio={aspectRatio} playback={playback} />
+      );
+    case 'preview':
+      return <VerticalPreview take={take} playback={playback} />;
+    case 'preparing':
+      return <MessageFrame take={take} aspectRatio={aspectRatio} />;
+    default:
+      return (
+        <MessageFrame take={take} aspectRatio={messageAspectRatio}>
+          <StageMessage stage={stage} take={take} />
+        </MessageFrame>
+      );
+  }
+}

@@ -1,0 +1,57 @@
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Take, TakeVersion } from '@/domain/take/take';
+import { useWorkflows } from '@/features/root/workflows-context';
+import { DeleteTakesDialog } from '@/features/takes/delete-takes-dialog';
+import { spacing } from '@/ui/theme';
+
+import { ActionButton } from './action-button';
+import type { ReviewStage } from './review-stage';
+
+interface SecondaryActionsProps {
+  take: Take;
+  version: TakeVersion;
+  stage: ReviewStage;
+  onDeleted: () => void;
+}
+
+export function SecondaryActions({
+  take,
+  version,
+  stage,
+  onDeleted,
+}: SecondaryActionsProps): ReactElement {
+  const { takeActions } = useWorkflows();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  return (
+    <View style={styles.row}>
+      <ActionButton
+        icon={Share}
+        label="Share"
+        isDisabled={stage !== 'ready'}
+        onPress={() => void takeActions.shareTake(take.id, version)}
+      />
+      <ActionButton
+        icon={Trash}
+        label="Delete"
+        isDisabled={take.status === 'recording'}
+        onPress={() => setIsConfirmingDelete(true)}
+      />
+      {isConfirmingDelete && (
+        <DeleteTakesDialog
+          takes={[take]}
+          onDeleted={onDeleted}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginTop: spacing.sm },
+});

@@ -1,0 +1,46 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Lock from 'lucide-react-native/icons/lock';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ComponentProps, ReactElement } from 'react';
+
+import type { Take } from '@/domain/take/take';
+import { StateMessage } from '@/ui/state-message';
+
+import type { ReviewStage } from './review-stage';
+
+type MessageStage = Exclude<ReviewStage, 'ready' | 'preview' | 'preparing'>;
+
+function getMessage(stage: MessageStage, take: Take): ComponentProps<typeof StateMessage> {
+  switch (stage) {
+    case 'not_made':
+      return {
+        icon: RectangleVertical,
+        title: 'No vertical yet',
+        text: 'Make a 9:16 version that keeps the person in frame.',
+      };
+    case 'blocked':
+      return {
+        icon: Lock,
+        title: 'Follow used today: Pro or tomorrow',
+        text: 'Your horizontal take is safe. You can make its vertical later.',
+      };
+    case 'drive_absent':
+      return {
+        icon: HardDrive,
+        title: 'Connect the drive',
+        text: 'This take is on an external drive. It opens as soon as you plug that in.',
+      };
+    case 'failed':
+      return {
+        icon: TriangleAlert,
+        iconColor: 'warning',
+        title: take.isOriginalReady ? 'The vertical didn’t finish' : 'This take didn’t finish',
+        text: take.errorMessage ?? undefined,
+      };
+  }
+}
+
+export function StageMessage({ stage, take }: { stage: MessageStage; take: Take }): ReactElement {
+  return <StateMessage {...getMessage(stage, take)} textColor="textOnScrim" />;
+}

@@ -1,0 +1,29 @@
+import type { Take } from '@/domain/take/take';
+
+type SavedCopies = Pick<Take, 'photoLibraryId' | 'verticalPath' | 'verticalPhotoLibraryId'>;
+
+function hasUnsavedVertical(take: SavedCopies): boolean {
+  return take.verticalPath !== null && take.verticalPhotoLibraryId === null;
+}
+
+function describeSingleDeletion(take: SavedCopies): string {
+  if (take.photoLibraryId === null) {
+    return 'This is the only copy of the original. It can’t be recovered.';
+  }
+  return hasUnsavedVertical(take)
+    ? 'The original stays in Photos. This is the only copy of the vertical.'
+    : 'Copies in Photos are kept.';
+}
+
+/** Says what deleting `takes` loses for good. */
+export function describeDeletion(takes: SavedCopies[]): string {
+  const [firstTake] = takes;
+  if (firstTake && takes.length === 1) return describeSingleDeletion(firstTake);
+
+  const unsavedCount = takes.filter(
+    (take) => take.photoLibraryId === null || hasUnsavedVertical(take),
+  ).length;
+  return unsavedCount === 0
+    ? 'Copies in Photos are kept.'
+    : `For ${unsavedCount} of them, this is the only copy of the original or the vertical. Copies in Photos are kept.`;
+}

@@ -1,0 +1,25 @@
+import { MODES } from '@/domain/modes/modes';
+import type { Resolution, Take } from '@/domain/take/take';
+import { formatDuration } from '@/domain/text/format-duration';
+
+const RESOLUTION_LABELS: Record<Resolution, string> = {
+  hd: 'HD',
+  '4k': '4K',
+  full_sensor: 'Open Gate',
+};
+
+export function getModeLabel({ mode }: Take): string {
+  return mode === 'imported' ? 'Imported' : MODES[mode].label;
+}
+
+/** Returns a line such as `Follow · 4K 30 · 0:42` or `Photo · 12 MP`. */
+export function describeTake(take: Take): string {
+  const details =
+    take.mode === 'photo'
+      ? [`${Math.max(Math.floor((take.width * take.height) / 1_000_000), 1)} MP`]
+      : [
+          `${RESOLUTION_LABELS[take.resolution]} ${Math.round(take.fps)}`,
+          formatDuration(take.durationSec * 1000),
+        ];
+  return [getModeLabel(take), ...details].join(' · ');
+}
