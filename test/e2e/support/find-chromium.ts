@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  if (CHROMIUM_PATH) {
+    if (!existsSync(CHROMIUM_PATH))
+      throw new Error(`CHROMIUM_PATH=${CHROMIUM_PATH} does not exist`);
+    return CHROMIUM_PATH;
+  }
+  const executablePath = PATH.split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (executablePath) return executablePath;
+  throw new Error(
+    `PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or Chrome, or set CHROMIUM_PATH to its executable.`,
+  );
+}
