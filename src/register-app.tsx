@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, Suspense, use, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { AppProviders } from '@/features/root/app-providers';
 import { loadFonts } from '@/features/root/load-fonts';
@@ -24,13 +24,19 @@ interface AppProps {
   workflowsPromise: Promise<Workflows>;
 }
 
-function App({ services, workflowsPromise }: AppProps): ReactElement {
-  const workflows = use(workflowsPromise);
+function App({ services, workflowsPromise }: AppProps): ReactElement | null {
+  // Suspense is not used here because React delays revealing suspended content by up to 300 ms.
+  const [workflows, setWorkflows] = useState<Workflows | null>(null);
 
   useEffect(() => {
-    SplashScreen.hide();
-  }, []);
+    void workflowsPromise.then(setWorkflows);
+  }, [workflowsPromise]);
 
+  useEffect(() => {
+    if (workflows) SplashScreen.hide();
+  }, [workflows]);
+
+  if (!workflows) return null;
   return (
     <AppProviders services={services} workflows={workflows}>
       <ExpoRoot context={routeContext} />
@@ -42,10 +48,6 @@ function App({ services, workflowsPromise }: AppProps): ReactElement {
 export function registerApp(services: Services): Promise<Workflows> {
   void SplashScreen.preventAutoHideAsync();
   const workflowsPromise = loadApp(services);
-  registerRootComponent(() => (
-    <Suspense>
-      <App services={services} workflowsPromise={workflowsPromise} />
-    </Suspense>
-  ));
+  registerRootComponent(() => <App services={services} workflowsPromise={workflowsPromise} />);
   return workflowsPromise;
 }

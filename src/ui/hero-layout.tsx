@@ -4,21 +4,30 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
 import { FeatureList, type FeatureListItem } from './feature-list';
 import { Illustration } from './illustration';
-import { MAX_CONTROL_FONT_SCALE, spacing } from './theme';
+import { MAX_CONTROL_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from './theme';
 import { useIsLandscape } from './use-is-landscape';
 
 interface HeroLayoutProps {
   title: string;
   text: string;
   features: readonly FeatureListItem[];
+  /** Narrows the illustration so that it clears a sheet's close button. */
+  isInSheet?: boolean;
   /** The actions, which stay visible while the text scrolls. */
   children: ReactNode;
 }
 
-/** The illustration, a headline, a feature list and actions. The illustration takes the spare height. */
-export function HeroLayout({ title, text, features, children }: HeroLayoutProps): ReactElement {
+/** A headline, a feature list and actions, with the illustration in the remaining space. */
+export function HeroLayout({
+  title,
+  text,
+  features,
+  isInSheet = false,
+  children,
+}: HeroLayoutProps): ReactElement {
   const isLandscape = useIsLandscape();
 
+  const illustrationStyle = [styles.illustration, isInSheet && styles.sheetIllustration];
   const description = (
     <View>
       <AppText
@@ -44,7 +53,7 @@ export function HeroLayout({ title, text, features, children }: HeroLayoutProps)
           </ScrollView>
         </View>
         <View style={styles.actionColumn}>
-          <Illustration style={styles.illustration} />
+          <Illustration style={illustrationStyle} />
           {children}
         </View>
       </View>
@@ -54,7 +63,7 @@ export function HeroLayout({ title, text, features, children }: HeroLayoutProps)
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
-        <Illustration style={[styles.illustration, styles.portraitIllustration]} />
+        <Illustration style={[illustrationStyle, styles.portraitIllustration]} />
         {description}
       </ScrollView>
       <View style={styles.footer}>{children}</View>
@@ -70,17 +79,17 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   illustration: { flexGrow: 1, maxHeight: 288 },
-  portraitIllustration: { minHeight: 88, marginBottom: spacing.xl },
+  sheetIllustration: { maxHeight: 240, marginHorizontal: TOUCH_TARGET_SIZE },
+  portraitIllustration: { minHeight: 72, marginBottom: spacing.xl },
   text: { marginTop: spacing.sm, marginBottom: spacing.lg + spacing.xs },
-  footer: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   columns: { flex: 1, flexDirection: 'row-reverse' },
-  descriptionColumn: { flex: 6 },
+  descriptionColumn: { flex: 4 },
   actionColumn: {
-    flex: 5,
+    flex: 3,
     justifyContent: 'center',
     gap: spacing.lg,
     marginLeft: spacing.xl,
-    marginRight: spacing.sm,
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
   },

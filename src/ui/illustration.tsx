@@ -21,8 +21,8 @@ function Scene({ skyFill }: { skyFill: string }): ReactElement {
         <Circle cx={258} cy={42} r={1.2} />
         <Circle cx={306} cy={58} r={1} />
       </G>
-      <Circle cx={92} cy={146} r={38} fill="#FFD9A0" opacity={0.16} />
-      <Circle cx={92} cy={146} r={24} fill="#FFE2AE" />
+      <Circle cx={92} cy={146} r={38} fill="#FFB27A" opacity={0.22} />
+      <Circle cx={92} cy={146} r={24} fill="#FFC98F" />
       <Path
         d="M0 150 34 128 70 156 104 150 134 166 176 142 226 164 268 132 298 146 330 122V242H0Z"
         fill="#8A4568"
@@ -75,7 +75,7 @@ export function Illustration({ width, style }: IllustrationProps): ReactElement 
         </Defs>
         <G clipPath={`url(#${id}wide)`}>
           <Scene skyFill={skyFill} />
-          <Rect width={WIDTH} height={HEIGHT} fill={colors.background} opacity={0.4} />
+          <Rect width={WIDTH} height={HEIGHT} fill="#140A24" opacity={0.4} />
         </G>
         <G clipPath={`url(#${id}vertical)`}>
           <Scene skyFill={skyFill} />

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './icon-button';
 import { colors, radii, spacing } from './theme';
+import { useIsLandscape } from './use-is-landscape';
 
 const SLIDE_TIMING = { duration: 320, easing: Easing.out(Easing.cubic) };
 const CLOSE_DRAG_DISTANCE = 96;
@@ -26,6 +27,7 @@ interface SheetProps {
 export function Sheet({ children, onClose }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
+  const isLandscape = useIsLandscape();
   const offsetY = useSharedValue(height);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -46,21 +48,25 @@ export function Sheet({ children, onClose }: SheetProps): ReactElement {
   });
 
   const safeAreaSpacing = {
-    marginTop: insets.top + spacing.sm,
-    marginLeft: insets.left,
-    marginRight: insets.right,
+    marginTop: insets.top + (isLandscape ? 0 : spacing.sm),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
     paddingBottom: insets.bottom,
   };
 
   return (
     <View onAccessibilityEscape={onClose} style={styles.backdrop}>
-      <Animated.View style={[styles.sheet, safeAreaSpacing, position]}>
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.dragArea}>
-            <IconButton icon={X} label="Close" onPress={onClose} />
-          </View>
-        </GestureDetector>
-        {children}
+      <Animated.View
+        style={[styles.sheet, !isLandscape && styles.rounded, safeAreaSpacing, position]}
+      >
+        <View style={styles.content}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.dragArea}>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+          </GestureDetector>
+          {children}
+        </View>
       </Animated.View>
     </View>
   );
@@ -68,12 +74,9 @@ export function Sheet({ children, onClose }: SheetProps): ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
-  sheet: {
-    flex: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
+  sheet: { flex: 1, backgroundColor: colors.surface },
+  rounded: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  content: { flex: 1 },
   dragArea: {
     position: 'absolute',
     top: 0,

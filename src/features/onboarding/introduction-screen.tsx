@@ -30,7 +30,7 @@ export function IntroductionScreen(): ReactElement {
     <Screen>
       <HeroLayout
         title={'Film wide once.\nGet the vertical too.'}
-        text="Everything happens on your phone. No account, no uploads."
+        text={'Everything happens on your phone.\nNo account, no uploads.'}
         features={PERMISSION_REASONS}
       >
         <Button

@@ -40,6 +40,7 @@ export function ProSheet({ onClose }: { onClose: () => void }): ReactElement {
     <Sheet onClose={onClose}>
       {isPro ? (
         <HeroLayout
+          isInSheet
           title={isNewlyUnlocked ? SUCCESS_TITLE : 'You have Pro.'}
           text={
             source === 'family'
@@ -52,6 +53,7 @@ export function ProSheet({ onClose }: { onClose: () => void }): ReactElement {
         </HeroLayout>
       ) : (
         <HeroLayout
+          isInSheet
           title="Pro. Yours for good."
           text={
             purchases.supportsFamilySharing

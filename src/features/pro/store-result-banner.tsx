@@ -16,7 +16,7 @@ const BANNERS: Record<StoreResult | 'slow', ComponentProps<typeof Banner>> = {
   pending: {
     tone: 'info',
     icon: Clock,
-    message: 'Waiting for approval. Pro unlocks as soon as it comes.',
+    message: 'Waiting for approval; Pro unlocks then',
   },
   nothing_to_restore: {
     tone: 'info',

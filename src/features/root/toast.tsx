@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
+import { useIsLandscape } from '@/ui/use-is-landscape';
 import type { Notice } from '@/workflows/notices/notices';
 
 /** Clears a screen's header with the control under it, and the camera's monitor and timer. */
@@ -27,6 +28,7 @@ interface ToastProps {
 export function Toast({ notice, position, onDismiss }: ToastProps): ReactElement {
   const { tone, message, action } = notice;
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const isMotionReduced = useReducedMotion();
   useAnnouncement(message);
 
@@ -38,7 +40,11 @@ export function Toast({ notice, position, onDismiss }: ToastProps): ReactElement
       onDismiss={onDismiss}
       // Paper follows Reduce Motion only under its default theme.
       theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
-      wrapperStyle={[styles.wrapper, position === 'top' && { top: insets.top + TOP_OFFSET }]}
+      wrapperStyle={[
+        styles.wrapper,
+        isLandscape && styles.landscapeWrapper,
+        position === 'top' && { top: insets.top + TOP_OFFSET },
+      ]}
       style={styles.toast}
       contentStyle={styles.content}
     >
@@ -70,7 +76,8 @@ export function Toast({ notice, position, onDismiss }: ToastProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  wrapper: { maxWidth: 440, alignSelf: 'center', paddingHorizontal: spacing.sm },
+  wrapper: { alignSelf: 'center', justifyContent: 'flex-start', paddingHorizontal: spacing.sm },
+  landscapeWrapper: { maxWidth: 400 },
   toast: { marginBottom: spacing.md, borderRadius: radii.overlay },
   content: { marginVertical: 0 },
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -1,0 +1,68 @@
+import { act, screen } from 'expo-router/testing-library';
+import { createStore, useStore } from 'zustand';
+
+import { getTake } from '@/store/takes';
+import type { CameraPreviewViewProps } from '@capture-engine/contract';
+
+import { createFakeServices } from '../fakes/create-fake-services';
+import { FakeCameraPreview } from '../fakes/fake-views';
+import { advanceTime } from '../support/advance-time';
+import { pressButton } from '../support/press-button';
+import { renderApp } from '../support/render-app';
+
+async function renderAppWithFaultyPreview() {
+  const shouldThrow = createStore(() => false);
+  function CameraPreview(props: CameraPreviewViewProps) {
+    if (useStore(shouldThrow)) throw new Error('Simulated render failure');
+    return <FakeCameraPreview {...props} />;
+  }
+
+  async function throwInPreviewOnce() {
+    // React logs the error that the boundary catches.
+    jest.mocked(console.error).mockImplementationOnce(() => undefined);
+    await act(() => shouldThrow.setState(true));
+    shouldThrow.setState(false);
+  }
+
+  const app = await renderApp({ services: { ...createFakeServices(), CameraPreview } });
+  return { ...app, throwInPreviewOnce };
+}
+
+describe('a screen that throws', () => {
+  it('returns after "Try again"', async () => {
+    const { throwInPreviewOnce } = await renderAppWithFaultyPreview();
+    await throwInPreviewOnce();
+
+    await pressButton('Try again');
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
+  });
+
+  it('is recorded in the diagnostics log', async () => {
+    const { throwInPreviewOnce, workflows } = await renderAppWithFaultyPreview();
+
+    await throwInPreviewOnce();
+
+    expect(workflows.diagnosticsLog.getEntries().errors).toMatchObject([
+      { message: 'Simulated render failure' },
+    ]);
+  });
+
+  it('keeps recording until "Stop recording" is pressed in the recovery view', async () => {
+    const { throwInPreviewOnce, workflows } = await renderAppWithFaultyPreview();
+    await pressButton('Record');
+    await advanceTime(2000);
+    const takeId = workflows.recorder.state.getState().takeId!;
+
+    await throwInPreviewOnce();
+    await advanceTime(5000);
+    expect(screen.getByText('Your take is still recording.')).toBeOnTheScreen();
+    await pressButton('Stop recording');
+    await advanceTime(3000);
+
+    const take = getTake(workflows.store, takeId);
+    expect(take?.status).toBe('ready');
+    expect(take?.durationSec).toBeCloseTo(7, 0);
+  });
+});
