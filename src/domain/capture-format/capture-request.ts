@@ -4,10 +4,28 @@ import type { LensPreference } from './select-nearest-candidate';
 import type { Settings } from '../settings/settings';
 import type { CaptureMode } from '../take/take';
 
+/** The settings that affect a `CaptureFormat`. */
+export const FORMAT_SETTING_KEYS = [
+  'mode',
+  'resolution',
+  'fps',
+  'codec',
+  'stabilization',
+  'colorProfile',
+  'isOpenGate',
+  'photoFileType',
+  'isHighResolutionPhoto',
+  'isRawPhoto',
+  'slowmoFps',
+  'slowmoAudio',
+  'destination',
+  'audioInputId',
+] as const;
+
 /** Everything that decides a `CaptureFormat`. */
 export interface CaptureRequest {
   mode: CaptureMode;
-  settings: Settings;
+  settings: Pick<Settings, (typeof FORMAT_SETTING_KEYS)[number]>;
   capabilities: CameraCapabilities;
   isPro: boolean;
   lensPreference: LensPreference;

@@ -22,6 +22,7 @@ import { SoundBadge } from './status/sound-badge';
 import { StartingCover } from './status/starting-cover';
 import { StorageHint } from './status/storage-hint';
 import { UprightHint } from './status/upright-hint';
+import { FocusReticle } from './viewfinder/focus-reticle';
 import { Viewfinder } from './viewfinder/viewfinder';
 import { useWorkflows } from '../root/workflows-context';
 import { TrackingHint } from '../tracking/tracking-hint';
@@ -51,6 +52,7 @@ export function CameraScreen({
       {isVisible && <StatusBar hidden style="light" />}
       <Viewfinder>
         <TrackingOverlay />
+        <FocusReticle />
         <StartingCover />
         <CameraStatusMessage />
       </Viewfinder>
@@ -62,7 +64,7 @@ export function CameraScreen({
           </WhileIdle>
           <SoundBadge />
         </CameraRegion>
-        <CameraRegion name="content" align="bottom">
+        <CameraRegion name="centeredContent" align="bottom">
           <TrackingHint />
           <WhileIdle>
             <UprightHint />
@@ -80,7 +82,7 @@ export function CameraScreen({
         <LibraryButton onPress={onOpenLibrary} />
         <LastTakeButton onPress={onOpenTake} />
       </WhileIdle>
-      <CameraRegion name="content" align="top">
+      <CameraRegion name="centeredContent" align="top">
         <RecordingTimer />
       </CameraRegion>
       <RecordButton />

@@ -1,6 +1,8 @@
+import { FORMAT_SETTING_KEYS } from '@/domain/capture-format/capture-request';
 import { clampNumber } from '@/domain/clamp-number';
+import type { AppStore } from '@/store/app-store';
 import { addEntitlementListener } from '@/store/entitlement';
-import { addSettingsListener } from '@/store/settings';
+import { addSettingsListener, getSettings } from '@/store/settings';
 import type { CameraControls, Subscription } from '@capture-engine/contract';
 
 import type { CameraSessionDependencies } from './camera-session-dependencies';
@@ -59,6 +61,16 @@ function observeCameraEvents(
   });
 }
 
+/** Resolving a format ranks thousands of candidates, so other settings must not cause it. */
+function addFormatSettingsListener(store: AppStore, listener: () => void): void {
+  let previousSettings = getSettings(store);
+  addSettingsListener(store, (settings) => {
+    const hasChanged = FORMAT_SETTING_KEYS.some((key) => settings[key] !== previousSettings[key]);
+    previousSettings = settings;
+    if (hasChanged) listener();
+  });
+}
+
 export function createCameraSession(dependencies: CameraSessionDependencies): CameraSession {
   const { services, store, permissions } = dependencies;
   const state = createCameraSessionStore();
@@ -69,7 +81,7 @@ export function createCameraSession(dependencies: CameraSessionDependencies): Ca
   holdDisplayWhileInUse(state, dependencies);
   observeCameraEvents(state, dependencies);
 
-  addSettingsListener(store, configureCamera);
+  addFormatSettingsListener(store, configureCamera);
   addEntitlementListener(store, configureCamera);
   permissions.state.subscribe(configureCamera);
   services.appState.addForegroundListener((isInForeground) => {

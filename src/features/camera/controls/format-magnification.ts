@@ -1,4 +1,5 @@
-/** Formats a magnification to one decimal, as cameras do: `.5`, `1`, `2.4`. */
+/** Formats a magnification in at most three characters, as cameras do: `.5`, `1`, `2.4`, `13`. */
 export function formatMagnification(magnification: number): string {
-  return String(Math.round(magnification * 10) / 10).replace(/^0/, '');
+  const rounded = Number(magnification.toFixed(magnification < 10 ? 1 : 0));
+  return String(rounded).replace(/^0/, '');
 }

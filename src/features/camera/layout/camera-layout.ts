@@ -39,8 +39,10 @@ export interface CameraRegions {
   teleprompter: Rect;
   /** Covers the controls nearest to the bottom of the picture. */
   dial: Rect;
-  /** The area that no fixed control covers. Badges, the timer and hints align to its edges. */
+  /** The area that no fixed control covers. Badges stack from its top-left corner. */
   content: Rect;
+  /** The part of `content` that is centered on the mode chips, for the timer and hints. */
+  centeredContent: Rect;
 }
 
 export interface CameraLayout {

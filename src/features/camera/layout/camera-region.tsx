@@ -6,7 +6,7 @@ import { GAP } from './layout-metrics';
 import { doRectsOverlap } from './rect';
 import { useCameraLayout } from './use-camera-layout';
 
-/** Whether the enclosing `CameraRegion` overlaps the picture. */
+/** Whether the enclosing `CameraRegion` lies directly on the picture. */
 export const IsOverPictureContext = createContext(true);
 
 interface CameraRegionProps {
@@ -23,11 +23,13 @@ export function CameraRegion({
   children,
 }: CameraRegionProps): ReactElement {
   const { regions } = useCameraLayout();
+  const rect = regions[name];
+  const isOverPicture =
+    doRectsOverlap(rect, regions.preview) && !doRectsOverlap(rect, regions.controlsBackdrop);
+
   return (
-    <View style={[styles.region, regions[name], alignments[align]]}>
-      <IsOverPictureContext value={doRectsOverlap(regions[name], regions.preview)}>
-        {children}
-      </IsOverPictureContext>
+    <View style={[styles.region, rect, alignments[align]]}>
+      <IsOverPictureContext value={isOverPicture}>{children}</IsOverPictureContext>
     </View>
   );
 }

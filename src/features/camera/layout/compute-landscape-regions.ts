@@ -1,6 +1,6 @@
 import { clampNumber } from '@/domain/clamp-number';
 
-import type { CameraLayoutInput, CameraRegions } from './camera-layout';
+import type { CameraLayoutInput, CameraRegions, Rect } from './camera-layout';
 import {
   BUTTON_SIZE,
   DIAL_HEIGHT,
@@ -22,24 +22,56 @@ const LAST_TAKE_BUTTON_OFFSET = 120;
 const MAX_TELEPROMPTER_WIDTH = 300;
 const MAX_DIAL_WIDTH = 520;
 
-/** Lays out a landscape screen as if its lens side were on the left. */
-export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions {
-  const { screen, insets, lensSide } = input;
+interface Columns {
+  toolsLeft: number;
+  toolsRight: number;
+  recordLeft: number;
+  recordRight: number;
+  preview: Rect;
+}
+
+/** Divides the width between the tool buttons, the picture and the record button. */
+function computeColumns({
+  screen,
+  insets,
+  lensSide,
+  frameAspectRatio,
+}: CameraLayoutInput): Columns {
   const lensInset = insets[lensSide];
   const oppositeInset = insets[lensSide === 'left' ? 'right' : 'left'];
-
   // An inset as wide as the tool column belongs to a Dynamic Island, which the tools flank.
   const toolsLeft = lensInset >= TOOL_COLUMN_WIDTH ? 0 : lensInset;
-  const toolsRight = Math.max(toolsLeft + TOOL_COLUMN_WIDTH, lensInset);
   // iOS repeats the cutout's inset on the opposite edge, where nothing covers the screen.
   const recordRight = screen.width - (oppositeInset === lensInset ? 0 : oppositeInset);
-  const recordLeft = recordRight - RECORD_COLUMN_WIDTH;
-  const toolsX = (toolsLeft + toolsRight) / 2;
-  const recordX = (recordLeft + recordRight) / 2;
-  const middleY = screen.height / 2;
 
-  const previewSize = fitSize(screen, input.frameAspectRatio);
-  const centeredPreviewLeft = (lensInset + recordLeft - previewSize.width) / 2;
+  function fitPicture(aspectRatio: number): Rect {
+    const size = fitSize(screen, aspectRatio);
+    const centeredLeft = (lensInset + recordRight - RECORD_COLUMN_WIDTH - size.width) / 2;
+    const left = clampNumber(centeredLeft, 0, screen.width - size.width);
+    return { ...size, left, top: (screen.height - size.height) / 2 };
+  }
+
+  // The columns reach a 16:9 picture in every format, so that no control moves with the format.
+  const widePicture = fitPicture(16 / 9);
+  const wideRight = Math.round(widePicture.left + widePicture.width);
+  return {
+    toolsLeft,
+    toolsRight: Math.max(toolsLeft + TOOL_COLUMN_WIDTH, lensInset, Math.round(widePicture.left)),
+    recordLeft: Math.min(recordRight - RECORD_COLUMN_WIDTH, wideRight),
+    recordRight,
+    preview: fitPicture(frameAspectRatio),
+  };
+}
+
+/** Lays out a landscape screen as if its lens side were on the left. */
+export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions {
+  const { screen, insets, isTeleprompterVisible } = input;
+  const { toolsLeft, toolsRight, recordLeft, recordRight, preview } = computeColumns(input);
+  const middleY = screen.height / 2;
+  const createToolRect = (offsetY: number): Rect =>
+    createCenteredSquare((toolsLeft + toolsRight) / 2, middleY + offsetY, BUTTON_SIZE);
+  const createRecordColumnRect = (offsetY: number, size: number): Rect =>
+    createCenteredSquare((recordLeft + recordRight) / 2, middleY + offsetY, size);
 
   const left = toolsRight + GAP;
   const right = recordLeft - GAP;
@@ -49,31 +81,24 @@ export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions
   const chipsTop = bottom - BUTTON_SIZE;
   const lensSwitcherLeft = right - BUTTON_SIZE;
   const teleprompterRight = left + Math.min(MAX_TELEPROMPTER_WIDTH, (right - left) * 0.55);
-  const contentLeft = input.isTeleprompterVisible ? teleprompterRight + GAP : left;
+  const contentLeft = isTeleprompterVisible ? teleprompterRight + GAP : left;
   const contentTop = monitorBottom + GAP;
   const contentBottom = chipsTop - GAP;
   const lensSwitcherReach = Math.min(middleY - contentTop, contentBottom - middleY);
   const dialMargin = Math.max(right - left - MAX_DIAL_WIDTH, 0) / 2;
+  const contentEdges = { right: lensSwitcherLeft - GAP, top: contentTop, bottom: contentBottom };
 
   return {
-    preview: {
-      ...previewSize,
-      left: clampNumber(centeredPreviewLeft, 0, screen.width - previewSize.width),
-      top: middleY - previewSize.height / 2,
-    },
+    preview,
     controlsBackdrop: { left: 0, top: 0, width: 0, height: 0 },
-    recordButton: createCenteredSquare(recordX, middleY, RECORD_BUTTON_SIZE),
-    lastTakeButton: createCenteredSquare(
-      recordX,
-      middleY + LAST_TAKE_BUTTON_OFFSET,
-      LAST_TAKE_BUTTON_SIZE,
-    ),
-    libraryButton: createCenteredSquare(recordX, middleY - LIBRARY_BUTTON_OFFSET, BUTTON_SIZE),
-    flipButton: createCenteredSquare(recordX, middleY - FLIP_BUTTON_OFFSET, BUTTON_SIZE),
-    settingsButton: createCenteredSquare(toolsX, middleY - OUTER_TOOL_OFFSET, BUTTON_SIZE),
-    scopesButton: createCenteredSquare(toolsX, middleY - INNER_TOOL_OFFSET, BUTTON_SIZE),
-    teleprompterButton: createCenteredSquare(toolsX, middleY + INNER_TOOL_OFFSET, BUTTON_SIZE),
-    selfTimerButton: createCenteredSquare(toolsX, middleY + OUTER_TOOL_OFFSET, BUTTON_SIZE),
+    recordButton: createRecordColumnRect(0, RECORD_BUTTON_SIZE),
+    lastTakeButton: createRecordColumnRect(LAST_TAKE_BUTTON_OFFSET, LAST_TAKE_BUTTON_SIZE),
+    libraryButton: createRecordColumnRect(-LIBRARY_BUTTON_OFFSET, BUTTON_SIZE),
+    flipButton: createRecordColumnRect(-FLIP_BUTTON_OFFSET, BUTTON_SIZE),
+    settingsButton: createToolRect(-OUTER_TOOL_OFFSET),
+    scopesButton: createToolRect(-INNER_TOOL_OFFSET),
+    teleprompterButton: createToolRect(INNER_TOOL_OFFSET),
+    selfTimerButton: createToolRect(OUTER_TOOL_OFFSET),
     lensSwitcher: createRect({
       left: lensSwitcherLeft,
       right,
@@ -89,11 +114,10 @@ export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions
       top: bottom - DIAL_HEIGHT,
       bottom,
     }),
-    content: createRect({
-      left: contentLeft,
-      right: lensSwitcherLeft - GAP,
-      top: contentTop,
-      bottom: contentBottom,
+    content: createRect({ ...contentEdges, left: contentLeft }),
+    centeredContent: createRect({
+      ...contentEdges,
+      left: Math.max(contentLeft, left + BUTTON_SIZE + GAP),
     }),
   };
 }

@@ -62,6 +62,7 @@ export function computePortraitRegions(input: CameraLayoutInput): CameraRegions 
   const monitorTop = isTeleprompterVisible ? toolsTop - GAP - monitorHeight : top;
   const contentTop = top + (isTeleprompterVisible ? TELEPROMPTER_HEIGHT : monitorHeight) + GAP;
   const contentBottom = (isTeleprompterVisible ? monitorTop : toolsTop) - GAP;
+  const content = createRow(contentTop, contentBottom - contentTop);
 
   return {
     preview,
@@ -84,6 +85,7 @@ export function computePortraitRegions(input: CameraLayoutInput): CameraRegions 
     monitor: createRow(monitorTop, monitorHeight),
     teleprompter: createRow(top, TELEPROMPTER_HEIGHT),
     dial: createRow(chipsTop - GAP - DIAL_HEIGHT, DIAL_HEIGHT),
-    content: createRow(contentTop, contentBottom - contentTop),
+    content,
+    centeredContent: content,
   };
 }

@@ -9,22 +9,19 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useWorkflows } from '@/features/root/workflows-context';
 import { colors, radii } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
 
 import { createCenteredSquare } from '../layout/rect';
 import { useCameraLayout } from '../layout/use-camera-layout';
 import { useCameraState, useIsPreviewMirrored } from '../use-camera-state';
 
-const SIZE = 64;
+export const RETICLE_SIZE = 64;
 const INITIAL_SCALE = 1.4;
 const RESTING_OPACITY = 0.4;
 const DIM_DELAY_MS = 1200;
 
-/** Marks the tapped point for as long as the camera meters on it. Tapping the mark releases it. */
+/** Marks the tapped point for as long as the camera meters on it. */
 export function FocusReticle(): ReactElement | null {
-  const { cameraSession } = useWorkflows();
   const { preview } = useCameraLayout().regions;
   const isMirrored = useIsPreviewMirrored();
   const focusPoint = useCameraState(({ controls }) => controls.focusPoint);
@@ -45,24 +42,18 @@ export function FocusReticle(): ReactElement | null {
 
   if (!focusPoint) return null;
   const centerX = (isMirrored ? 1 - focusPoint.x : focusPoint.x) * preview.width;
-  const rect = createCenteredSquare(centerX, focusPoint.y * preview.height, SIZE);
+  const rect = createCenteredSquare(centerX, focusPoint.y * preview.height, RETICLE_SIZE);
   return (
-    <Animated.View style={[styles.position, rect, animatedStyle]}>
-      <Touchable
-        aria-label="Reset focus"
-        onPress={() => cameraSession.updateControls({ focusPoint: null })}
-        style={styles.frame}
-      >
-        <View style={styles.dot} />
-      </Touchable>
+    <Animated.View style={[styles.frame, rect, animatedStyle]}>
+      <View style={styles.dot} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  position: { position: 'absolute' },
   frame: {
-    flex: 1,
+    position: 'absolute',
+    pointerEvents: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.small,

@@ -12,6 +12,7 @@ import { useIsTrackingActive } from '@/features/tracking/use-is-tracking-active'
 import { useServices } from '@/services/services-context';
 import type { NormalizedPoint } from '@capture-engine/contract';
 
+import { RETICLE_SIZE } from './focus-reticle';
 import { useCameraLayout } from '../layout/use-camera-layout';
 import { useIsPreviewMirrored } from '../use-camera-state';
 
@@ -28,11 +29,21 @@ export function useViewfinderGesture(): ComposedGesture {
     return { x: isMirrored ? 1 - x : x, y: clampNumber(touch.y / preview.height, 0, 1) };
   }
 
+  /** A tap inside the reticle returns to metering the whole scene. */
+  function toggleFocusPoint(point: NormalizedPoint): void {
+    const { focusPoint } = cameraSession.state.getState().controls;
+    const isInsideReticle =
+      focusPoint !== null &&
+      Math.abs(point.x - focusPoint.x) * preview.width < RETICLE_SIZE / 2 &&
+      Math.abs(point.y - focusPoint.y) * preview.height < RETICLE_SIZE / 2;
+    cameraSession.updateControls({ focusPoint: isInsideReticle ? null : point });
+  }
+
   const focusTap = useTapGesture({
     testID: 'focus-tap',
     runOnJS: true,
     maxDistance: 16,
-    onActivate: (touch) => cameraSession.updateControls({ focusPoint: normalizeTouch(touch) }),
+    onActivate: (touch) => toggleFocusPoint(normalizeTouch(touch)),
   });
   const objectHold = useLongPressGesture({
     testID: 'object-hold',

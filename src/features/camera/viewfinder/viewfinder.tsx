@@ -5,7 +5,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '@/services/services-context';
 import { colors } from '@/ui/theme';
 
-import { FocusReticle } from './focus-reticle';
 import { useViewfinderGesture } from './use-viewfinder-gesture';
 import { useCameraLayout } from '../layout/use-camera-layout';
 
@@ -22,7 +21,6 @@ export function Viewfinder({ children }: { children: ReactNode }): ReactElement 
           <CameraPreview source="primary" style={StyleSheet.absoluteFill} />
         </View>
       </GestureDetector>
-      <FocusReticle />
       {children}
     </View>
   );
