@@ -22,7 +22,7 @@ function getMessage(stage: MessageStage, take: Take): ComponentProps<typeof Stat
     case 'blocked':
       return {
         icon: Lock,
-        title: 'Follow used today: Pro or tomorrow',
+        title: 'Follow used today:\nPro or tomorrow',
         text: 'Your horizontal take is safe. You can make its vertical later.',
       };
     case 'drive_absent':

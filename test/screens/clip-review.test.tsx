@@ -1,0 +1,160 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime } from '../support/advance-time';
+import type { LaunchOptions } from '../support/launch-workflows';
+import { pressButton } from '../support/press-button';
+import { readVideo } from '../support/read-media';
+import { FULL_PROCESSING_MS, HALF_RENDER_MS, recordTake } from '../support/record-take';
+import { renderApp } from '../support/render-app';
+
+const DAY_MS = 86_400_000;
+
+async function openNewTake(processingMs = FULL_PROCESSING_MS, options: LaunchOptions = {}) {
+  const app = await renderApp(options);
+  await recordTake(3000, processingMs);
+  await pressButton('Last take');
+  return app;
+}
+
+async function openBlockedTake() {
+  const app = await renderApp();
+  await recordTake(11_000);
+  await recordTake(11_000);
+  await pressButton('Last take');
+  return app;
+}
+
+async function selectVersion(name: string) {
+  await fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime(0);
+}
+
+function getPlayerUri() {
+  return screen.getByTestId('video-player').props.uri as string;
+}
+
+function getSaveVerticalButton() {
+  return screen.getByRole('button', { name: 'Save vertical to Photos' });
+}
+
+it('plays the vertical file of a finished Follow take', async () => {
+  const { services } = await openNewTake();
+
+  expect(readVideo(services, getPlayerUri()).width).toBe(1080);
+});
+
+it('plays the source file after switching to Horizontal', async () => {
+  const { services } = await openNewTake();
+
+  await selectVersion('Horizontal');
+
+  expect(readVideo(services, getPlayerUri()).width).toBe(3840);
+});
+
+it('plays the vertical from the source file while it renders', async () => {
+  const { services } = await openNewTake(HALF_RENDER_MS);
+
+  expect(screen.getByRole('radio', { name: 'Vertical' })).toBeChecked();
+  expect(readVideo(services, getPlayerUri()).width).toBe(3840);
+});
+
+it('shows progress and disables saving while the vertical renders', async () => {
+  await openNewTake(HALF_RENDER_MS);
+
+  expect(screen.getByRole('progressbar', { name: 'Making vertical' })).toBeOnTheScreen();
+  expect(getSaveVerticalButton()).toBeDisabled();
+});
+
+it('offers the vertical again after its render is cancelled', async () => {
+  await openNewTake(HALF_RENDER_MS);
+
+  await pressButton('Cancel vertical');
+  await advanceTime(HALF_RENDER_MS);
+
+  expect(screen.getByRole('button', { name: 'Make vertical' })).toBeOnTheScreen();
+});
+
+it('pauses the player', async () => {
+  await openNewTake();
+
+  await pressButton('Pause');
+
+  expect(screen.getByTestId('video-player')).toHaveProp('isPlaying', false);
+});
+
+it('says so when the file cannot be played', async () => {
+  await openNewTake();
+
+  await fireEvent(screen.getByTestId('video-player'), 'error');
+
+  expect(screen.getByText('Can’t play this take')).toBeOnTheScreen();
+});
+
+it('shows that the vertical is saved', async () => {
+  await openNewTake();
+
+  await pressButton('Save vertical to Photos');
+
+  expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();
+});
+
+it('shares the version on screen', async () => {
+  const { services } = await openNewTake();
+  await selectVersion('Horizontal');
+
+  await pressButton('Share');
+
+  expect(services.sharing.sharedUris).toEqual([getPlayerUri()]);
+});
+
+it('keeps the copy in Photos when the take is deleted', async () => {
+  const { services } = await openNewTake();
+
+  await pressButton('Delete');
+  await pressButton('Delete take');
+
+  expect(screen.queryByRole('button', { name: 'Last take' })).not.toBeOnTheScreen();
+  expect(services.photoLibrary.listAssets()).toHaveLength(1);
+});
+
+it('makes a vertical from a Video take on request', async () => {
+  await openNewTake(FULL_PROCESSING_MS, { settings: { mode: 'video' } });
+
+  await selectVersion('Vertical');
+  await pressButton('Make vertical');
+  await advanceTime(FULL_PROCESSING_MS);
+
+  expect(getSaveVerticalButton()).toBeEnabled();
+});
+
+it('plays no preview of a blocked vertical', async () => {
+  await openBlockedTake();
+
+  expect(screen.queryByTestId('video-player')).not.toBeOnTheScreen();
+});
+
+it('renders a blocked vertical once Pro is owned', async () => {
+  const { services } = await openBlockedTake();
+
+  await act(() => services.purchases.setOwnership('purchase'));
+  await advanceTime(FULL_PROCESSING_MS);
+
+  expect(getSaveVerticalButton()).toBeEnabled();
+});
+
+it('renders a blocked vertical on a tap the next day', async () => {
+  const { services } = await openBlockedTake();
+  services.clock.setTimeMs(services.clock.getTimeMs() + DAY_MS);
+  await advanceTime(30_000);
+
+  await pressButton('Make vertical');
+  await advanceTime(FULL_PROCESSING_MS);
+
+  expect(getSaveVerticalButton()).toBeEnabled();
+});
+
+it('explains a link to a take that does not exist', async () => {
+  await renderApp({ initialUrl: '/takes/unknown' });
+
+  expect(screen.getByText('This take isn’t here')).toBeOnTheScreen();
+});

@@ -1,0 +1,69 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime } from '../support/advance-time';
+import { pressButton } from '../support/press-button';
+import { FULL_PROCESSING_MS, HALF_RENDER_MS, recordTake } from '../support/record-take';
+import { renderApp } from '../support/render-app';
+
+async function openLibraryWithFailedTake() {
+  const { services } = await renderApp();
+  services.mediaProcessor.failNextRender('ERR_PROCESSING_FAILED');
+  await recordTake(3000);
+  await pressButton('Library');
+}
+
+it('leads from the empty state to the camera', async () => {
+  const { view } = await renderApp({ initialUrl: '/library' });
+
+  await pressButton('Open camera');
+
+  expect(view.getPathname()).toBe('/');
+});
+
+it('shows Processing while a vertical renders', async () => {
+  await renderApp();
+  await recordTake(3000, HALF_RENDER_MS);
+
+  await pressButton('Library');
+
+  expect(screen.getByText('Processing')).toBeOnTheScreen();
+});
+
+it('shows Failed after a render fails', async () => {
+  await openLibraryWithFailedTake();
+
+  expect(screen.getByText('Failed')).toBeOnTheScreen();
+});
+
+it('finishes a failed take on Retry', async () => {
+  await openLibraryWithFailedTake();
+
+  await pressButton('Retry');
+  await advanceTime(FULL_PROCESSING_MS);
+
+  expect(screen.getByText('Ready')).toBeOnTheScreen();
+});
+
+it('opens a take in Clip review', async () => {
+  const { view } = await renderApp();
+  await recordTake(3000);
+  await pressButton('Library');
+
+  await pressButton(/^Follow ·/);
+
+  expect(view.getPathname()).toMatch(/^\/takes\//);
+});
+
+it('deletes only the selected takes', async () => {
+  await renderApp();
+  for (let takeIndex = 0; takeIndex < 3; takeIndex++) await recordTake(1000);
+  await pressButton('Library');
+
+  await pressButton('Select');
+  await fireEvent.press(screen.getAllByRole('checkbox')[0]!);
+  await fireEvent.press(screen.getAllByRole('checkbox')[2]!);
+  await pressButton('Delete');
+  await pressButton('Delete takes');
+
+  expect(screen.getByText(/^1 take ·/)).toBeOnTheScreen();
+});
