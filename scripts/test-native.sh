@@ -1,0 +1,18 @@
+#!/usr/bin/env bash
+# Checks the native sources as far as is possible without the phone SDKs. Only ios/Core is compiled
+# and tested; the files that call iOS frameworks are checked for syntax and style alone.
+set -euo pipefail
+cd "$(dirname "$0")/.."
+
+module_directory=modules/capture-engine
+
+echo "Swift: syntax"
+find "$module_directory/ios" -name '*.swift' -print0 |
+  xargs -0 bash scripts/run-swift.sh swiftc -frontend -parse -swift-version 5
+
+echo "Swift: style"
+bash scripts/run-swift.sh swift format lint --strict --parallel --recursive \
+  "$module_directory/Package.swift" "$module_directory/ios" "$module_directory/ios-tests"
+
+echo "Swift: core tests"
+bash scripts/run-swift.sh swift test --package-path "$module_directory"
