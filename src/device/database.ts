@@ -5,7 +5,12 @@ import type { Database, SqlRow } from '@/services/database';
 
 export const database: Database = {
   async openConnection(path) {
-    const connection = await openDatabaseAsync(path, {}, Paths.document.uri);
+    // A cached connection could still be inside the transaction of a failed load.
+    const connection = await openDatabaseAsync(
+      path,
+      { useNewConnection: true },
+      Paths.document.uri,
+    );
     return { executeSql: (sql, parameters) => connection.getAllAsync<SqlRow>(sql, parameters) };
   },
 };

@@ -5,6 +5,8 @@ import type { Gravity, Motion } from '@/services/system';
 import type { Subscription } from '@capture-engine/contract';
 
 const SAMPLE_INTERVAL_MS = 33;
+/** In m/s². */
+const STANDARD_GRAVITY = 9.80665;
 /** The weight of each accelerometer sample; a time constant of about 150 ms. */
 const LOW_PASS_WEIGHT = 0.2;
 
@@ -15,7 +17,7 @@ function addDeviceMotionListener(listener: GravityListener): Subscription {
   DeviceMotion.setUpdateInterval(SAMPLE_INTERVAL_MS);
   return DeviceMotion.addListener(({ acceleration, accelerationIncludingGravity }) => {
     const getComponent = (axis: keyof Gravity): number =>
-      (accelerationIncludingGravity[axis] - (acceleration?.[axis] ?? 0)) / DeviceMotion.Gravity;
+      (accelerationIncludingGravity[axis] - (acceleration?.[axis] ?? 0)) / STANDARD_GRAVITY;
     listener({ x: getComponent('x'), y: getComponent('y'), z: getComponent('z') });
   });
 }

@@ -108,6 +108,9 @@ export function createDescriptorBackend(
       const { untilMs, frameStride } = plan.thinning ?? { untilMs: 0, frameStride: 1 };
       return createVideoFile({
         plan,
+        shots: plan.isVideoPassthrough
+          ? plan.layers.flatMap((layer) => readVideo(layer).shots)
+          : [],
         width: plan.width,
         height: plan.height,
         codec: plan.codec,
