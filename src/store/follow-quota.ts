@@ -1,17 +1,14 @@
-import { useCallback, useSyncExternalStore } from 'react';
 import { useCell } from 'tinybase/ui-react';
 
 import { decideFollowCharge, type FollowChargeDecision } from '@/domain/quota/decide-follow-charge';
 import { formatLocalDate } from '@/domain/quota/format-local-date';
 import type { Take } from '@/domain/take/take';
-import { useServices } from '@/services/services-context';
 
 import type { AppStore } from './app-store';
 import { getEntitlement } from './entitlement';
 import { useAppStore } from './store-context';
 import { getTake, updateTake } from './takes';
-
-const DATE_POLL_INTERVAL_MS = 30_000;
+import { useTodayStartMs } from './use-today-start-ms';
 
 interface FollowRequest {
   take: Take;
@@ -62,23 +59,8 @@ export function refundFollowQuota(store: AppStore, takeId: string): void {
   });
 }
 
-function useLocalDate(): string {
-  const { appState, clock } = useServices();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const interval = setInterval(onChange, DATE_POLL_INTERVAL_MS);
-      const subscription = appState.addForegroundListener(onChange);
-      return () => {
-        clearInterval(interval);
-        subscription.remove();
-      };
-    },
-    [appState],
-  );
-  return useSyncExternalStore(subscribe, () => formatLocalDate(clock.getTimeMs()));
-}
-
 /** Whether today's quota is unused. It does not depend on the entitlement. */
 export function useIsFreeFollowAvailable(): boolean {
-  return useCell('followQuota', useLocalDate(), 'used', useAppStore().library.tables) !== 1;
+  const localDate = formatLocalDate(useTodayStartMs());
+  return useCell('followQuota', localDate, 'used', useAppStore().library.tables) !== 1;
 }

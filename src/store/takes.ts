@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import type { Row } from 'tinybase/store';
-import { useRow, useSortedRowIds } from 'tinybase/ui-react';
+import type { Row, Store } from 'tinybase/store';
+import { useRow, useRowIds } from 'tinybase/ui-react';
 import { useStore } from 'zustand';
 
 import type { Take } from '@/domain/take/take';
@@ -24,17 +24,22 @@ export function getTakeIds(store: AppStore): string[] {
   return store.library.tables.getRowIds('takes');
 }
 
+function sortOldestFirst(tables: Store, takeIds: string[]): string[] {
+  return takeIds
+    .map((id) => ({ id, createdAt: Number(tables.getCell('takes', id, 'createdAt')) }))
+    .sort((first, second) => first.createdAt - second.createdAt)
+    .map(({ id }) => id);
+}
+
 /** Returns the ids of the takes whose field `key` equals `value`, oldest first. */
 export function findTakeIds<Key extends keyof TakeChanges>(
-  { library: { tables } }: AppStore,
+  store: AppStore,
   key: Key,
   value: Take[Key],
 ): string[] {
-  const getCreatedAt = (id: string): number => Number(tables.getCell('takes', id, 'createdAt'));
-  return tables
-    .getRowIds('takes')
-    .filter((id) => tables.getCell('takes', id, key) === value)
-    .sort((firstId, secondId) => getCreatedAt(firstId) - getCreatedAt(secondId));
+  const { tables } = store.library;
+  const takeIds = getTakeIds(store).filter((id) => tables.getCell('takes', id, key) === value);
+  return sortOldestFirst(tables, takeIds);
 }
 
 export function insertTake(store: AppStore, { id, ...cells }: Take): void {
@@ -69,12 +74,13 @@ export function useTake(takeId: string | null): Take | null {
 }
 
 /** Newest first. Empty while the library loads, which avoids sorting again after every row. */
-export function useTakeIds(limit?: number): string[] {
+export function useTakeIds(): string[] {
   const { tables } = useAppStore().library;
-  const loadedTables = useIsLibraryLoaded() ? tables : undefined;
-  return useSortedRowIds('takes', 'createdAt', true, 0, limit, loadedTables);
+  const takeIds = useRowIds('takes', useIsLibraryLoaded() ? tables : undefined);
+  // `createdAt` never changes. TinyBase's useSortedRowIds would sort the table in every render.
+  return useMemo(() => sortOldestFirst(tables, takeIds).reverse(), [tables, takeIds]);
 }
 
 export function useLatestTakeId(): string | null {
-  return useTakeIds(1)[0] ?? null;
+  return useTakeIds()[0] ?? null;
 }

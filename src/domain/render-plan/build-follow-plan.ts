@@ -1,10 +1,10 @@
 import type { ImageSize, RenderPlan } from '@capture-engine/contract';
 
+import { FULL_FRAME, packKeyframes } from './keyframes';
 import { estimateBitRate } from '../capture-format/estimate-bit-rate';
 import { computeCropWidth, computeCropX } from '../crop/crop-geometry';
 import type { CropPath } from '../crop/crop-path';
 import type { Take } from '../take/take';
-import { FULL_FRAME, packKeyframes } from './keyframes';
 
 const STANDARD_SIZE: ImageSize = { width: 1080, height: 1920 };
 const LARGE_SIZE: ImageSize = { width: 1440, height: 2560 };
@@ -41,8 +41,8 @@ function* packCropPath(cropPath: CropPath, cropWidth: number): Generator<void, n
 export function* buildFollowPlan(input: FollowPlanInput): Generator<void, RenderPlan> {
   const { take, sourceUri, cropPath, colorTableUri } = input;
   const size = take.height >= LARGE_SIZE.height ? LARGE_SIZE : STANDARD_SIZE;
-  const codec = take.codec === 'h264' ? 'h264' : 'hevc';
   const isHdr = take.colorProfile === 'hdr10bit';
+  const codec = take.codec === 'h264' && !isHdr ? 'h264' : 'hevc';
   const colorProfile = isHdr ? 'hdr10bit' : 'sdr';
   const cameraBitRate = estimateBitRate({ ...size, fps: take.fps, codec, colorProfile });
   const keyframeValues = yield* packCropPath(cropPath, computeCropWidth(take));

@@ -1,7 +1,7 @@
 import type { RenderPlan } from '@capture-engine/contract';
 
-import type { Take } from '../take/take';
 import { FULL_FRAME, packKeyframes } from './keyframes';
+import type { Take } from '../take/take';
 
 /** Returns the plan that copies the samples of an unfinalized source into a complete file. */
 export function buildRepairPlan(take: Take, sourceUri: string): RenderPlan {

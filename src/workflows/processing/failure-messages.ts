@@ -1,5 +1,6 @@
 import { getErrorCode } from '@/domain/get-error-code';
 import type { Take } from '@/domain/take/take';
+import { formatSize } from '@/domain/text/format-size';
 import type { EngineErrorCode } from '@capture-engine/contract';
 
 export class InsufficientSpaceError extends Error {
@@ -17,15 +18,10 @@ const MESSAGES_BY_CODE: Partial<Record<EngineErrorCode, string>> = {
   ERR_STORAGE_FULL: 'Storage is full. Free up some space, then retry.',
 };
 
-function formatSizeRoundedUp(sizeBytes: number): string {
-  const megabytes = Math.ceil(sizeBytes / 1_000_000);
-  return megabytes < 1000 ? `${megabytes} MB` : `${Math.ceil(megabytes / 100) / 10} GB`;
-}
-
 /** Returns `Take.errorMessage` for an error that ended the take's processing. */
 export function getFailureMessage(error: unknown, take: Take): string {
   if (error instanceof InsufficientSpaceError) {
-    return `Not enough storage. Free up ${formatSizeRoundedUp(error.missingBytes)}, then retry.`;
+    return `Not enough storage. Free up ${formatSize(error.missingBytes)}, then retry.`;
   }
   const code = getErrorCode(error);
   const generalMessage = take.isOriginalReady

@@ -33,7 +33,12 @@ export function createJob(takeId: string): ProcessingJob {
 
 export function findNextStep(store: AppStore, job: ProcessingJob): ProcessingStep | undefined {
   const take = getTake(store, job.takeId);
-  return job.remainingSteps.find((step) => take && step.isNeeded(take));
+  if (!take) return undefined;
+  // The last attempt omits optional steps, in case one of them causes the crashes.
+  const isLastAttempt = take.crashCount >= MAX_CRASH_COUNT - 1;
+  return job.remainingSteps.find(
+    (step) => step.isNeeded(take) && !(isLastAttempt && step.isOptional),
+  );
 }
 
 /** Runs the job's next step, or ends its take's processing when none is left. It never rejects. */

@@ -6,8 +6,6 @@ import { refundFollowQuota } from '@/store/follow-quota';
 import { getTake, type TakeChanges } from '@/store/takes';
 import type { Subscription } from '@capture-engine/contract';
 
-import { createSerialQueue } from '../takes/serial-queue';
-import { readTakeLog } from '../takes/take-logs';
 import { completeProcessing } from './processing-outcomes';
 import { createProcessingQueue } from './processing-queue';
 import {
@@ -16,6 +14,8 @@ import {
   type ProcessingStore,
 } from './processing-state';
 import { watchPowerLimit } from './watch-power-limit';
+import { createSerialQueue } from '../takes/serial-queue';
+import { readTakeLog } from '../takes/take-logs';
 
 /** Turns recorded takes into finished ones. A command resolves when it is saved, and never rejects. */
 export interface Processing {

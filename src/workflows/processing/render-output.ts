@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/domain/get-error-code';
 import { getPlanOutputDurationMs } from '@/domain/render-plan/get-plan-output-duration-ms';
 import { getTakeFilePath, getWorkDirectory } from '@/domain/take/take-paths';
 import type { RenderPlan } from '@capture-engine/contract';
@@ -57,7 +58,8 @@ export async function commitOutput(
   const { width, height, durationMs, sizeBytes } = await mediaProcessor
     .inspectMedia(files.getUri(temporaryPath))
     .catch((error: unknown) => {
-      // The native error code would be reported to the user as a fault of the source.
+      if (getErrorCode(error) === 'ERR_INTERRUPTED') throw error;
+      // Any other error code would be reported to the user as a fault of the source.
       throw new Error(`Output ${temporaryPath} is unreadable: ${String(error)}`);
     });
 

@@ -2,9 +2,9 @@ import type { Take } from '@/domain/take/take';
 import { type TakeChanges, updateTake } from '@/store/takes';
 import type { Subscription } from '@capture-engine/contract';
 
-import { throwIfAborted } from '../takes/time-slicing';
 import type { ProcessingDependencies } from './processing-state';
 import type { ProcessingStep, StepContext } from './processing-step';
+import { throwIfAborted } from '../takes/time-slicing';
 
 interface StepRun extends Pick<StepContext, 'take' | 'results' | 'signal' | 'publishCropPath'> {
   /** Receives the completed fraction of the step's media job. */

@@ -1,7 +1,7 @@
 import type { RecordingStart, Subscription } from '@capture-engine/contract';
 
-import { appendTakeLog, type TakeLogEntry, type TakeLogName } from '../takes/take-logs';
 import type { RecorderDependencies } from './recorder-dependencies';
+import { appendTakeLog, type TakeLogEntry, type TakeLogName } from '../takes/take-logs';
 
 /** Appends the user's actions to the take's directory as they happen, timed from its first frame. */
 export function logTakeEvents(

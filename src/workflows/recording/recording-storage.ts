@@ -4,8 +4,8 @@ import type { Take } from '@/domain/take/take';
 import { updateSettings } from '@/store/settings';
 import type { Subscription } from '@capture-engine/contract';
 
-import { isStorageNearlyFull } from '../storage/storage-monitor';
 import type { RecorderDependencies } from './recorder-dependencies';
+import { isStorageNearlyFull } from '../storage/storage-monitor';
 
 const WARNING_REMAINING_SEC = 60;
 
@@ -41,8 +41,9 @@ export function watchRemainingStorage(
 ): Subscription {
   const bitRate = estimateBitRate(take);
   const unsubscribe = storageMonitor.state.subscribe(({ freeBytes }) => {
-    if (freeBytes === null || computeRemainingSec(freeBytes, bitRate) > WARNING_REMAINING_SEC)
-      return;
+    const remainingSec = computeRemainingSec(freeBytes ?? 0, bitRate);
+    // With nothing left, the recording stops and shows its own message.
+    if (remainingSec === 0 || remainingSec > WARNING_REMAINING_SEC) return;
     unsubscribe();
     notices.showNotice({ tone: 'warning', message: 'Less than a minute of storage left' });
   });

@@ -10,9 +10,9 @@ import { getTakeFilePath } from '@/domain/take/take-paths';
 import { getVerticalPolicy } from '@/domain/take/vertical-policy';
 import { getSettings } from '@/store/settings';
 
+import type { RecorderDependencies } from './recorder-dependencies';
 import { getDestinationBookmark } from '../storage/storage-monitor';
 import { getTakeLogPath } from '../takes/take-logs';
-import type { RecorderDependencies } from './recorder-dependencies';
 
 const FRAGMENT_INTERVAL_SEC = 2;
 /** Frequent flushes would keep a drive from sustaining the data rate of ProRes. */

@@ -5,12 +5,12 @@ import type { AppStore } from '@/store/app-store';
 import { getSettings } from '@/store/settings';
 import { addTakeFieldListener, findTakeIds, getTake } from '@/store/takes';
 
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
-import type { Permissions } from '../permissions/permissions';
 import type { PhotoLibrarySaver } from './photo-library-saver';
 import { createSerialQueue } from './serial-queue';
 import type { TakeRepository } from './take-repository';
+import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
+import type { Notices } from '../notices/notices';
+import type { Permissions } from '../permissions/permissions';
 
 interface AutoSaveDependencies {
   services: Pick<Services, 'storage' | 'appState'>;

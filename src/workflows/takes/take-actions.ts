@@ -4,14 +4,14 @@ import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getTake } from '@/store/takes';
 
+import type { PhotoLibrarySaver } from './photo-library-saver';
+import { resolveTakeUri } from './take-media';
+import type { TakeRepository } from './take-repository';
 import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
 import type { Notices } from '../notices/notices';
 import type { Permissions } from '../permissions/permissions';
 import type { Processing } from '../processing/processing';
 import type { StorageMonitor } from '../storage/storage-monitor';
-import type { PhotoLibrarySaver } from './photo-library-saver';
-import { resolveTakeUri } from './take-media';
-import type { TakeRepository } from './take-repository';
 
 /** What the user does with a take. Only `getTakeUri` rejects; the others show a notice. */
 export interface TakeActions {

@@ -6,9 +6,9 @@ import type { AppStore } from '@/store/app-store';
 import { finishDeletion, type PendingDeletion, startDeletion } from '@/store/pending-deletions';
 import { getTake, insertTake, type TakeChanges, updateTake } from '@/store/takes';
 
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
 import { createSerialQueue } from './serial-queue';
 import { writeManifest } from './take-manifest';
+import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
 
 /** Unless it is `deleted`, the deletion stays pending and recovery repeats it. */
 type DeletionOutcome = 'deleted' | 'drive_unavailable' | 'failed';
