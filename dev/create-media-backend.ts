@@ -18,7 +18,7 @@ async function capturePhoto(feedPlayer: FeedPlayer, view: CameraView): Promise<E
   const painter = createViewPainter();
   await painter.paintView(context, feed, view, tMs);
   await painter.close();
-  const image = await encodeImage(context.canvas);
+  const image = encodeImage(context.canvas);
   await saveDetections(image.bytes, [{ tMs: 0, detections: detectInView(feed, view, tMs) }]);
   return image;
 }

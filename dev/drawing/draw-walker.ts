@@ -1,4 +1,3 @@
-import type { Rgb, Subject } from '../../test/fakes/scenes';
 import {
   type Context,
   fillEllipse,
@@ -7,6 +6,7 @@ import {
   SCENE_WIDTH,
   strokePath,
 } from './shapes';
+import type { Rgb, Subject } from '../../test/fakes/scenes';
 
 // A figure faces right and is 100 units tall, with the origin at the top of its head.
 const FIGURE_HEIGHT = 100;

@@ -6,12 +6,16 @@ import type { EncodedImage } from '../../test/fakes/media/media-backend';
 import { createContext } from '../drawing/shapes';
 
 /** Every photo is JPEG data whatever its extension, as browsers encode neither HEIF nor DNG. */
-export async function encodeImage(canvas: OffscreenCanvas): Promise<EncodedImage> {
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
+export function encodeImage(source: OffscreenCanvas): EncodedImage {
+  const { width, height } = source;
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  canvas.getContext('2d')?.drawImage(source, 0, 0);
+  // Chromium's asynchronous encoders wait for idle time, which takes seconds beside a live preview.
+  const [, base64 = ''] = canvas.toDataURL('image/jpeg').split(',');
   return {
-    bytes: new Uint8Array(await blob.arrayBuffer()),
-    width: canvas.width,
-    height: canvas.height,
+    bytes: Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
+    width,
+    height,
   };
 }
 
@@ -54,5 +58,5 @@ export async function createThumbnail(
   const scale = Math.min(1, options.maxEdgePixels / Math.max(image.width, image.height));
   const context = createContext(Math.round(image.width * scale), Math.round(image.height * scale));
   context.drawImage(image, 0, 0, context.canvas.width, context.canvas.height);
-  return (await encodeImage(context.canvas)).bytes;
+  return encodeImage(context.canvas).bytes;
 }

@@ -11,6 +11,12 @@ function hashHeader(bytes: Uint8Array): Promise<ArrayBuffer> {
   return crypto.subtle.digest('SHA-256', bytes.slice(0, HEADER_BYTE_COUNT));
 }
 
+function findNearestFrame(frames: DetectionFrame[], tMs: number): DetectionFrame | undefined {
+  const index = frames.findLastIndex((frame) => frame.tMs <= tMs);
+  const [previous, next] = [frames[index], frames[index + 1]];
+  return previous && next && next.tMs - tMs < tMs - previous.tMs ? next : previous;
+}
+
 export async function saveDetections(
   mediaBytes: Uint8Array,
   frames: DetectionFrame[],
@@ -21,5 +27,5 @@ export async function saveDetections(
 /** Nothing is detected in a file with no saved detections. */
 export async function loadDetector(mediaBytes: Uint8Array): Promise<(tMs: number) => Detection[]> {
   const frames = await get<DetectionFrame[]>(await hashHeader(mediaBytes), store);
-  return (tMs) => frames?.findLast((frame) => frame.tMs <= tMs)?.detections ?? [];
+  return (tMs) => findNearestFrame(frames ?? [], tMs)?.detections ?? [];
 }

@@ -1,6 +1,6 @@
+import type { GetObjectUrl } from './object-urls';
 import type { FakeSharing, FakeVideoPicker } from '../../test/fakes/fake-media-exchange';
 import { chooseVideo } from '../media/choose-video';
-import type { GetObjectUrl } from './object-urls';
 
 export function createFileInputPicker(fakePicker: FakeVideoPicker): FakeVideoPicker {
   return {
