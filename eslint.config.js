@@ -29,15 +29,34 @@ const networkImports = [
   { name: 'expo/fetch', message: NETWORK_MESSAGE },
   { name: 'expo-file-system/legacy', message: NETWORK_MESSAGE },
   {
+    name: 'expo-file-system',
+    importNames: ['DownloadTask', 'UploadTask'],
+    message: NETWORK_MESSAGE,
+  },
+  {
     name: 'expo-iap',
     importNames: ['verifyPurchase', 'verifyPurchaseWithProvider', 'kitApi', 'useIAP'],
     message: NETWORK_MESSAGE,
   },
 ];
 const nativeModuleImports = {
-  group: ['@capture-engine/*', '**/modules/capture-engine/**'],
+  group: [
+    '@capture-engine/*',
+    '**/modules/capture-engine/**',
+    'expo-battery',
+    'expo-file-system',
+    'expo-haptics',
+    'expo-iap',
+    'expo-image-picker',
+    'expo-media-library',
+    'expo-screen-orientation',
+    'expo-sensors',
+    'expo-sharing',
+    'expo-sqlite',
+    'expo-video',
+  ],
   allowTypeImports: true,
-  message: 'Only src/device imports values from the native module.',
+  message: 'Only src/device imports values from a native module that Services covers.',
 };
 const frameworkImports = {
   regex: '^(react|react-native|expo)($|[-/])',
@@ -85,13 +104,20 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: '.', from: ['./dev', './test', './bench'] }] },
+        {
+          zones: [
+            ...layerZones,
+            { target: './src/register-app.tsx', from: './src/device' },
+            { target: '.', from: ['./dev', './test', './bench'] },
+          ],
+        },
       ],
       'no-restricted-globals': [
         'error',
         {
           globals: NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
           checkGlobalObject: true,
+          globalObjects: ['global'],
         },
       ],
       'no-restricted-properties': [

@@ -123,7 +123,7 @@ export function combineScenes(...scenes: Scene[]): Scene {
   return (tMs) => scenes.flatMap((scene) => scene(tMs));
 }
 
-export function getFaceBox({ x, y, width, height }: NormalizedRect): NormalizedRect {
+function getFaceBox({ x, y, width, height }: NormalizedRect): NormalizedRect {
   return { x: x + 0.28 * width, y: y + 0.02 * height, width: 0.44 * width, height: 0.15 * height };
 }
 

@@ -1,12 +1,14 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { fireEvent, getMockContext, screen } from 'expo-router/testing-library';
-import { render } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
 import { DeviceMotion, type DeviceMotionMeasurement } from 'expo-sensors';
 import { AppRegistry } from 'react-native';
 
 import { installNativeModules } from './install-native-modules';
 import { advanceTime } from '../support/advance-time';
 
+/** In fake time, which passes quickly while SQLite loads in real time. */
+const LAUNCH_TIMEOUT_MS = 3_600_000;
 const LANDSCAPE_MOTION = { accelerationIncludingGravity: { x: -9.8, y: 0, z: 0 } };
 
 // Only Metro implements `require.context`.
@@ -34,7 +36,9 @@ async function startProductionEntry() {
 it('takes a first launch to a saved horizontal and a rendered vertical on the device services', async () => {
   const { savedAssetUris } = await startProductionEntry();
 
-  await fireEvent.press(await screen.findByLabelText('Continue', {}, { timeout: 600_000 }));
+  await fireEvent.press(
+    await screen.findByLabelText('Continue', {}, { timeout: LAUNCH_TIMEOUT_MS }),
+  );
   await advanceTime(1000);
   await fireEvent.press(screen.getByLabelText('Record'));
   await advanceTime(3000);

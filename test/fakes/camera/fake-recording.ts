@@ -3,7 +3,6 @@ import type {
   DetectionFrame,
   EngineError,
   RecordingOptions,
-  RecordingResult,
   StopReason,
 } from '@capture-engine/contract';
 
