@@ -1,6 +1,7 @@
 import type { CameraConfiguration, ImageSize, Lens } from '@capture-engine/contract';
 
 import type { LensFormat } from './capture-format';
+import { getSensorModeCost } from './get-sensor-mode-cost';
 
 export type StreamOptions = Pick<
   CameraConfiguration,
@@ -23,6 +24,8 @@ export function findCompatibleFormat(
       format.stabilizations.includes(options.stabilization) &&
       (format.supportsMultiCamera || !options.isMultiCamera),
   );
-  const videoFormat = videoFormats.find(({ isBinned }) => !isBinned) ?? videoFormats[0];
+  const [videoFormat] = videoFormats.sort(
+    (first, second) => getSensorModeCost(first) - getSensorModeCost(second),
+  );
   return videoFormat ? { lens, videoFormat } : null;
 }

@@ -44,6 +44,17 @@ describe('video formats', () => {
     );
   });
 
+  it('avoids a ProRes sensor mode for HEVC, in whatever order the lens reports its formats', () => {
+    const lenses = PHONES.pro.capabilities.lenses.map((lens) => ({
+      ...lens,
+      videoFormats: [...lens.videoFormats].reverse(),
+    }));
+
+    const format = resolveFormat({}, { capabilities: { ...PHONES.pro.capabilities, lenses } });
+
+    expect(format?.videoFormat.codecs).not.toContain('prores_hq');
+  });
+
   it('records the full sensor in Open Gate', () => {
     expect(resolveFormat({ isOpenGate: true })?.videoFormat.height).toBe(3024);
   });

@@ -3,6 +3,7 @@ import type { Lens, Stabilization } from '@capture-engine/contract';
 import { NOMINAL_HEIGHTS } from './classify-resolution';
 import type { StreamOptions } from './find-compatible-format';
 import type { FormatCandidate } from './format-candidates';
+import { getSensorModeCost } from './get-sensor-mode-cost';
 import { isProResCodec } from './is-prores-codec';
 
 /** Identifies a lens without its id, which differs in Cinematic. */
@@ -58,7 +59,7 @@ const COST_FUNCTIONS: CostFunction[] = [
   getStabilizationCost,
   ({ secondary }) => Math.abs((secondary?.lens.magnification ?? 1) - 1),
   (candidate, { isMultiCamera }) => Number(candidate.isMultiCamera !== isMultiCamera),
-  ({ videoFormat }) => Number(videoFormat.isBinned),
+  ({ videoFormat }) => getSensorModeCost(videoFormat),
 ];
 
 /** Returns null only when `candidates` is empty. */

@@ -64,7 +64,12 @@ export function TrackingHint(): ReactElement | null {
   return (
     <>
       <StatusFade status="lost" delayMs={0}>
-        <StatusPill icon={UserRoundX} markColor="warning" message={TARGET_LOST_MESSAGE} />
+        <StatusPill
+          icon={UserRoundX}
+          markColor="warning"
+          message={TARGET_LOST_MESSAGE}
+          detail="Tap a ring or hold to choose again"
+        />
       </StatusFade>
       <StatusFade status="searching" delayMs={NOBODY_HINT_DELAY_MS}>
         <StatusPill

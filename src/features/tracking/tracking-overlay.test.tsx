@@ -39,6 +39,9 @@ interface OverlayStyle {
   transform: [{ translateX: number }];
 }
 
+// The declared type is that of the stub which Reanimated exports outside Jest.
+const readAnimatedStyle = getAnimatedStyle as unknown as (element: unknown) => OverlayStyle;
+
 async function renderCamera(scene: Scene) {
   const app = await launchWorkflows({ scene });
   const onRender = jest.fn();
@@ -60,11 +63,11 @@ async function renderCamera(scene: Scene) {
 }
 
 function getStyle(testId: string) {
-  return getAnimatedStyle(screen.getByTestId(testId)) as unknown as OverlayStyle;
+  return readAnimatedStyle(screen.getByTestId(testId));
 }
 
 function getRingStyle(label: string) {
-  return getAnimatedStyle(screen.getByLabelText(label).parent) as unknown as OverlayStyle;
+  return readAnimatedStyle(screen.getByLabelText(label).parent);
 }
 
 it('renders nothing again while people move, enter, leave and are lost', async () => {

@@ -91,6 +91,7 @@ export function createCameraSession(dependencies: CameraSessionDependencies): Ca
     const inputs = ['isVisible', 'isFormatLocked', 'lensPreference', 'reactionClipUri'] as const;
     if (inputs.some((key) => current[key] !== previous[key])) configureCamera();
   });
+  configureCamera();
 
   return {
     ...createLensSelector(state, dependencies),

@@ -8,6 +8,7 @@ import type { CaptureMode } from '@/domain/take/take';
 import { Scrim } from '@/ui/scrim';
 import { TOUCH_TARGET_SIZE } from '@/ui/theme';
 
+import { EdgeFades } from './edge-fades';
 import { ModeChip } from './mode-chip';
 import { CameraRegion } from '../layout/camera-region';
 import { useCameraLayout } from '../layout/use-camera-layout';
@@ -74,6 +75,7 @@ export function ModeChips(): ReactElement | null {
           </View>
         </ScrollView>
       </Surface>
+      {!isLandscape && <EdgeFades />}
     </CameraRegion>
   );
 }

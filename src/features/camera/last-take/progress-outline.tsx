@@ -21,15 +21,19 @@ export function ProgressOutline({
   cornerRadius,
   progress,
 }: ProgressOutlineProps): ReactElement {
+  const inset = STROKE_WIDTH / 2;
   const side = size - STROKE_WIDTH;
-  const radius = cornerRadius - STROKE_WIDTH / 2;
+  const radius = cornerRadius - inset;
   const perimeter = 4 * (side - 2 * radius) + 2 * Math.PI * radius;
 
   return (
-    <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`${-inset} ${-inset} ${size} ${size}`}
+      style={StyleSheet.absoluteFill}
+    >
       <Rect
-        x={STROKE_WIDTH / 2}
-        y={STROKE_WIDTH / 2}
         width={side}
         height={side}
         rx={radius}

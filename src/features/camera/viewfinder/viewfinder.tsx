@@ -5,24 +5,29 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '@/services/services-context';
 import { colors } from '@/ui/theme';
 
-import { useViewfinderGesture } from './use-viewfinder-gesture';
+import { useBackgroundGesture } from './use-background-gesture';
+import { useZoomGesture } from './use-zoom-gesture';
 import { useCameraLayout } from '../layout/use-camera-layout';
 
 /** The whole captured frame. `children` lie over it, and a later child takes a touch first. */
 export function Viewfinder({ children }: { children: ReactNode }): ReactElement {
   const { CameraPreview } = useServices();
   const { preview } = useCameraLayout().regions;
-  const gesture = useViewfinderGesture();
+  const backgroundGesture = useBackgroundGesture();
+  // A ring can cover much of the picture, so a pinch may also start on `children`.
+  const zoomGesture = useZoomGesture();
 
   return (
-    <View testID="viewfinder" style={[styles.viewfinder, preview]}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <CameraPreview source="primary" style={StyleSheet.absoluteFill} />
-        </View>
-      </GestureDetector>
-      {children}
-    </View>
+    <GestureDetector gesture={zoomGesture}>
+      <View testID="viewfinder" style={[styles.viewfinder, preview]}>
+        <GestureDetector gesture={backgroundGesture}>
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
+            <CameraPreview source="primary" style={StyleSheet.absoluteFill} />
+          </View>
+        </GestureDetector>
+        {children}
+      </View>
+    </GestureDetector>
   );
 }
 

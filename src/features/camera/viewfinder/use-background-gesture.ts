@@ -2,7 +2,6 @@ import {
   type ComposedGesture,
   useCompetingGestures,
   useLongPressGesture,
-  usePinchGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
 
@@ -16,8 +15,8 @@ import { RETICLE_SIZE } from './focus-reticle';
 import { useCameraLayout } from '../layout/use-camera-layout';
 import { useIsPreviewMirrored } from '../use-camera-state';
 
-/** On the picture, a tap focuses, a touch and hold follows an object, and a pinch zooms. */
-export function useViewfinderGesture(): ComposedGesture {
+/** Where nothing covers the picture, a tap focuses and a touch and hold follows an object. */
+export function useBackgroundGesture(): ComposedGesture {
   const { haptics } = useServices();
   const { cameraSession, liveTracking } = useWorkflows();
   const { preview } = useCameraLayout().regions;
@@ -54,13 +53,6 @@ export function useViewfinderGesture(): ComposedGesture {
       void liveTracking.selectObject(normalizeTouch(touch));
     },
   });
-  const zoomPinch = usePinchGesture({
-    testID: 'zoom-pinch',
-    runOnJS: true,
-    onUpdate: ({ scaleChange }) => {
-      cameraSession.setZoomFactor(cameraSession.state.getState().controls.zoomFactor * scaleChange);
-    },
-  });
 
-  return useCompetingGestures(zoomPinch, objectHold, focusTap);
+  return useCompetingGestures(objectHold, focusTap);
 }
