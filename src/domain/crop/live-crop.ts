@@ -4,9 +4,9 @@ import type { ImageSize } from '@capture-engine/contract';
 import { computeTargetX } from './compute-target-x';
 import { computeCropWidth } from './crop-geometry';
 import { FRAME_CENTER_X } from './crop-path';
-import { advanceSpring, SPRING_LAG_MS, type SpringState } from './crop-spring';
+import { advanceSpring, applyDeadZone, SPRING_LAG_MS, type SpringState } from './crop-spring';
 
-export interface LiveCrop {
+interface LiveCrop {
   getCenterX(): number;
   /** Moves towards the target's latest observation, or towards the center for null. */
   advance(observation: Observation | null, elapsedMs: number): void;
@@ -26,17 +26,21 @@ export function createLiveCrop(frameSize: ImageSize): LiveCrop {
   function predictTargetX(targetX: number, elapsedMs: number): number {
     const displacement = (targetX - (meanX ?? targetX)) * Math.exp(-elapsedMs / VELOCITY_WINDOW_MS);
     meanX = targetX - displacement;
-    return targetX + (displacement * SPRING_LAG_MS) / VELOCITY_WINDOW_MS;
+    // Movement within the dead zone is swaying or jitter, which a prediction would amplify.
+    return targetX + (applyDeadZone(0, displacement) * SPRING_LAG_MS) / VELOCITY_WINDOW_MS;
   }
 
   return {
     getCenterX: () => spring.centerX,
     advance(observation, elapsedMs) {
-      if (!observation) meanX = null;
-      const targetX = observation
-        ? predictTargetX(computeTargetX(observation, cropWidth), elapsedMs)
-        : FRAME_CENTER_X;
-      spring = advanceSpring(spring, targetX, elapsedMs, cropWidth);
+      let anchorX = FRAME_CENTER_X;
+      if (observation) {
+        const targetX = predictTargetX(computeTargetX(observation, cropWidth), elapsedMs);
+        anchorX = applyDeadZone(spring.centerX, targetX);
+      } else {
+        meanX = null;
+      }
+      spring = advanceSpring(spring, anchorX, elapsedMs, cropWidth);
     },
     resetTargetVelocity() {
       meanX = null;

@@ -3,7 +3,7 @@ import type { DetectionFrame, ImageSize } from '@capture-engine/contract';
 import { createForwardTracker } from './forward-tracker';
 import { identifyPeople, type Person } from './identify-people';
 import { readObservations, type Observation } from './observation';
-import { relinkTracks } from './relink-tracks';
+import { relinkTracks, type TrackedFrame } from './relink-tracks';
 import { sliceTimeRange, type TimeRange } from './time-series';
 
 export interface TakeDetections {
@@ -29,18 +29,18 @@ export interface TakeTracks {
 export function* associateDetections(take: TakeDetections): Generator<void, TakeTracks> {
   const { frameSize } = take;
   const shots = splitIntoShots(take);
-  const frames = yield* selectOrderedFrames(take);
+  const frames = yield* selectOrderedFrames(take.frames);
   const trajectoriesByShot: Observation[][][] = [];
   const objectObservations: Observation[] = [];
   for (const shot of shots) {
     const tracker = createForwardTracker(frameSize);
-    const tracksByFrame = [];
+    const trackedFrames: TrackedFrame[] = [];
     for (const frame of sliceTimeRange(frames, shot)) {
-      tracksByFrame.push({ tMs: frame.tMs, tracks: tracker.update(frame) });
+      trackedFrames.push({ tMs: frame.tMs, tracks: tracker.update(frame) });
       objectObservations.push(...readObservations(frame, 'object').slice(0, 1));
       yield;
     }
-    trajectoriesByShot.push(yield* relinkTracks(tracksByFrame));
+    trajectoriesByShot.push(yield* relinkTracks(trackedFrames, frameSize));
   }
   const people = yield* identifyPeople(trajectoriesByShot);
   return { frameSize, shots, people, objectObservations };
@@ -56,16 +56,21 @@ function splitIntoShots({ cutTimesMs, durationMs }: TakeDetections): TimeRange[]
   }));
 }
 
-/** Discards each frame whose time is outside the take or does not increase. */
-function* selectOrderedFrames(take: TakeDetections): Generator<void, DetectionFrame[]> {
-  const frames: DetectionFrame[] = [];
+/** Discards each frame whose time is invalid or out of order. */
+function* selectOrderedFrames(
+  frames: readonly DetectionFrame[],
+): Generator<void, DetectionFrame[]> {
+  const orderedFrames: DetectionFrame[] = [];
   let previousMs = -Infinity;
-  for (const frame of take.frames) {
-    if (frame.tMs > previousMs && frame.tMs < take.durationMs) {
-      frames.push(frame);
+  for (const [index, frame] of frames.entries()) {
+    const nextMs = frames[index + 1]?.tMs ?? Infinity;
+    // Keeping one time that jumps ahead would discard all the frames that it jumps over.
+    const isAhead = previousMs < nextMs && nextMs < frame.tMs;
+    if (Number.isFinite(frame.tMs) && frame.tMs > previousMs && !isAhead) {
+      orderedFrames.push(frame);
       previousMs = frame.tMs;
     }
     yield;
   }
-  return frames;
+  return orderedFrames;
 }

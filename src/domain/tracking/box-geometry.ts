@@ -12,12 +12,13 @@ export function getArea(box: NormalizedRect): number {
   return box.width * box.height;
 }
 
-export function computeOverlapArea(first: NormalizedRect, second: NormalizedRect): number {
+/** Returns the share of `first` that lies inside `second`. */
+export function computeOverlapFraction(first: NormalizedRect, second: NormalizedRect): number {
   const width =
     Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
   const height =
     Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
-  return width > 0 && height > 0 ? width * height : 0;
+  return width > 0 && height > 0 ? (width * height) / getArea(first) : 0;
 }
 
 /** A fraction of the frame, about one pixel in HD. Smaller sizes make the filters singular. */

@@ -1,17 +1,11 @@
 import type { DetectionFrame, ImageSize } from '@capture-engine/contract';
 
-import { computeMotionCost, measureBox, predictMotion } from './motion-model';
+import { computeLinkCost } from './link-cost';
 import { observePeople } from './observe-people';
 import { solveAssignment } from './solve-assignment';
-import {
-  computeContinuationCost,
-  extendTrack,
-  MAX_TRACK_GAP_MS,
-  startTrack,
-  type Track,
-} from './track';
+import { extendTrack, isTrackActive, startTrack, type Track } from './track';
 
-export interface ForwardTracker {
+interface ForwardTracker {
   /** Takes frames in increasing time, and returns the tracks that have not ended. */
   update(frame: DetectionFrame): Track[];
 }
@@ -23,29 +17,18 @@ export function createForwardTracker(frameSize: ImageSize): ForwardTracker {
   let nextId = 1;
 
   function update(frame: DetectionFrame): Track[] {
-    const candidates = observePeople(frame).map((observation) => ({
-      observation,
-      measurement: measureBox(observation, aspectRatio),
-    }));
-    const predictions = tracks
-      .filter((track) => frame.tMs - track.observation.tMs <= MAX_TRACK_GAP_MS)
-      .map((track) => ({ track, motion: predictMotion(track.motion, frame.tMs) }));
-    const matches = solveAssignment(
-      predictions,
-      candidates,
-      ({ track, motion }, { observation, measurement }) =>
-        computeMotionCost(motion, measurement) +
-        computeContinuationCost(track, frame.tMs, observation.appearance),
-    );
-    const continuedTracks = predictions.map((prediction) => {
-      const match = matches.get(prediction);
-      return match ? extendTrack(prediction.track, match) : prediction.track;
+    const candidates = observePeople(frame).map((person) => startTrack(person, aspectRatio));
+    const activeTracks = tracks.filter((track) => isTrackActive(track, frame.tMs));
+    const candidateByTrack = solveAssignment(activeTracks, candidates, computeLinkCost);
+    const continuedTracks = activeTracks.map((track) => {
+      const candidate = candidateByTrack.get(track);
+      return candidate ? extendTrack(track, candidate) : track;
     });
-    const matchedCandidates = new Set(matches.values());
+    const matchedCandidates = new Set(candidateByTrack.values());
     const newTracks = candidates
       .filter((candidate) => !matchedCandidates.has(candidate))
       .sort((first, second) => first.observation.box.x - second.observation.box.x)
-      .map((candidate) => startTrack(nextId++, candidate));
+      .map((candidate) => ({ ...candidate, id: nextId++ }));
     tracks = continuedTracks.concat(newTracks);
     return tracks;
   }

@@ -11,19 +11,17 @@ export interface MovingEstimate extends Estimate {
   covariance: number;
 }
 
-/** Errors follow a Student's t distribution: limbs and occlusion make outliers common. */
-const DEGREES_OF_FREEDOM = 3;
-
-/** `speedVariance` is the variance that the velocity reaches after many times `decaySec`. */
+/** `typicalSpeed` is the standard deviation of the velocity after many times `decaySec`. */
 export function predictMovingEstimate(
   estimate: MovingEstimate,
   elapsedSec: number,
   decaySec: number,
-  speedVariance: number,
+  typicalSpeed: number,
 ): MovingEstimate {
   // The closed form of an integrated Ornstein-Uhlenbeck process.
   const decay = Math.exp(-elapsedSec / decaySec);
   const travelSec = decaySec * (1 - decay);
+  const speedVariance = typicalSpeed * typicalSpeed;
   const excessVariance = estimate.velocityVariance - speedVariance;
   return {
     value: estimate.value + travelSec * estimate.velocity,
@@ -55,23 +53,25 @@ export function correctMovingEstimate(
   };
 }
 
-/** `drift` is the standard deviation of the change in one second. */
-export function predictEstimate(estimate: Estimate, elapsedSec: number, drift: number): Estimate {
-  return { value: estimate.value, variance: estimate.variance + drift * drift * elapsedSec };
-}
-
-export function correctEstimate(prediction: Estimate, measurement: Estimate): Estimate {
-  const gain = prediction.variance / (prediction.variance + measurement.variance);
+/** `drift` is the standard deviation of the value's change since `estimate`. */
+export function correctEstimate(
+  estimate: Estimate,
+  measurement: Estimate,
+  drift: number,
+): Estimate {
+  const variance = estimate.variance + drift * drift;
+  const gain = variance / (variance + measurement.variance);
   return {
-    value: prediction.value + gain * (measurement.value - prediction.value),
-    variance: (1 - gain) * prediction.variance,
+    value: estimate.value + gain * (measurement.value - estimate.value),
+    variance: (1 - gain) * variance,
   };
 }
 
-/** Returns the negative log-likelihood of `measurement`, in nats, up to a constant. */
-export function computeErrorCost(prediction: Estimate, measurement: Estimate): number {
-  const error = measurement.value - prediction.value;
-  const variance = prediction.variance + measurement.variance;
-  const tailCost = Math.log(1 + (error * error) / (DEGREES_OF_FREEDOM * variance));
-  return (Math.log(variance) + (DEGREES_OF_FREEDOM + 1) * tailCost) / 2;
+/**
+ * Returns the negative log-likelihood of `error`, in nats and up to a constant, under a Student's t
+ * distribution with 3 degrees of freedom: limbs and occlusion make outliers common.
+ */
+export function computeErrorCost(error: number, variance: number): number {
+  const tailFactor = 1 + (error * error) / (3 * variance);
+  return Math.log(Math.sqrt(variance) * tailFactor * tailFactor);
 }

@@ -36,7 +36,7 @@ export interface LiveTrackingFrame {
 
 /** Selections carry the times of the frames given to `update`. */
 export interface LiveTracker {
-  /** Ignores a frame whose time is invalid or repeated, and starts again if time runs backwards. */
+  /** Ignores a frame whose time is invalid or out of order. */
   update(frame: DetectionFrame): LiveTrackingFrame;
   /** Returns the latest frame, with any selection made since. */
   getFrame(): LiveTrackingFrame;
@@ -53,6 +53,8 @@ export interface LiveTracker {
 
 /** A box that is seen only once gets no ring, so that false detections do not flash. */
 const MIN_RING_OBSERVATION_COUNT = 2;
+/** A frame that is older than this is not late: the capture clock has restarted. */
+const MAX_FRAME_DELAY_MS = 1000;
 
 export function createLiveTracker(frameSize: ImageSize): LiveTracker {
   let tracker = createForwardTracker(frameSize);
@@ -86,8 +88,9 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
   }
 
   function update(frame: DetectionFrame): LiveTrackingFrame {
-    if (!Number.isFinite(frame.tMs) || frame.tMs === latestMs) return getFrame();
-    if (getAgeMs(frame) > 0) reset();
+    if (!Number.isFinite(frame.tMs)) return getFrame();
+    if (getAgeMs(frame) > MAX_FRAME_DELAY_MS) reset();
+    if (latestMs !== null && frame.tMs <= latestMs) return getFrame();
     const elapsedMs = -getAgeMs(frame);
     latestMs = frame.tMs;
     tracks = tracker.update(frame);

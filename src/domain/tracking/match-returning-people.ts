@@ -10,11 +10,13 @@ export interface PersonProfile {
 }
 
 /** sRGB levels. The mean appearances of two people usually differ by more than this. */
-export const SAME_PERSON_LEVELS = 30;
+export const SAME_PERSON_LEVELS = 27;
 /** The distance assumed without an appearance, which leaves position and size to decide. */
-const UNKNOWN_APPEARANCE_LEVELS = 18;
-/** The penalty for returning a frame width away, or at e times the height. */
-const DISPLACEMENT_LEVELS = 10;
+const UNKNOWN_APPEARANCE_LEVELS = 12;
+/** The full penalty, for returning a frame width away or at e times the height. */
+const DISPLACEMENT_LEVELS = 15;
+/** Frame widths per second. Someone who appears farther away than this allows is someone else. */
+const MAX_UNSEEN_SPEED = 0.2;
 
 /** Pairs people who arrived with people who left earlier, however long ago. */
 export function matchReturningPeople<Arrival extends PersonProfile, Absent extends PersonProfile>(
@@ -30,11 +32,12 @@ export function matchReturningPeople<Arrival extends PersonProfile, Absent exten
 function computeReturnCost(arrival: PersonProfile, absentPerson: PersonProfile): number {
   const entryBox = arrival.observation.box;
   const exitBox = absentPerson.observation.box;
-  const displacement =
-    Math.abs(getCenterX(entryBox) - getCenterX(exitBox)) +
-    Math.abs(Math.log(entryBox.height / exitBox.height));
+  const offsetX = Math.abs(getCenterX(entryBox) - getCenterX(exitBox));
+  const absenceSec = (arrival.observation.tMs - absentPerson.observation.tMs) / 1000;
+  if (offsetX > exitBox.width + MAX_UNSEEN_SPEED * absenceSec) return Infinity;
+  const displacement = offsetX + Math.abs(Math.log(entryBox.height / exitBox.height));
   const distance =
     computeAppearanceDistance(arrival.appearance, absentPerson.appearance) ??
     UNKNOWN_APPEARANCE_LEVELS;
-  return distance + DISPLACEMENT_LEVELS * displacement - SAME_PERSON_LEVELS;
+  return distance + DISPLACEMENT_LEVELS * Math.min(displacement, 1) - SAME_PERSON_LEVELS;
 }

@@ -6,7 +6,7 @@ import { SAME_PERSON_LEVELS } from './match-returning-people';
 import { createObjectValidator } from './object-validator';
 import type { Observation } from './observation';
 import type { TargetSelection } from './target-selection';
-import { findTimeIndex, sliceTimeRange, type TimeRange } from './time-series';
+import { findTimeIndex, sliceAroundTime, type TimeRange } from './time-series';
 
 // Stabilization scales and shifts the file against the preview. Each tolerance is a difference
 // between the two boxes of one person that is still ordinary, and costs 1.
@@ -15,25 +15,29 @@ const POSITION_TOLERANCE = 0.1;
 const LOG_HEIGHT_TOLERANCE = 0.4;
 const APPEARANCE_TOLERANCE_LEVELS = 20;
 const TIME_TOLERANCE_MS = 500;
-const MAX_SELECTION_COST = 4;
+const MAX_SELECTION_COST = 5;
+/** Replaces the costs of position, size and time for someone who was tapped and then left. */
+const ABSENCE_COST = 2.5;
 
 /** Returns the person whom the user tapped in `shot`, or null when the take never shows them. */
-export function matchPersonSelection(
+export function* matchPersonSelection(
   selection: TargetSelection,
   people: readonly Person[],
   shot: TimeRange,
-): Person | null {
-  const getNearbyCost = (person: Person): number => {
+): Generator<void, Person | null> {
+  const candidates: { person: Person; cost: number }[] = [];
+  for (const person of people) {
     const observation = findSelectedObservation(selection, person.observations, shot);
-    return observation ? computeSelectionCost(selection, observation) : Infinity;
-  };
-  // A person who was tapped before the recording may be out of frame when it starts.
-  const getAppearanceDistance = (person: Person): number =>
-    computeAppearanceDistance(selection.appearance, person.appearance) ?? Infinity;
-  return (
-    findMinimum(people, getNearbyCost, MAX_SELECTION_COST) ??
-    findMinimum(people, getAppearanceDistance, SAME_PERSON_LEVELS)
-  );
+    if (observation)
+      candidates.push({ person, cost: computeSelectionCost(selection, observation) });
+    // A person who was tapped before the recording may be out of frame when it starts.
+    const distance = computeAppearanceDistance(selection.appearance, person.appearance);
+    if (distance !== null && distance < SAME_PERSON_LEVELS) {
+      candidates.push({ person, cost: ABSENCE_COST + distance / APPEARANCE_TOLERANCE_LEVELS });
+    }
+    yield;
+  }
+  return findMinimum(candidates, ({ cost }) => cost, MAX_SELECTION_COST)?.person ?? null;
 }
 
 /** Returns those of `observations` that show the object which the user held in `shot`. */
@@ -72,10 +76,7 @@ function findSelectedObservation(
   shot: TimeRange,
 ): Observation | null {
   const maxOffsetMs = MAX_SELECTION_COST * TIME_TOLERANCE_MS;
-  const nearbyObservations = sliceTimeRange(observations, {
-    startMs: Math.max(selection.tMs - maxOffsetMs, shot.startMs),
-    endMs: Math.min(selection.tMs + maxOffsetMs, shot.endMs),
-  });
+  const nearbyObservations = sliceAroundTime(observations, selection.tMs, maxOffsetMs, shot);
   return findMinimum(nearbyObservations, (observation) =>
     computeSelectionCost(selection, observation),
   );

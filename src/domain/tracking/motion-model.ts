@@ -3,98 +3,132 @@ import {
   computeErrorCost,
   correctEstimate,
   correctMovingEstimate,
-  predictEstimate,
   predictMovingEstimate,
   type Estimate,
   type MovingEstimate,
 } from './kalman-filters';
 import type { Observation } from './observation';
 
-/** A box as the model sees it. Lengths are in frame heights, whatever the aspect ratio. */
-export interface BoxMeasurement {
+/**
+ * A filtered box. Lengths are in frame heights, whatever the aspect ratio. The model runs forwards
+ * or backwards in time, and the velocity is in the direction in which it runs.
+ */
+export interface MotionState {
   tMs: number;
   height: number;
-  centerX: Estimate;
+  centerX: MovingEstimate;
+  /** Where the feet are, which tells a near person from a far one. */
   bottom: Estimate;
   logHeight: Estimate;
   logWidth: Estimate;
 }
 
-export interface MotionState extends BoxMeasurement {
-  centerX: MovingEstimate;
-}
+// The standard deviation of a detector's error, as a fraction of the box's size on that axis.
+const CENTER_NOISE = 0.035;
+const BOTTOM_NOISE = 0.012;
+const HEIGHT_NOISE = 0.02;
+const WIDTH_NOISE = 0.15;
 
-const CENTER_NOISE = 0.025;
-const BOTTOM_NOISE = 0.015;
-const LOG_HEIGHT_NOISE = 0.03;
-const LOG_WIDTH_NOISE = 0.1;
+// The standard deviation of the real change in one second, in the same unit. Feet stay on the
+// floor, people bend, and arms swing.
+const BOTTOM_DRIFT = 0.06;
+const HEIGHT_DRIFT = 0.2;
+const WIDTH_DRIFT = 0.6;
 
-const BOTTOM_DRIFT = 0.05;
-const LOG_HEIGHT_DRIFT = 0.1;
-const LOG_WIDTH_DRIFT = 0.3;
+/** The standard deviation of sideways speed, in body heights per second: a slow walk. */
+const TYPICAL_SPEED = 0.3;
+/** People keep their direction for about one step. */
+const VELOCITY_DECAY_SEC = 0.65;
+/** Body heights per second: a run. */
+const MAX_SPEED = 3;
+/** Frame heights by which a box can shift at once, when a limb or the camera moves. */
+const MAX_JUMP = 0.15;
 
-const TYPICAL_SPEED = 0.35;
-const VELOCITY_DECAY_SEC = 0.75;
-
-export function measureBox(observation: Observation, aspectRatio: number): BoxMeasurement {
+export function startMotion(observation: Observation, aspectRatio: number): MotionState {
   const { tMs, box, noiseScale } = observation;
-  const createEstimate = (value: number, noise: number): Estimate => ({
-    value,
-    variance: (noise * noiseScale) ** 2,
-  });
+  const { height } = box;
+  const width = box.width * aspectRatio;
   return {
     tMs,
-    height: box.height,
-    centerX: createEstimate(getCenterX(box) * aspectRatio, CENTER_NOISE * box.height),
-    bottom: createEstimate(box.y + box.height, BOTTOM_NOISE * box.height),
-    logHeight: createEstimate(Math.log(box.height), LOG_HEIGHT_NOISE),
-    logWidth: createEstimate(Math.log(box.width * aspectRatio), LOG_WIDTH_NOISE),
+    height,
+    centerX: {
+      value: getCenterX(box) * aspectRatio,
+      variance: (noiseScale * CENTER_NOISE * width) ** 2,
+      velocity: 0,
+      velocityVariance: (TYPICAL_SPEED * height) ** 2,
+      covariance: 0,
+    },
+    bottom: { value: box.y + height, variance: (noiseScale * BOTTOM_NOISE * height) ** 2 },
+    logHeight: { value: Math.log(height), variance: (noiseScale * HEIGHT_NOISE) ** 2 },
+    logWidth: { value: Math.log(width), variance: (noiseScale * WIDTH_NOISE) ** 2 },
   };
 }
 
-export function startMotion(measurement: BoxMeasurement): MotionState {
-  const { value, variance } = measurement.centerX;
-  const velocityVariance = (TYPICAL_SPEED * measurement.height) ** 2;
-  return {
-    ...measurement,
-    centerX: { value, variance, velocity: 0, velocityVariance, covariance: 0 },
-  };
-}
-
-export function predictMotion(state: MotionState, tMs: number): MotionState {
-  const elapsedSec = (tMs - state.tMs) / 1000;
-  const speedVariance = (TYPICAL_SPEED * state.height) ** 2;
-  return {
-    tMs,
-    height: state.height,
-    centerX: predictMovingEstimate(state.centerX, elapsedSec, VELOCITY_DECAY_SEC, speedVariance),
-    bottom: predictEstimate(state.bottom, elapsedSec, BOTTOM_DRIFT * state.height),
-    logHeight: predictEstimate(state.logHeight, elapsedSec, LOG_HEIGHT_DRIFT),
-    logWidth: predictEstimate(state.logWidth, elapsedSec, LOG_WIDTH_DRIFT),
-  };
-}
-
-export function correctMotion(prediction: MotionState, measurement: BoxMeasurement): MotionState {
-  const logHeight = correctEstimate(prediction.logHeight, measurement.logHeight);
+/** Advances `state` to `measurement`, which is the state of a single observation. */
+export function updateMotion(state: MotionState, measurement: MotionState): MotionState {
+  const elapsedSec = Math.abs(measurement.tMs - state.tMs) / 1000;
+  const driftScale = Math.sqrt(elapsedSec);
+  const bottomDrift = driftScale * BOTTOM_DRIFT * state.height;
+  const heightDrift = driftScale * HEIGHT_DRIFT;
+  const logHeight = correctEstimate(state.logHeight, measurement.logHeight, heightDrift);
   return {
     tMs: measurement.tMs,
     height: Math.exp(logHeight.value),
-    centerX: correctMovingEstimate(prediction.centerX, measurement.centerX),
-    bottom: correctEstimate(prediction.bottom, measurement.bottom),
+    centerX: correctMovingEstimate(predictCenterX(state, elapsedSec), measurement.centerX),
+    bottom: correctEstimate(state.bottom, measurement.bottom, bottomDrift),
     logHeight,
-    logWidth: correctEstimate(prediction.logWidth, measurement.logWidth),
+    logWidth: correctEstimate(state.logWidth, measurement.logWidth, driftScale * WIDTH_DRIFT),
   };
 }
 
-/** Returns the negative log-likelihood of `measurement`, in nats. */
-export function computeMotionCost(prediction: MotionState, measurement: BoxMeasurement): number {
+/**
+ * Returns the negative log-likelihood, in nats, that `earlier`, which ran forwards, and `later`,
+ * which ran backwards, describe one person. It is infinite when nobody could move that far.
+ */
+export function computeMotionCost(earlier: MotionState, later: MotionState): number {
+  const elapsedSec = (later.tMs - earlier.tMs) / 1000;
+  const height = (earlier.height + later.height) / 2;
+  const distance = Math.abs(later.centerX.value - earlier.centerX.value);
+  if (distance > MAX_JUMP + MAX_SPEED * height * elapsedSec) return Infinity;
+  const driftScale = Math.sqrt(elapsedSec);
   // Converts both position densities to body heights, so that near and far people cost the same.
-  const unitCost = -2 * Math.log(measurement.height);
+  const unitCost = -2 * Math.log(height);
   return (
     unitCost +
-    computeErrorCost(prediction.centerX, measurement.centerX) +
-    computeErrorCost(prediction.bottom, measurement.bottom) +
-    computeErrorCost(prediction.logHeight, measurement.logHeight) +
-    computeErrorCost(prediction.logWidth, measurement.logWidth)
+    computeCenterCost(predictCenterX(earlier, elapsedSec), later.centerX, height) +
+    computeDriftCost(earlier.bottom, later.bottom, driftScale * BOTTOM_DRIFT * height) +
+    computeDriftCost(earlier.logHeight, later.logHeight, driftScale * HEIGHT_DRIFT) +
+    computeDriftCost(earlier.logWidth, later.logWidth, driftScale * WIDTH_DRIFT)
   );
+}
+
+function predictCenterX({ centerX, height }: MotionState, elapsedSec: number): MovingEstimate {
+  return predictMovingEstimate(centerX, elapsedSec, VELOCITY_DECAY_SEC, TYPICAL_SPEED * height);
+}
+
+function computeCenterCost(
+  forward: MovingEstimate,
+  backward: MovingEstimate,
+  height: number,
+): number {
+  const error = forward.value - backward.value;
+  const variance = forward.variance + backward.variance;
+  const positionCost = computeErrorCost(error, variance);
+  const hasMeasuredVelocity = backward.covariance !== 0;
+  if (!hasMeasuredVelocity) return positionCost;
+
+  // The two velocities of one person are opposite. Their sum is scored given the position error,
+  // and relative to what the backward velocity costs for an unrelated person.
+  const covariance = forward.covariance - backward.covariance;
+  const velocityCost = computeErrorCost(
+    forward.velocity + backward.velocity - (covariance * error) / variance,
+    forward.velocityVariance + backward.velocityVariance - (covariance * covariance) / variance,
+  );
+  const unrelatedVariance = (TYPICAL_SPEED * height) ** 2 + backward.velocityVariance;
+  return positionCost + velocityCost - computeErrorCost(backward.velocity, unrelatedVariance);
+}
+
+function computeDriftCost(first: Estimate, second: Estimate, drift: number): number {
+  const variance = first.variance + second.variance + drift * drift;
+  return computeErrorCost(first.value - second.value, variance);
 }

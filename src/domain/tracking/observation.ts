@@ -3,17 +3,24 @@ import type { Detection, DetectionFrame, NormalizedRect } from '@capture-engine/
 import { readAppearance, type Appearance } from './appearance';
 import { clipToFrame } from './box-geometry';
 
-/** A validated sighting of one person or object. */
+/** A validated detection of one person or object. */
 export interface Observation {
   tMs: number;
   box: NormalizedRect;
   face: NormalizedRect | null;
+  /** True when no body was detected, and `box` is derived from `face`. */
+  isEstimated: boolean;
   /** On the detector's own scale, so it is only ever compared with another confidence. */
   confidence: number;
   /** Multiplies the standard deviation of the box's edges; 1 for a clear detection. */
   noiseScale: number;
+  /** The share of `box` that the box of a nearer person covers. */
+  occlusion: number;
   appearance: Appearance | null;
 }
+
+/** The nominal time between two frames of detections. */
+export const DETECTION_INTERVAL_MS = 100;
 
 /** Returns the detections of one kind, clipped to the frame and without the invalid ones. */
 export function readObservations(frame: DetectionFrame, kind: Detection['kind']): Observation[] {
@@ -25,8 +32,10 @@ export function readObservations(frame: DetectionFrame, kind: Detection['kind'])
       tMs: frame.tMs,
       box,
       face: null,
+      isEstimated: false,
       confidence: detection.confidence,
       noiseScale: 1,
+      occlusion: 0,
       appearance: readAppearance(detection.appearance),
     });
   }

@@ -1,20 +1,24 @@
 import type { DetectionFrame, NormalizedRect } from '@capture-engine/contract';
 
-import { clipToFrame, computeOverlapArea, getArea, getCenterX } from './box-geometry';
+import { clipToFrame, computeOverlapFraction, getArea, getCenterX } from './box-geometry';
 import { readObservations, type Observation } from './observation';
 import { solveAssignment } from './solve-assignment';
 
 /** Bounds the work for one frame. In a larger crowd, the smallest boxes are ignored. */
 const MAX_BOX_COUNT = 20;
 /** A box with less than this share of an overlapping box's confidence is a duplicate of it. */
-const DUPLICATE_CONFIDENCE_RATIO = 0.45;
+const DUPLICATE_CONFIDENCE_RATIO = 0.7;
+/** Added to the noise scale of a box whose confidence is nothing beside the frame's highest. */
+const LOW_CONFIDENCE_NOISE_SCALE = 5;
+/** Added to the noise scale of a box inside another, because detectors mix up their edges. */
+const OVERLAP_NOISE_SCALE = 0.7;
 /** The size of a standing adult, in face widths and face heights. */
 const BODY_WIDTH_IN_FACES = 3;
 const BODY_HEIGHT_IN_FACES = 8;
 /** A face box ends at the forehead; the head extends above it by this many face heights. */
 const CROWN_HEIGHT_IN_FACES = 0.4;
-/** A body estimated from a face is much less exact than a detected one. */
-const ESTIMATED_BODY_NOISE_SCALE = 4;
+/** A body estimated from a face is less exact than a detected one. */
+const ESTIMATED_BODY_NOISE_SCALE = 2;
 
 /** Returns one observation for each person: a body with its face, or a face's estimated body. */
 export function observePeople(frame: DetectionFrame): Observation[] {
@@ -22,15 +26,33 @@ export function observePeople(frame: DetectionFrame): Observation[] {
   const faces = keepLargest(readObservations(frame, 'face'));
   const faceByBody = solveAssignment(bodies, faces, computeFaceCost);
   const mergedFaces = new Set(faceByBody.values());
-  const maxConfidence = Math.max(...bodies.map((body) => body.confidence));
   return [
-    ...bodies.map((body) => ({
-      ...body,
-      face: faceByBody.get(body)?.box ?? null,
-      noiseScale: Math.min(maxConfidence / body.confidence, ESTIMATED_BODY_NOISE_SCALE),
-    })),
+    ...bodies.map((body) => describeBody(body, faceByBody.get(body)?.box ?? null, bodies)),
     ...faces.filter((face) => !mergedFaces.has(face)).map(estimateBody),
   ];
+}
+
+function describeBody(
+  body: Observation,
+  face: NormalizedRect | null,
+  bodies: Observation[],
+): Observation {
+  let maxConfidence = body.confidence;
+  let maxOverlap = 0;
+  let occlusion = 0;
+  for (const other of bodies) {
+    if (other === body) continue;
+    const overlap = computeOverlapFraction(body.box, other.box);
+    const isNearer = other.box.y + other.box.height > body.box.y + body.box.height;
+    maxConfidence = Math.max(maxConfidence, other.confidence);
+    maxOverlap = Math.max(maxOverlap, overlap);
+    if (isNearer) occlusion = Math.max(occlusion, overlap);
+  }
+  const noiseScale =
+    1 +
+    LOW_CONFIDENCE_NOISE_SCALE * (1 - body.confidence / maxConfidence) +
+    OVERLAP_NOISE_SCALE * maxOverlap;
+  return { ...body, face, noiseScale, occlusion };
 }
 
 function keepLargest(observations: Observation[]): Observation[] {
@@ -40,7 +62,7 @@ function keepLargest(observations: Observation[]): Observation[] {
 }
 
 function isMostlyInside(inner: NormalizedRect, outer: NormalizedRect): boolean {
-  return computeOverlapArea(inner, outer) > getArea(inner) / 2;
+  return computeOverlapFraction(inner, outer) > 0.5;
 }
 
 function removeDuplicates(bodies: Observation[]): Observation[] {
@@ -75,6 +97,7 @@ function estimateBody(observation: Observation): Observation {
     ...observation,
     box: body ?? face,
     face,
+    isEstimated: true,
     noiseScale: ESTIMATED_BODY_NOISE_SCALE,
     // The colors of a face cannot be compared with those of a body.
     appearance: null,

@@ -36,3 +36,30 @@ export function findFirstInRange<Item extends TimedItem>(
   const item = items[findTimeIndex(items, range.startMs)];
   return item && item.tMs < range.endMs ? item : null;
 }
+
+/** Returns the items that are both within `radiusMs` of `tMs` and inside `bounds`. */
+export function sliceAroundTime<Item extends TimedItem>(
+  items: readonly Item[],
+  tMs: number,
+  radiusMs: number,
+  bounds: TimeRange,
+): Item[] {
+  const range = { startMs: tMs - radiusMs, endMs: tMs + radiusMs };
+  return sliceTimeRange(items, intersectRanges(range, bounds));
+}
+
+/** The result is empty, with `startMs` at or after `endMs`, when the ranges do not overlap. */
+export function intersectRanges(first: TimeRange, second: TimeRange): TimeRange {
+  return {
+    startMs: Math.max(first.startMs, second.startMs),
+    endMs: Math.min(first.endMs, second.endMs),
+  };
+}
+
+/** Returns the one of consecutive `ranges` that contains `tMs`, or else the nearest. */
+export function findRangeAt<Range extends TimeRange>(
+  ranges: readonly Range[],
+  tMs: number,
+): Range | null {
+  return ranges.find((range) => tMs < range.endMs) ?? ranges.at(-1) ?? null;
+}

@@ -1,90 +1,67 @@
-import { blendAppearance, computeAppearanceDistance, type Appearance } from './appearance';
-import {
-  correctMotion,
-  predictMotion,
-  startMotion,
-  type BoxMeasurement,
-  type MotionState,
-} from './motion-model';
+import { blendAppearance, type Appearance } from './appearance';
+import { startMotion, updateMotion, type MotionState } from './motion-model';
 import type { Observation } from './observation';
 
-export interface MeasuredObservation {
-  observation: Observation;
-  measurement: BoxMeasurement;
-}
-
-/** An immutable summary of one person's observations, up to the latest, which it includes. */
-export interface Track extends MeasuredObservation {
+/** An immutable summary of one person's observations, read forwards or backwards in time. */
+export interface Track {
   id: number;
+  /** The time of the observation that was read first. */
   startMs: number;
+  /** The observation that was read last. */
+  observation: Observation;
   observationCount: number;
+  /** The number of clear observations that would carry as much information. */
+  evidence: number;
   motion: MotionState;
+  // Means over a longer time than `motion` remembers, so they outlast a crouch or a crossing.
+  meanBottom: number;
+  meanLogHeight: number;
   appearance: Appearance | null;
 }
 
-/** After this long without an observation, motion says too little and the track ends. */
-export const MAX_TRACK_GAP_MS = 4000;
+/** After this long without an observation, motion says nothing and the track ends. */
+export const MAX_TRACK_GAP_MS = 6000;
+/** A short track is probably false, so each observation earns only this much of that gap. */
+const GAP_PER_OBSERVATION_MS = 500;
 /** False detections rarely last for this many frames. */
 export const CONFIRMATION_COUNT = 5;
-/** The number of observations that a mean appearance remembers: about two strides. */
-const APPEARANCE_WINDOW_COUNT = 20;
+/** The number of clear observations that the means remember: about two strides. */
+const MEAN_WINDOW_COUNT = 20;
 
-const NEW_TRACK_COST = 4;
-const YOUNG_TRACK_COST = 4;
-const GAP_COST = 1;
-const APPEARANCE_NOISE_LEVELS = 12;
-const APPEARANCE_LEVELS_PER_NAT = 3;
-
-export function startTrack(id: number, { observation, measurement }: MeasuredObservation): Track {
+/** The result has the `id` 0, until a tracker keeps it as a track of its own. */
+export function startTrack(observation: Observation, aspectRatio: number): Track {
+  const motion = startMotion(observation, aspectRatio);
   return {
-    id,
+    id: 0,
     startMs: observation.tMs,
-    observationCount: 1,
     observation,
-    measurement,
-    motion: startMotion(measurement),
+    observationCount: 1,
+    evidence: 1 / observation.noiseScale ** 2,
+    motion,
+    meanBottom: motion.bottom.value,
+    meanLogHeight: motion.logHeight.value,
     appearance: observation.appearance,
   };
 }
 
-export function extendTrack(
-  track: Track,
-  { observation, measurement }: MeasuredObservation,
-): Track {
-  const observationCount = track.observationCount + 1;
+/** `next` is the track of a single observation. */
+export function extendTrack(track: Track, next: Track): Track {
+  const evidence = track.evidence + next.evidence;
+  const weight = next.evidence / Math.min(evidence, MEAN_WINDOW_COUNT);
   return {
     id: track.id,
     startMs: track.startMs,
-    observationCount,
-    observation,
-    measurement,
-    motion: correctMotion(predictMotion(track.motion, measurement.tMs), measurement),
-    appearance: updateMeanAppearance(track.appearance, observation, observationCount),
+    observation: next.observation,
+    observationCount: track.observationCount + 1,
+    evidence,
+    motion: updateMotion(track.motion, next.motion),
+    meanBottom: track.meanBottom + weight * (next.meanBottom - track.meanBottom),
+    meanLogHeight: track.meanLogHeight + weight * (next.meanLogHeight - track.meanLogHeight),
+    appearance: blendAppearance(track.appearance, next.appearance, weight),
   };
 }
 
-/** `observationCount` includes `observation`. */
-export function updateMeanAppearance(
-  mean: Appearance | null,
-  observation: Observation,
-  observationCount: number,
-): Appearance | null {
-  const weight = 1 / Math.min(observationCount, APPEARANCE_WINDOW_COUNT);
-  return blendAppearance(mean, observation.appearance, weight);
-}
-
-/**
- * Returns the cost, in nats and apart from motion, of continuing `track` at `tMs` with a person who
- * has `appearance`, relative to starting a new track.
- */
-export function computeContinuationCost(
-  track: Track,
-  tMs: number,
-  appearance: Appearance | null,
-): number {
-  const gapCost = GAP_COST * Math.log(Math.max((tMs - track.observation.tMs) / 100, 1));
-  const distance = computeAppearanceDistance(track.appearance, appearance) ?? 0;
-  const appearanceCost =
-    Math.max(distance - APPEARANCE_NOISE_LEVELS, 0) / APPEARANCE_LEVELS_PER_NAT;
-  return gapCost + appearanceCost + YOUNG_TRACK_COST / track.observationCount - NEW_TRACK_COST;
+export function isTrackActive({ observation, observationCount }: Track, tMs: number): boolean {
+  const maxGapMs = Math.min(observationCount * GAP_PER_OBSERVATION_MS, MAX_TRACK_GAP_MS);
+  return Math.abs(tMs - observation.tMs) <= maxGapMs;
 }

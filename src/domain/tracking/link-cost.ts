@@ -1,0 +1,79 @@
+import { computeAppearanceDistance } from './appearance';
+import { computeOverlapFraction } from './box-geometry';
+import { computeMotionCost } from './motion-model';
+import { DETECTION_INTERVAL_MS, type Observation } from './observation';
+import { MAX_TRACK_GAP_MS, type Track } from './track';
+
+// All costs are in nats.
+
+/** Saved for each established track that a link continues: people seldom appear or vanish. */
+const TRACK_END_COST = 10;
+/** The evidence at which a track is as likely to be a person as a run of false detections. */
+const EVEN_ODDS_EVIDENCE = 7;
+
+/** For each factor of e in the length of a gap. */
+const GAP_COST = 3.25;
+/** Taken off `GAP_COST` for each end of the gap at which a nearer person explains it. */
+const OCCLUSION_DISCOUNT = 0.75;
+
+/** For a difference of one body height in the mean bottom edge or the mean height. */
+const DEPTH_COST = 8.5;
+/** Body heights. A larger difference costs no more, as people do sit down and come closer. */
+const MAX_DEPTH_DIFFERENCE = 0.3;
+
+/** sRGB levels by which one person's appearance varies with pose and background. */
+const APPEARANCE_NOISE_LEVELS = 15;
+const APPEARANCE_COST_PER_LEVEL = 0.5;
+/** For each detection interval, so that a change of exposure does not break an unbroken track. */
+const MAX_APPEARANCE_COST = 10;
+
+/** The motion cost of two boxes that agree well. */
+const SAME_FACE_COST = -8;
+
+/**
+ * Returns the cost of joining two tracks, relative to leaving them apart. `earlier` was read
+ * forwards; `later` was read backwards or is a single observation.
+ */
+export function computeLinkCost(earlier: Track, later: Track): number {
+  const geometryCost = isSameFaceWithoutBody(earlier.observation, later.observation)
+    ? SAME_FACE_COST
+    : computeMotionCost(earlier.motion, later.motion) + computeDepthCost(earlier, later);
+  if (geometryCost === Infinity) return Infinity;
+
+  const gapMs = later.observation.tMs - earlier.observation.tMs;
+  const intervalCount = Math.max(gapMs / DETECTION_INTERVAL_MS, 1);
+  const occlusion = earlier.observation.occlusion + later.observation.occlusion;
+  const gapCost = (GAP_COST - OCCLUSION_DISCOUNT * occlusion) * Math.log(intervalCount);
+  const appearanceCost = Math.min(
+    computeAppearanceCost(earlier, later),
+    MAX_APPEARANCE_COST * intervalCount,
+  );
+  // With an abrupt limit, two wrong links just inside it would beat a right one and a new track.
+  const fade = 1 - (gapMs / MAX_TRACK_GAP_MS) ** 2;
+  const savedCost = fade * (computeEndCost(earlier) + computeEndCost(later));
+  return geometryCost + gapCost + appearanceCost - savedCost;
+}
+
+/** An estimated body can differ widely from the detected one, so the faces are compared instead. */
+function isSameFaceWithoutBody(first: Observation, second: Observation): boolean {
+  if (first.isEstimated === second.isEstimated || !first.face || !second.face) return false;
+  return computeOverlapFraction(first.face, second.face) > 0.5;
+}
+
+function computeDepthCost(first: Track, second: Track): number {
+  const bottomDifference = Math.abs(first.meanBottom - second.meanBottom) / first.motion.height;
+  const heightDifference = Math.abs(first.meanLogHeight - second.meanLogHeight);
+  return (
+    DEPTH_COST * Math.min(bottomDifference, MAX_DEPTH_DIFFERENCE) +
+    DEPTH_COST * Math.min(heightDifference, MAX_DEPTH_DIFFERENCE)
+  );
+}
+
+function computeAppearanceCost(first: Track, second: Track): number {
+  const distance = computeAppearanceDistance(first.appearance, second.appearance) ?? 0;
+  return APPEARANCE_COST_PER_LEVEL * Math.max(distance - APPEARANCE_NOISE_LEVELS, 0);
+}
+
+function computeEndCost({ evidence }: Track): number {
+  return (TRACK_END_COST * evidence) / (evidence + EVEN_ODDS_EVIDENCE);
+}
