@@ -90,6 +90,7 @@ export async function renderVideo(
     if (audio) await encoder.addAudio(audio);
     for (const [index, { planTimeMs, outputTimeMs }] of frames.entries()) {
       job.reportProgress(index / frames.length);
+      encoder.context.fillRect(0, 0, plan.width, plan.height);
       for (const { source, startMs, keyframeValues } of layers) {
         const frame = await source.readFrame(planTimeMs - startMs);
         drawLayer(encoder.context, frame, keyframeValues, planTimeMs);

@@ -5,6 +5,8 @@ import { type CameraSession, createCameraSession } from './camera-session/camera
 import { createDiagnosticsLog, type DiagnosticsLog } from './diagnostics/diagnostics-log';
 import { createEntitlement, type EntitlementWorkflow } from './entitlement/entitlement';
 import { createLiveTracking, type LiveTracking } from './live-tracking/live-tracking';
+import { createInset, type Inset } from './modes/inset';
+import { createReactionClips, type ReactionClips } from './modes/reaction-clips';
 import { createNotices, type Notices } from './notices/notices';
 import { reportStoreFailures } from './notices/report-store-failures';
 import { createPermissions, type Permissions } from './permissions/permissions';
@@ -27,6 +29,8 @@ export interface Workflows {
   entitlement: EntitlementWorkflow;
   cameraSession: CameraSession;
   liveTracking: LiveTracking;
+  inset: Inset;
+  reactionClips: ReactionClips;
   storageMonitor: StorageMonitor;
   recorder: Recorder;
   processing: Processing;
@@ -44,12 +48,16 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
 
   const cameraSession = createCameraSession(common);
   const liveTracking = createLiveTracking({ ...common, cameraSession });
+  const inset = createInset();
+  const reactionClips = createReactionClips({ ...common, cameraSession });
   const storageMonitor = createStorageMonitor(common);
   const processing = createProcessing(common);
   const recorder = createRecorder({
     ...common,
     cameraSession,
     liveTracking,
+    inset,
+    reactionClips,
     storageMonitor,
     processing,
   });
@@ -63,9 +71,9 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
   });
 
   reportStoreFailures(common);
-  void recoverLibrary({ ...common, processing }).then(() =>
-    resumeDeferredWork({ ...common, processing }),
-  );
+  void recoverLibrary({ ...common, processing })
+    .then(() => resumeDeferredWork({ ...common, processing }))
+    .then(reactionClips.deleteUnusedClips);
   void startAutoSave({ ...common, photoLibrarySaver });
 
   return {
@@ -76,6 +84,8 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     entitlement,
     cameraSession,
     liveTracking,
+    inset,
+    reactionClips,
     storageMonitor,
     recorder,
     processing,

@@ -62,7 +62,8 @@ function expandLensFormat(
   capabilities: CameraCapabilities,
   { lens, videoFormat }: LensFormat,
 ): FormatCandidate[] {
-  const { pipeline, supportsProFormats, vertical } = MODES[mode];
+  const { pipeline, supportsProFormats, vertical, cameraPositions } = MODES[mode];
+  if (!cameraPositions.includes(lens.position)) return [];
   const resolution = classifyResolution(videoFormat);
   if (!resolution || (resolution === 'full_sensor' && !supportsProFormats)) return [];
   if (vertical === 'automatic' && !videoFormat.supportsFrameAnalysis) return [];

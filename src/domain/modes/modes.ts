@@ -1,10 +1,19 @@
-import type { CapturePipeline, ColorProfile } from '@capture-engine/contract';
+import type {
+  CameraPosition,
+  CapturePipeline,
+  ColorProfile,
+  PreviewSource,
+} from '@capture-engine/contract';
 
 import type { CaptureMode } from '../take/take';
+
+/** What processing makes of the captured files. A `video` is finished as it was recorded. */
+export type OutputKind = 'video' | 'photo' | 'slow_motion' | 'timelapse' | 'dual' | 'reaction';
 
 interface ModeDefinition {
   label: string;
   pipeline: CapturePipeline;
+  output: OutputKind;
   isPro: boolean;
   /** When a landscape video take gets a person-following vertical. */
   vertical: 'automatic' | 'on_request' | 'never';
@@ -16,11 +25,20 @@ interface ModeDefinition {
   colorProfiles: readonly ColorProfile[];
   /** Whether ProRes and Open Gate apply. */
   supportsProFormats: boolean;
+  /** False for a mode that can capture stills, which are only written to internal storage. */
+  supportsDrive: boolean;
+  /** The sides of the phone that the primary camera may be on. */
+  cameraPositions: readonly CameraPosition[];
+  /** The picture in the movable inset; null for a mode with no inset. */
+  insetSource: PreviewSource | null;
+  /** Whether a double tap switches between the front and back cameras, also while recording. */
+  flipsOnDoubleTap: boolean;
 }
 
 const VIDEO: ModeDefinition = {
   label: 'Video',
   pipeline: 'video',
+  output: 'video',
   isPro: false,
   vertical: 'on_request',
   hasLiveTracking: false,
@@ -28,6 +46,10 @@ const VIDEO: ModeDefinition = {
   frameRates: [24, 25, 30, 50, 60, 120],
   colorProfiles: ['sdr', 'hdr10bit', 'log'],
   supportsProFormats: true,
+  supportsDrive: true,
+  cameraPositions: ['back', 'front'],
+  insetSource: null,
+  flipsOnDoubleTap: false,
 };
 
 const BASIC_VIDEO: ModeDefinition = {
@@ -42,6 +64,8 @@ export const MODES: Record<CaptureMode, ModeDefinition> = {
     ...BASIC_VIDEO,
     label: 'Photo',
     pipeline: 'photo',
+    output: 'photo',
+    supportsDrive: false,
     vertical: 'never',
     hasLiveTracking: true,
     recordsAudio: false,
@@ -49,18 +73,42 @@ export const MODES: Record<CaptureMode, ModeDefinition> = {
   },
   video: VIDEO,
   follow: { ...VIDEO, label: 'Follow', vertical: 'automatic', hasLiveTracking: true },
-  vlog: { ...BASIC_VIDEO, label: 'Vlog', pipeline: 'vlog', colorProfiles: ['sdr', 'hdr10bit'] },
-  slowmo: { ...BASIC_VIDEO, label: 'Slow-mo', frameRates: [120, 240] },
+  vlog: {
+    ...BASIC_VIDEO,
+    label: 'Vlog',
+    pipeline: 'vlog',
+    flipsOnDoubleTap: true,
+    colorProfiles: ['sdr', 'hdr10bit'],
+  },
+  slowmo: { ...BASIC_VIDEO, label: 'Slow-mo', output: 'slow_motion', frameRates: [120, 240] },
   timelapse: {
     ...BASIC_VIDEO,
     label: 'Timelapse',
     pipeline: 'timelapse',
+    output: 'timelapse',
+    supportsDrive: false,
     vertical: 'never',
     recordsAudio: false,
     frameRates: [30],
   },
-  dual: { ...BASIC_VIDEO, label: 'Dual', pipeline: 'dual', isPro: true, vertical: 'never' },
-  reaction: { ...BASIC_VIDEO, label: 'Reaction', pipeline: 'reaction', vertical: 'never' },
+  dual: {
+    ...BASIC_VIDEO,
+    label: 'Dual',
+    pipeline: 'dual',
+    output: 'dual',
+    insetSource: 'secondary',
+    isPro: true,
+    vertical: 'never',
+  },
+  reaction: {
+    ...BASIC_VIDEO,
+    label: 'Reaction',
+    pipeline: 'reaction',
+    output: 'reaction',
+    insetSource: 'primary',
+    cameraPositions: ['front'],
+    vertical: 'never',
+  },
   cinematic: {
     ...BASIC_VIDEO,
     label: 'Cinematic',

@@ -1,5 +1,6 @@
 import type { ImageSize, RenderPlan } from '@capture-engine/contract';
 
+import { REENCODING_BIT_RATE_FACTOR } from './build-base-plan';
 import { FULL_FRAME, packKeyframes } from './keyframes';
 import { estimateBitRate } from '../capture-format/estimate-bit-rate';
 import { computeCropWidth, computeCropX } from '../crop/crop-geometry';
@@ -8,8 +9,6 @@ import type { Take } from '../take/take';
 
 const STANDARD_SIZE: ImageSize = { width: 1080, height: 1920 };
 const LARGE_SIZE: ImageSize = { width: 1440, height: 2560 };
-/** A second encoding needs more bits than a first to keep the same quality. */
-const REENCODING_BIT_RATE_FACTOR = 1.5;
 const KEYFRAMES_PER_YIELD = 200;
 
 interface FollowPlanInput {

@@ -17,3 +17,14 @@ export interface InsetLayout {
 export interface InsetLayoutChange extends InsetLayout {
   tMs: number;
 }
+
+export interface ReactionClipStart {
+  tMs: number;
+  isClipAudibleInMicrophone: boolean;
+}
+
+/** Scheduled when the take starts, so `tMs` may be after its end. */
+export interface TimelapseIntervalChange {
+  tMs: number;
+  intervalMs: number;
+}

@@ -13,3 +13,13 @@ export function getTakeFilePath(takeId: string, fileName: string): string {
 export function getWorkDirectory(takeId: string): string {
   return getTakeFilePath(takeId, 'work');
 }
+
+/** Holds the JPEG files of a timelapse, on a platform that captures stills. */
+export function getImageSequenceDirectory(takeId: string): string {
+  return getTakeFilePath(takeId, 'frames');
+}
+
+/** Returns the path of a Dual take's second recording, which is beside `sourcePath`. */
+export function getInsetSourcePath(sourcePath: string): string {
+  return sourcePath.replace(/(\.\w+)?$/, '-inset$1');
+}

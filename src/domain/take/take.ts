@@ -43,6 +43,10 @@ export interface Take {
   driveBookmark: string | null;
   /** The captured file, which is never modified. For an `external` take, its name on the drive. */
   sourcePath: string;
+  /** The DNG file of a RAW photo, whose `sourcePath` is the HEIF or JPEG. */
+  rawPath: string | null;
+  /** The video that a Reaction take was recorded over. It is kept until `isOriginalReady`. */
+  reactionClipPath: string | null;
   /** False when the writer did not close the source, which then ends at its last fragment. */
   isSourceFinalized: boolean;
   /** The finished video of a mode that composites or retimes its source, or a repaired source. */
@@ -57,6 +61,8 @@ export interface Take {
   verticalPhotoLibraryId: string | null;
   /** True until the automatic copy to the photo library is confirmed. */
   isAutoSavePending: boolean;
+  /** The same for the 9:16 copy of a photo. A vertical video is only saved on request. */
+  isVerticalAutoSavePending: boolean;
 
   /** Covers the vertical too: a take is `processing` or `failed` when its vertical is. */
   status: TakeStatus;

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { RecorderPhase } from '@/workflows/recording/recorder';
+import type { RecorderPhase } from '@/workflows/recording/recorder-state';
 
 import { useWorkflows } from '../root/workflows-context';
 

@@ -22,6 +22,8 @@ export interface CameraSessionState {
   /** The user's choice. `format.lens` is the nearest lens that the mode can use. */
   lensPreference: LensPreference;
   reactionClipUri: string | null;
+  /** The exposure of a photo or timelapse frame, when it is longer than a video frame. */
+  longShutterSec: number | null;
   controls: CameraControls;
   interruption: InterruptionState;
   /** True from the start of a countdown until its take has finished. */
@@ -46,6 +48,7 @@ export function createCameraSessionStore(): CameraSessionStore {
     applied: null,
     lensPreference: { position: 'back', magnification: 1 },
     reactionClipUri: null,
+    longShutterSec: null,
     controls: {
       orientation: 'portrait',
       zoomFactor: 1,

@@ -52,7 +52,7 @@ export async function commitOutput(
   context: StepContext,
   outputName: OutputName,
   plan: RenderPlan,
-): Promise<{ path: string; sizeBytes: number }> {
+): Promise<{ path: string; durationMs: number; sizeBytes: number }> {
   const { files, mediaProcessor } = context.services;
   const { temporaryPath, finalPath } = getOutputPaths(context, outputName);
   const { width, height, durationMs, sizeBytes } = await mediaProcessor
@@ -72,5 +72,5 @@ export async function commitOutput(
     );
   }
   await files.moveFile(temporaryPath, finalPath);
-  return { path: finalPath, sizeBytes };
+  return { path: finalPath, durationMs, sizeBytes };
 }

@@ -1,15 +1,24 @@
+import { getPlaybackSpeed } from '@/domain/modes/get-playback-speed';
+import { MODES } from '@/domain/modes/modes';
+import type { Take } from '@/domain/take/take';
 import type { RecordingStart, Subscription } from '@capture-engine/contract';
 
 import type { RecorderDependencies } from './recorder-dependencies';
+import { sampleInsetLayouts } from './sample-inset-layouts';
 import { appendTakeLog, type TakeLogEntry, type TakeLogName } from '../takes/take-logs';
 
 /** Appends the user's actions to the take's directory as they happen, timed from its first frame. */
 export function logTakeEvents(
-  { services, cameraSession, liveTracking, diagnosticsLog }: RecorderDependencies,
-  { takeId, firstFrameTimeMs }: RecordingStart,
+  dependencies: RecorderDependencies,
+  take: Take,
+  { takeId, firstFrameTimeMs, reactionPlayback }: RecordingStart,
 ): Subscription[] {
+  const { services, cameraSession, liveTracking, diagnosticsLog } = dependencies;
+  const hasInset = take.mode !== 'imported' && MODES[take.mode].insetSource !== null;
+
+  /** Returns the time in the finished video, from which a vertical is made. */
   function convertToTakeTime(captureTimeMs: number): number {
-    return Math.max(Math.round(captureTimeMs - firstFrameTimeMs), 0);
+    return Math.max(Math.round((captureTimeMs - firstFrameTimeMs) / getPlaybackSpeed(take)), 0);
   }
 
   function appendEvent<Name extends TakeLogName>(logName: Name, event: TakeLogEntry<Name>): void {
@@ -20,8 +29,18 @@ export function logTakeEvents(
 
   const initialSelection = liveTracking.getCurrentSelection();
   if (initialSelection) appendEvent('selections', { ...initialSelection, tMs: 0, startMs: 0 });
+  if (reactionPlayback) {
+    const { clipStartMs, isClipAudibleInMicrophone } = reactionPlayback;
+    appendEvent('reaction-start', { tMs: Math.round(clipStartMs), isClipAudibleInMicrophone });
+  }
+  const insetSubscriptions = hasInset
+    ? sampleInsetLayouts(dependencies, firstFrameTimeMs, (change) =>
+        appendEvent('inset-layouts', change),
+      )
+    : [];
 
   return [
+    ...insetSubscriptions,
     liveTracking.addSelectionListener((selection) =>
       appendEvent('selections', {
         ...selection,

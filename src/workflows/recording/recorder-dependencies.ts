@@ -4,6 +4,8 @@ import type { AppStore } from '@/store/app-store';
 import type { CameraSession } from '../camera-session/camera-session';
 import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
 import type { LiveTracking } from '../live-tracking/live-tracking';
+import type { Inset } from '../modes/inset';
+import type { ReactionClips } from '../modes/reaction-clips';
 import type { Notices } from '../notices/notices';
 import type { Processing } from '../processing/processing';
 import type { StorageMonitor } from '../storage/storage-monitor';
@@ -14,6 +16,8 @@ export interface RecorderDependencies {
   store: AppStore;
   cameraSession: CameraSession;
   liveTracking: LiveTracking;
+  inset: Inset;
+  reactionClips: ReactionClips;
   storageMonitor: StorageMonitor;
   processing: Processing;
   takeRepository: TakeRepository;

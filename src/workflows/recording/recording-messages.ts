@@ -1,4 +1,5 @@
 import { getErrorCode } from '@/domain/get-error-code';
+import type { Take } from '@/domain/take/take';
 import { formatTimecode } from '@/domain/text/format-duration';
 import type { EngineErrorCode, RecordingResult, StopReason } from '@capture-engine/contract';
 
@@ -35,4 +36,12 @@ export function getStopMessage(result: RecordingResult): string | null {
 export function getStartFailureMessage(error: unknown): string {
   const code = getErrorCode(error);
   return (code && START_FAILURE_MESSAGES[code]) ?? 'Couldn’t start recording. Try again.';
+}
+
+export function getPhotoFailureMessage(error: unknown, { rawPath }: Take): string {
+  const code = getErrorCode(error);
+  if (code === 'ERR_UNSUPPORTED_CONFIGURATION' && rawPath !== null) {
+    return 'RAW doesn’t work at this zoom or shutter time. Change it, or turn off RAW.';
+  }
+  return (code && START_FAILURE_MESSAGES[code]) ?? 'Couldn’t take the photo. Try again.';
 }

@@ -1,80 +1,68 @@
-import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import { estimateBitRate } from '@/domain/capture-format/estimate-bit-rate';
-import { getFrameSize } from '@/domain/capture-format/get-frame-size';
 import { isProResCodec } from '@/domain/capture-format/is-prores-codec';
-import { formatLocalDate } from '@/domain/quota/format-local-date';
-import { createTake } from '@/domain/take/create-take';
+import { getOutputKind } from '@/domain/modes/get-output-kind';
+import { planTimelapseIntervals, TIMELAPSE_PLAYBACK_FPS } from '@/domain/modes/timelapse';
 import { computeMinFreeBytes, MIN_BATTERY_LEVEL } from '@/domain/take/recording-limits';
 import type { Take } from '@/domain/take/take';
-import { getTakeFilePath } from '@/domain/take/take-paths';
+import { getImageSequenceDirectory, getInsetSourcePath } from '@/domain/take/take-paths';
 import { getVerticalPolicy } from '@/domain/take/vertical-policy';
+import { getEntitlement } from '@/store/entitlement';
 import { getSettings } from '@/store/settings';
+import type { TimelapseOptions } from '@capture-engine/contract';
 
 import type { RecorderDependencies } from './recorder-dependencies';
-import { getDestinationBookmark } from '../storage/storage-monitor';
-import { getTakeLogPath } from '../takes/take-logs';
+import { appendTakeLog, getTakeLogPath } from '../takes/take-logs';
 
 const FRAGMENT_INTERVAL_SEC = 2;
 /** Frequent flushes would keep a drive from sustaining the data rate of ProRes. */
 const EXTERNAL_PRORES_FRAGMENT_INTERVAL_SEC = 10;
 
-/** Returns the take that a recording in `format` would produce with the current settings. */
-export function buildTake(
-  { services, store, cameraSession }: RecorderDependencies,
-  format: CaptureFormat,
-): Take {
-  const { fps, codec, colorProfile, stabilization } = format.configuration;
-  const { applied, controls } = cameraSession.state.getState();
-  const settings = getSettings(store);
-  const driveBookmark = getDestinationBookmark(settings);
-  const isInternal = driveBookmark === null;
-  const id = services.system.createUuid();
-  const createdAt = services.clock.getTimeMs();
-  const extension = services.files.videoExtension;
-
-  return createTake({
-    id,
-    mode: format.mode,
-    createdAt,
-    ...getFrameSize(format, controls.orientation),
-    resolution: format.resolution,
-    fps,
-    codec,
-    colorProfile,
-    logGamut: colorProfile === 'log' ? format.videoFormat.logGamut : null,
-    stabilization: applied?.stabilization ?? stabilization,
-    storage: isInternal ? 'internal' : 'external',
-    driveBookmark,
-    sourcePath: isInternal
-      ? getTakeFilePath(id, `source.${extension}`)
-      : `take-${formatLocalDate(createdAt)}-${id}.${extension}`,
-    isAutoSavePending: settings.savesVideosToPhotoLibrary && isInternal && !isProResCodec(codec),
-  });
+/** Stores the schedule beside the take, because processing needs it after any relaunch. */
+async function prepareTimelapse(
+  { services: { files }, store, cameraSession }: RecorderDependencies,
+  take: Take,
+): Promise<TimelapseOptions> {
+  const { longShutterSec } = cameraSession.state.getState();
+  const chosenIntervalMs = getEntitlement(store).isPro
+    ? getSettings(store).timelapseIntervalMs
+    : null;
+  const intervals = planTimelapseIntervals(chosenIntervalMs, longShutterSec);
+  for (const { fromMs, intervalMs } of intervals) {
+    await appendTakeLog(files, take.id, 'timelapse-intervals', { tMs: fromMs, intervalMs });
+  }
+  const directory = getImageSequenceDirectory(take.id);
+  await files.createDirectory(directory);
+  return {
+    intervals,
+    playbackFps: TIMELAPSE_PLAYBACK_FPS,
+    longShutterSec,
+    imageSequenceDirectoryUri: files.getUri(directory),
+  };
 }
 
 /** Saves the take before the first frame is written, so that no media is ever without a record. */
-export async function startTake(
-  { services: { camera, files, storage }, takeRepository }: RecorderDependencies,
-  take: Take,
-): Promise<void> {
-  await takeRepository.addTake(take);
-  const outputUri =
-    take.driveBookmark === null
-      ? files.getUri(take.sourcePath)
-      : await storage.resolveFileUri(take.driveBookmark, take.sourcePath, 'create');
+export async function startTake(dependencies: RecorderDependencies, take: Take): Promise<void> {
+  const { camera, files, storage } = dependencies.services;
+  const outputKind = getOutputKind(take);
   const isExternalProRes = take.storage === 'external' && isProResCodec(take.codec);
   const needsDetections = getVerticalPolicy(take) === 'automatic';
+  const createOutputUri = async (path: string): Promise<string> =>
+    take.driveBookmark === null
+      ? files.getUri(path)
+      : storage.resolveFileUri(take.driveBookmark, path, 'create');
 
+  await dependencies.takeRepository.addTake(take);
   await camera.startRecording({
     takeId: take.id,
-    outputUri,
-    secondaryOutputUri: null,
+    outputUri: await createOutputUri(take.sourcePath),
+    secondaryOutputUri:
+      outputKind === 'dual' ? await createOutputUri(getInsetSourcePath(take.sourcePath)) : null,
     detectionsUri: needsDetections ? files.getUri(getTakeLogPath(take.id, 'detections')) : null,
     fragmentIntervalSec: isExternalProRes
       ? EXTERNAL_PRORES_FRAGMENT_INTERVAL_SEC
       : FRAGMENT_INTERVAL_SEC,
     minFreeBytes: computeMinFreeBytes(estimateBitRate(take)),
     minBatteryLevel: MIN_BATTERY_LEVEL,
-    timelapse: null,
+    timelapse: outputKind === 'timelapse' ? await prepareTimelapse(dependencies, take) : null,
   });
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MODES } from '@/domain/modes/modes';
 import type { Settings } from '@/domain/settings/settings';
 import { MIN_FREE_BYTES } from '@/domain/take/recording-limits';
 import type { Services } from '@/services/services';
@@ -33,9 +34,10 @@ export function isStorageNearlyFull({ freeBytes }: StorageState): boolean {
   return freeBytes !== null && freeBytes < MIN_FREE_BYTES;
 }
 
-/** Returns the bookmark of the selected drive, or null for internal storage. */
+/** Returns the bookmark of the drive that `settings.mode` records to, or null for internal storage. */
 export function getDestinationBookmark(settings: Settings): string | null {
-  return settings.destination === 'external' ? settings.driveBookmark : null;
+  const usesDrive = settings.destination === 'external' && MODES[settings.mode].supportsDrive;
+  return usesDrive ? settings.driveBookmark : null;
 }
 
 export function createStorageMonitor(dependencies: StorageMonitorDependencies): StorageMonitor {

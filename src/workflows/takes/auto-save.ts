@@ -23,29 +23,34 @@ interface AutoSaveDependencies {
 }
 
 /**
- * Copies each original with `isAutoSavePending` to the photo library. Without access or free space
+ * Copies each pending original and photo copy to the photo library. Without access or free space
  * the take stays pending until a grant, a return to the foreground or a launch.
  */
 export async function startAutoSave(dependencies: AutoSaveDependencies): Promise<void> {
   const { services, store, permissions, photoLibrarySaver, takeRepository } = dependencies;
   const enqueueTask = createSerialQueue();
 
-  function isSaveDue(take: Take, freeBytes: number): boolean {
+  function canSaveTake(take: Take, freeBytes: number): boolean {
     const isEnabled = take.mode === 'photo' || getSettings(store).savesVideosToPhotoLibrary;
     const leavesSpaceToRecord = freeBytes - take.sizeBytes >= MIN_FREE_BYTES;
-    return take.isAutoSavePending && take.isOriginalReady && isEnabled && leavesSpaceToRecord;
+    return take.isOriginalReady && isEnabled && leavesSpaceToRecord;
   }
 
   async function saveIfDue(takeId: string): Promise<void> {
     try {
       const { freeBytes } = await services.storage.getStorageVolumeStatus(null);
       const take = getTake(store, takeId);
-      if (take && isSaveDue(take, freeBytes)) await photoLibrarySaver.saveVersion(take, 'original');
+      if (!take || !canSaveTake(take, freeBytes)) return;
+      if (take.isAutoSavePending) await photoLibrarySaver.saveVersion(take, 'original');
+      if (take.isVerticalAutoSavePending) await photoLibrarySaver.saveVersion(take, 'vertical');
     } catch (error) {
       dependencies.diagnosticsLog.logError('autoSave', error);
       if (!getTake(store, takeId) || !services.appState.isInForeground()) return;
       // Repeating a copy that the photo library refuses would repeat this notice forever.
-      await takeRepository.saveTake(takeId, { isAutoSavePending: false });
+      await takeRepository.saveTake(takeId, {
+        isAutoSavePending: false,
+        isVerticalAutoSavePending: false,
+      });
       dependencies.notices.showNotice({
         tone: 'warning',
         message: 'Couldn’t save to Photos. The take is safe in your Library.',
@@ -60,11 +65,13 @@ export async function startAutoSave(dependencies: AutoSaveDependencies): Promise
 
   function schedulePendingSaves(): void {
     findTakeIds(store, 'isAutoSavePending', true).forEach(scheduleSave);
+    findTakeIds(store, 'isVerticalAutoSavePending', true).forEach(scheduleSave);
   }
 
   await store.library.waitUntilLoaded();
   schedulePendingSaves();
   addTakeFieldListener(store, 'isOriginalReady', scheduleSave);
+  addTakeFieldListener(store, 'isVerticalAutoSavePending', scheduleSave);
   permissions.state.subscribe((current, previous) => {
     if (current.photoLibrary !== previous.photoLibrary) schedulePendingSaves();
   });

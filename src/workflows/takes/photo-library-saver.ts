@@ -25,11 +25,14 @@ export function createPhotoLibrarySaver({
 
   async function copyVersion(take: Take, version: TakeVersion): Promise<void> {
     const uri = await resolveTakeUri(services, take, version);
+    if (version === 'original' && take.rawPath !== null) {
+      await services.photoLibrary.saveAsset(services.files.getUri(take.rawPath));
+    }
     const assetId = await services.photoLibrary.saveAsset(uri);
     await takeRepository.saveTake(
       take.id,
       version === 'vertical'
-        ? { verticalPhotoLibraryId: assetId }
+        ? { verticalPhotoLibraryId: assetId, isVerticalAutoSavePending: false }
         : { photoLibraryId: assetId, isAutoSavePending: false },
     );
   }

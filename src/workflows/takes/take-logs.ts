@@ -1,5 +1,10 @@
 import type { CropKeyframe } from '@/domain/crop/crop-path';
-import type { CameraSwitch, InsetLayoutChange } from '@/domain/take/take-events';
+import type {
+  CameraSwitch,
+  InsetLayoutChange,
+  ReactionClipStart,
+  TimelapseIntervalChange,
+} from '@/domain/take/take-events';
 import { getTakeFilePath } from '@/domain/take/take-paths';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
 import type { TrackSample } from '@/domain/tracking/track-samples';
@@ -14,6 +19,8 @@ interface TakeLogEntries {
   selections: TargetSelection;
   'camera-switches': CameraSwitch;
   'inset-layouts': InsetLayoutChange;
+  'reaction-start': ReactionClipStart;
+  'timelapse-intervals': TimelapseIntervalChange;
   'track-samples': TrackSample;
   'crop-path': CropKeyframe;
 }

@@ -2,6 +2,8 @@ import { getErrorCode } from '@/domain/get-error-code';
 import type { Take, TakeVersion } from '@/domain/take/take';
 import type { Services } from '@/services/services';
 
+import { countSequenceFrames } from './count-sequence-frames';
+
 type MediaServices = Pick<Services, 'files' | 'storage'>;
 
 /** Rejects with `ERR_DRIVE_UNAVAILABLE` while the take's drive is absent. */
@@ -26,6 +28,7 @@ export async function resolveTakeUri(
 /** Resolves with false only when it is certain that nothing was recorded. */
 export async function hasRecordedMedia(services: MediaServices, take: Take): Promise<boolean> {
   try {
+    if ((await countSequenceFrames(services.files, take)) > 0) return true;
     if (take.driveBookmark === null) {
       return ((await services.files.getSizeBytes(take.sourcePath)) ?? 0) > 0;
     }

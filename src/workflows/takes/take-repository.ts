@@ -1,6 +1,6 @@
 import { getErrorCode } from '@/domain/get-error-code';
 import type { Take } from '@/domain/take/take';
-import { getTakeDirectory } from '@/domain/take/take-paths';
+import { getInsetSourcePath, getTakeDirectory } from '@/domain/take/take-paths';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { finishDeletion, type PendingDeletion, startDeletion } from '@/store/pending-deletions';
@@ -68,6 +68,7 @@ export function createTakeRepository(dependencies: TakeRepositoryDependencies): 
         await enqueueFileTask(() => files.deletePath(getTakeDirectory(take.id)));
         if (take.driveBookmark !== null) {
           await storage.deleteExternalFile(take.driveBookmark, take.sourcePath);
+          await storage.deleteExternalFile(take.driveBookmark, getInsetSourcePath(take.sourcePath));
         }
       } catch (error) {
         if (getErrorCode(error) === 'ERR_DRIVE_UNAVAILABLE') return 'drive_unavailable';

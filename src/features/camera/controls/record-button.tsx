@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { colors, radii } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import type { RecorderPhase } from '@/workflows/recording/recorder';
+import type { RecorderPhase } from '@/workflows/recording/recorder-state';
 import { isStorageNearlyFull } from '@/workflows/storage/storage-monitor';
 
 import { CameraRegion } from '../layout/camera-region';

@@ -1,3 +1,4 @@
+import { getOutputKind } from '@/domain/modes/get-output-kind';
 import { buildRepairPlan } from '@/domain/render-plan/build-repair-plan';
 import type { Take } from '@/domain/take/take';
 import { getTakeFilePath } from '@/domain/take/take-paths';
@@ -5,6 +6,7 @@ import { getTakeFilePath } from '@/domain/take/take-paths';
 import { resolveSourceUri, resolveTakeUri } from '../../takes/take-media';
 import type { ProcessingStep } from '../processing-step';
 import { commitOutput, renderOutput } from '../render-output';
+import { inspectSource } from './inspect-source';
 
 const THUMBNAIL_MAX_EDGE_PIXELS = 720;
 
@@ -15,14 +17,9 @@ export function getThumbnailTimeMs(take: Take): number {
 
 export const inspectStep: ProcessingStep = {
   name: 'inspect',
-  isNeeded: (take) => !take.isOriginalReady,
-  async run({ services, take }) {
-    const sourceUri = await resolveSourceUri(services, take);
-    const { durationMs, width, height, sizeBytes } =
-      await services.mediaProcessor.inspectMedia(sourceUri);
-    const capturedDurationMs = take.isSourceFinalized ? take.capturedDurationMs : durationMs;
-    return { durationSec: durationMs / 1000, capturedDurationMs, width, height, sizeBytes };
-  },
+  // Once there is a rendered file, the take's duration and size describe that.
+  isNeeded: (take) => !take.isOriginalReady && take.renderedPath === null,
+  run: ({ services, take }) => inspectSource(services, take),
 };
 
 /** Other apps may refuse a file that was never closed, so its fragments are copied into a new one. */
@@ -53,7 +50,7 @@ export const thumbnailStep: ProcessingStep = {
     await services.mediaProcessor.createThumbnail({
       sourceUri: await resolveTakeUri(services, take, 'original'),
       outputUri: services.files.getUri(thumbnailPath),
-      tMs: getThumbnailTimeMs(take),
+      tMs: getOutputKind(take) === 'photo' ? null : getThumbnailTimeMs(take),
       maxEdgePixels: THUMBNAIL_MAX_EDGE_PIXELS,
       colorTableUri: null,
     });

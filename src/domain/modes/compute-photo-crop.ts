@@ -1,0 +1,41 @@
+import type { Detection, ImageSize, NormalizedRect } from '@capture-engine/contract';
+
+import { computeTargetX } from '../crop/compute-target-x';
+import { computeCropWidth, computeCropX } from '../crop/crop-geometry';
+import { FRAME_CENTER_X } from '../crop/crop-path';
+import { computeOverlapArea, getArea, getCenterX } from '../tracking/box-geometry';
+import { observePeople } from '../tracking/observe-people';
+import type { TargetSelection } from '../tracking/target-selection';
+
+/** Below this intersection over union, a person in the photo is not the one who was selected. */
+const MIN_SELECTION_OVERLAP = 0.2;
+
+interface PhotoCropInput {
+  photoSize: ImageSize;
+  detections: Detection[];
+  /** The user's choice, as it was last seen in the viewfinder. */
+  selection: Pick<TargetSelection, 'kind' | 'box'> | null;
+}
+
+function computeOverlapRatio(first: NormalizedRect, second: NormalizedRect): number {
+  const overlapArea = computeOverlapArea(first, second);
+  return overlapArea / (getArea(first) + getArea(second) - overlapArea);
+}
+
+function computeCenterX({ detections, selection }: PhotoCropInput, cropWidth: number): number {
+  if (selection?.kind === 'object') return getCenterX(selection.box);
+
+  const scoreBox = (box: NormalizedRect): number =>
+    selection ? computeOverlapRatio(box, selection.box) : getArea(box);
+  const [person] = observePeople({ tMs: 0, detections })
+    .filter(({ box }) => !selection || scoreBox(box) >= MIN_SELECTION_OVERLAP)
+    .sort((first, second) => scoreBox(second.box) - scoreBox(first.box));
+  if (person) return computeTargetX(person, cropWidth);
+  return selection ? getCenterX(selection.box) : FRAME_CENTER_X;
+}
+
+/** Returns the 9:16 crop around the selected target, else the largest person, else the center. */
+export function computePhotoCrop(input: PhotoCropInput): NormalizedRect {
+  const width = computeCropWidth(input.photoSize);
+  return { x: computeCropX(computeCenterX(input, width), width), y: 0, width, height: 1 };
+}

@@ -1,0 +1,34 @@
+import type { ImageSize, ReactionPlayback, RenderPlan } from '@capture-engine/contract';
+
+import { buildBasePlan } from './build-base-plan';
+import { createInsetLayer } from './create-inset-layer';
+import { createStaticLayer } from './create-static-layer';
+import { computeFittedRect } from '../modes/inset-geometry';
+import type { Take } from '../take/take';
+import type { InsetLayoutChange } from '../take/take-events';
+
+interface ReactionPlanInput {
+  take: Take;
+  sourceUri: string;
+  clip: { sourceUri: string; size: ImageSize };
+  playback: ReactionPlayback;
+  layouts: InsetLayoutChange[];
+}
+
+/** Returns the plan that shows the whole clip, with the camera in the inset. */
+export function buildReactionPlan(input: ReactionPlanInput): RenderPlan {
+  const { take, sourceUri, clip, playback, layouts } = input;
+  const plan = buildBasePlan(take, sourceUri);
+  const startMs = playback.clipStartMs;
+  const clipLayer = createStaticLayer(clip.sourceUri, computeFittedRect(clip.size, take));
+  // Adding the clip to a microphone that already heard it would make an echo.
+  const clipAudio = playback.isClipAudibleInMicrophone
+    ? []
+    : [{ sourceUri: clip.sourceUri, startMs }];
+
+  return {
+    ...plan,
+    layers: [{ ...clipLayer, startMs }, createInsetLayer(sourceUri, layouts, take)],
+    audioSources: [...plan.audioSources, ...clipAudio],
+  };
+}

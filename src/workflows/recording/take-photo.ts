@@ -1,0 +1,56 @@
+import { getErrorCode } from '@/domain/get-error-code';
+import { getProcessingFields } from '@/domain/take/get-processing-fields';
+import type { Take } from '@/domain/take/take';
+
+import type { RecorderDependencies } from './recorder-dependencies';
+import { getPhotoFailureMessage } from './recording-messages';
+import { appendTakeLog } from '../takes/take-logs';
+
+async function capturePhoto(
+  { services, liveTracking, takeRepository, diagnosticsLog }: RecorderDependencies,
+  take: Take,
+  longShutterSec: number | null,
+): Promise<void> {
+  const { camera, files } = services;
+  const isTargetLost = liveTracking.state.getState().status === 'lost';
+  const selection = isTargetLost ? null : liveTracking.getCurrentSelection();
+
+  await takeRepository.addTake(take);
+  const photoSize = await camera.capturePhoto({
+    outputUri: files.getUri(take.sourcePath),
+    rawOutputUri: take.rawPath === null ? null : files.getUri(take.rawPath),
+    longShutterSec,
+  });
+  if (selection) {
+    await appendTakeLog(files, take.id, 'selections', { ...selection, tMs: 0, startMs: 0 }).catch(
+      (error: unknown) => diagnosticsLog.logError('append selections', error),
+    );
+  }
+  await takeRepository.saveTake(take.id, {
+    ...getProcessingFields(take),
+    ...photoSize,
+    isSourceFinalized: true,
+  });
+}
+
+/** Captures one photo and queues it, or removes its take and says why. Never rejects. */
+export async function takePhoto(
+  dependencies: RecorderDependencies,
+  take: Take,
+  longShutterSec: number | null,
+): Promise<void> {
+  const { cameraSession, processing, takeRepository, notices, diagnosticsLog } = dependencies;
+  // The pause also lets the photo be processed ahead of a long render.
+  const locks = [cameraSession.lockFormat(), processing.pauseProcessing()];
+  try {
+    await capturePhoto(dependencies, take, longShutterSec);
+    processing.enqueueTake(take.id);
+  } catch (error) {
+    await takeRepository.deleteTake(take);
+    if (getErrorCode(error) === 'ERR_CANCELLED') return;
+    diagnosticsLog.logError('capturePhoto', error);
+    notices.showNotice({ tone: 'warning', message: getPhotoFailureMessage(error, take) });
+  } finally {
+    for (const lock of locks) lock.remove();
+  }
+}
