@@ -5,8 +5,8 @@ import { RecoveryScreen } from '@/features/root/recovery-screen';
 import { RouteOverlays } from '@/features/root/route-overlays';
 import { UiProviders } from '@/features/root/ui-providers';
 
-/** Every other route has its main action at the bottom, so its toasts appear near the top. */
-const BOTTOM_TOAST_ROUTES = ['library'];
+/** Toasts on any other route appear at the top, away from its main action. */
+const BOTTOM_TOAST_ROUTES = ['scripts/index', 'settings'];
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   const canGoBack = useCanGoBack();

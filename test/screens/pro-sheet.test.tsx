@@ -83,7 +83,7 @@ describe('buying', () => {
     const { services } = await renderApp({ initialUrl: '/pro' });
     services.purchases.setOutcome('pending');
     await pressButton(BUY_LABEL);
-    expect(screen.getByText(/Waiting for approval/)).toBeOnTheScreen();
+    expect(screen.getByText('Purchase waiting for approval')).toBeOnTheScreen();
 
     await act(() => services.purchases.setOwnership('purchase'));
 

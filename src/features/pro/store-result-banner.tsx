@@ -16,7 +16,7 @@ const BANNERS: Record<StoreResult | 'slow', ComponentProps<typeof Banner>> = {
   pending: {
     tone: 'info',
     icon: Clock,
-    message: 'Waiting for approval; Pro unlocks then',
+    message: 'Purchase waiting for approval',
   },
   nothing_to_restore: {
     tone: 'info',

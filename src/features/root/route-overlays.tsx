@@ -2,8 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
-import type { ToastPosition } from './toast';
-import { ToastHost } from './toast-host';
+import { ToastHost, type ToastPosition } from './toast-host';
 import { useIsInForeground } from './use-is-in-foreground';
 
 interface RouteOverlaysProps {

@@ -1,14 +1,23 @@
 import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { spacing } from '@/ui/theme';
+import { useIsLandscape } from '@/ui/use-is-landscape';
 import type { Notice } from '@/workflows/notices/notices';
 
-import { Toast, type ToastPosition } from './toast';
+import { Toast } from './toast';
 import { useWorkflows } from './workflows-context';
 
 const DEFAULT_DURATION_MS = 4000;
 const IMPORTANT_DURATION_MS = 7000;
 const BACKLOG_DURATION_MS = 3000;
+
+/** Clears the header and the control under it. In landscape a toast fits between the buttons. */
+const PORTRAIT_TOP_OFFSET = 112;
+
+export type ToastPosition = 'top' | 'bottom';
 
 function getDurationMs({ tone, action }: Notice, hasBacklog: boolean): number {
   if (hasBacklog) return BACKLOG_DURATION_MS;
@@ -20,6 +29,8 @@ export function ToastHost({ position }: { position: ToastPosition }): ReactEleme
   const { notices } = useWorkflows();
   const notice = useStore(notices.state, ({ queue }) => queue[0]);
   const hasBacklog = useStore(notices.state, ({ queue }) => queue.length > 1);
+  const insets = useSafeAreaInsets();
+  const topOffset = useIsLandscape() ? spacing.sm : PORTRAIT_TOP_OFFSET;
 
   useEffect(() => {
     if (!notice) return;
@@ -31,12 +42,22 @@ export function ToastHost({ position }: { position: ToastPosition }): ReactEleme
   }, [hasBacklog, notice, notices]);
 
   if (!notice) return null;
+
+  const edgeOffset =
+    position === 'top' ? { top: insets.top + topOffset } : { bottom: insets.bottom + spacing.md };
   return (
-    <Toast
-      key={notice.id}
-      notice={notice}
-      position={position}
-      onDismiss={() => notices.dismissNotice(notice.id)}
-    />
+    <View style={[styles.host, edgeOffset]}>
+      <Toast key={notice.id} notice={notice} onDismiss={() => notices.dismissNotice(notice.id)} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

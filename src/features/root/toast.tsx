@@ -4,31 +4,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/ui/app-text';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { useIsLandscape } from '@/ui/use-is-landscape';
 import type { Notice } from '@/workflows/notices/notices';
-
-/** Clears a screen's header with the control under it, and the camera's monitor and timer. */
-const TOP_OFFSET = 104;
-
-export type ToastPosition = 'top' | 'bottom';
 
 interface ToastProps {
   notice: Notice;
-  position: ToastPosition;
   onDismiss: () => void;
 }
 
-export function Toast({ notice, position, onDismiss }: ToastProps): ReactElement {
+export function Toast({ notice, onDismiss }: ToastProps): ReactElement {
   const { tone, message, action } = notice;
-  const insets = useSafeAreaInsets();
-  const isLandscape = useIsLandscape();
   const isMotionReduced = useReducedMotion();
   useAnnouncement(message);
 
@@ -40,11 +30,7 @@ export function Toast({ notice, position, onDismiss }: ToastProps): ReactElement
       onDismiss={onDismiss}
       // Paper follows Reduce Motion only under its default theme.
       theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
-      wrapperStyle={[
-        styles.wrapper,
-        isLandscape && styles.landscapeWrapper,
-        position === 'top' && { top: insets.top + TOP_OFFSET },
-      ]}
+      wrapperStyle={styles.wrapper}
       style={styles.toast}
       contentStyle={styles.content}
     >
@@ -76,9 +62,9 @@ export function Toast({ notice, position, onDismiss }: ToastProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  wrapper: { alignSelf: 'center', justifyContent: 'flex-start', paddingHorizontal: spacing.sm },
-  landscapeWrapper: { maxWidth: 400 },
-  toast: { marginBottom: spacing.md, borderRadius: radii.overlay },
+  // ToastHost positions the toast, so Paper's own position and safe-area padding are reset.
+  wrapper: { position: 'relative', maxWidth: 408, paddingBottom: 0, paddingHorizontal: 0 },
+  toast: { margin: 0, borderRadius: radii.overlay },
   content: { marginVertical: 0 },
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { flex: 1, paddingVertical: spacing.md },
