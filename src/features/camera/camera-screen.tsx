@@ -24,6 +24,13 @@ import { StorageHint } from './status/storage-hint';
 import { UprightHint } from './status/upright-hint';
 import { FocusReticle } from './viewfinder/focus-reticle';
 import { Viewfinder } from './viewfinder/viewfinder';
+import { FlipArea } from '../modes/flip-area';
+import { ModeInset } from '../modes/inset/mode-inset';
+import { ModeControls } from '../modes/mode-controls';
+import { PhotoFlash } from '../modes/photo-flash';
+import { ReactionPrompt } from '../modes/reaction-prompt';
+import { RecorderCountdown } from '../modes/recorder-countdown';
+import { SelfTimerButton } from '../modes/self-timer-button';
 import { useWorkflows } from '../root/workflows-context';
 import { TrackingHint } from '../tracking/tracking-hint';
 import { TrackingOverlay } from '../tracking/tracking-overlay';
@@ -50,10 +57,14 @@ export function CameraScreen({
   return (
     <View style={styles.screen}>
       {isVisible && <StatusBar hidden style="light" />}
+      <FlipArea />
       <Viewfinder>
         <TrackingOverlay />
         <FocusReticle />
+        <ModeInset />
+        <PhotoFlash />
         <StartingCover />
+        <ReactionPrompt />
         <CameraStatusMessage />
       </Viewfinder>
 
@@ -71,6 +82,7 @@ export function CameraScreen({
             <StorageHint />
             <PhotosHint />
           </WhileIdle>
+          <ModeControls />
         </CameraRegion>
         <LensSwitcher />
       </WhileAvailable>
@@ -78,13 +90,15 @@ export function CameraScreen({
       <WhileIdle>
         <ControlsBackdrop />
         <ModeChips />
-        <FlipButton />
+        <SelfTimerButton />
         <LibraryButton onPress={onOpenLibrary} />
         <LastTakeButton onPress={onOpenTake} />
       </WhileIdle>
       <CameraRegion name="centeredContent" align="top">
         <RecordingTimer />
       </CameraRegion>
+      <RecorderCountdown />
+      <FlipButton />
       <RecordButton />
     </View>
   );

@@ -21,5 +21,6 @@ export function describeTake(take: Take): string {
           `${RESOLUTION_LABELS[take.resolution]} ${Math.round(take.fps)}`,
           formatDuration(take.durationSec * 1000),
         ];
+  if (take.rawPath !== null) details.push('RAW');
   return [getModeLabel(take), ...details].join(' · ');
 }

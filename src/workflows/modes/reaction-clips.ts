@@ -15,7 +15,7 @@ import { createSerialQueue } from '../takes/serial-queue';
 /** Outside any take's directory, because several takes can react to one clip. */
 const CLIPS_DIRECTORY = `${TAKES_DIRECTORY}/reaction-clips`;
 
-interface ReactionClip extends ImageSize {
+export interface ReactionClip extends ImageSize {
   path: string;
   durationMs: number;
 }

@@ -15,13 +15,11 @@ import { useCameraLayout } from '../layout/use-camera-layout';
 import { useCameraMode } from '../use-camera-mode';
 import { useCameraState } from '../use-camera-state';
 
-const OFFERED_MODES = CAPTURE_MODES.filter((mode) => mode === 'video' || mode === 'follow');
-
 function useAvailableModes(): CaptureMode[] {
   const capabilities = useCameraState((state) => state.capabilities);
   return useMemo(
     () =>
-      OFFERED_MODES.filter((mode) => capabilities && listModeLenses(mode, capabilities).length > 0),
+      CAPTURE_MODES.filter((mode) => capabilities && listModeLenses(mode, capabilities).length > 0),
     [capabilities],
   );
 }

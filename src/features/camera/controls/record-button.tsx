@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { MODES } from '@/domain/modes/modes';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { colors, radii } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -11,6 +12,7 @@ import { isStorageNearlyFull } from '@/workflows/storage/storage-monitor';
 
 import { CameraRegion } from '../layout/camera-region';
 import { RECORD_BUTTON_SIZE } from '../layout/layout-metrics';
+import { useCameraMode } from '../use-camera-mode';
 import { useIsCameraLive } from '../use-camera-state';
 import { useRecorderPhase } from '../use-recorder-phase';
 
@@ -25,10 +27,12 @@ const LABELS: Record<RecorderPhase, string> = {
   recording: 'Stop recording',
   stopping: 'Finishing take',
 };
+const PHOTO_LABELS = { ...LABELS, idle: 'Take photo', recording: 'Cancel exposure' };
 
 export function RecordButton(): ReactElement {
   const { recorder, storageMonitor } = useWorkflows();
   const phase = useRecorderPhase();
+  const isPhoto = MODES[useCameraMode()].output === 'photo';
   const isLive = useIsCameraLive();
   const isNearlyFull = useStore(storageMonitor.state, isStorageNearlyFull);
   const isDisabled = phase === 'idle' ? !isLive || isNearlyFull : phase === 'stopping';
@@ -44,12 +48,12 @@ export function RecordButton(): ReactElement {
   return (
     <CameraRegion name="recordButton">
       <Touchable
-        aria-label={LABELS[phase]}
+        aria-label={(isPhoto ? PHOTO_LABELS : LABELS)[phase]}
         disabled={isDisabled || phase === 'starting'}
         onPress={() => recorder.pressShutter()}
         style={[styles.ring, isDisabled && styles.disabledRing]}
       >
-        <Animated.View style={[styles.shape, shapeStyle]} />
+        <Animated.View style={[styles.shape, isPhoto && styles.photoShape, shapeStyle]} />
       </Touchable>
     </CameraRegion>
   );
@@ -68,4 +72,5 @@ const styles = StyleSheet.create({
   },
   disabledRing: { borderColor: colors.textDisabled },
   shape: { backgroundColor: colors.danger },
+  photoShape: { backgroundColor: colors.text },
 });

@@ -1,19 +1,28 @@
 import {
   type ComposedGesture,
   useCompetingGestures,
+  useExclusiveGestures,
   useLongPressGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
 
 import { clampNumber } from '@/domain/clamp-number';
+import { useFlipGesture } from '@/features/modes/use-flip-gesture';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { useIsTrackingActive } from '@/features/tracking/use-is-tracking-active';
 import { useServices } from '@/services/services-context';
+import type { CameraSessionState } from '@/workflows/camera-session/camera-session-state';
 import type { NormalizedPoint } from '@capture-engine/contract';
 
 import { RETICLE_SIZE } from './focus-reticle';
 import { useCameraLayout } from '../layout/use-camera-layout';
-import { useIsPreviewMirrored } from '../use-camera-state';
+import { useCameraState, useIsPreviewMirrored } from '../use-camera-state';
+
+/** The background of Reaction is not the camera, and a timelapse locks its focus. */
+function selectCanFocus({ format, isRecording }: CameraSessionState): boolean {
+  const pipeline = format?.configuration.pipeline;
+  return pipeline !== 'reaction' && !(pipeline === 'timelapse' && isRecording);
+}
 
 /** Where nothing covers the picture, a tap focuses and a touch and hold follows an object. */
 export function useBackgroundGesture(): ComposedGesture {
@@ -22,6 +31,7 @@ export function useBackgroundGesture(): ComposedGesture {
   const { preview } = useCameraLayout().regions;
   const isMirrored = useIsPreviewMirrored();
   const isTrackingActive = useIsTrackingActive();
+  const canFocus = useCameraState(selectCanFocus);
 
   function normalizeTouch(touch: { x: number; y: number }): NormalizedPoint {
     const x = clampNumber(touch.x / preview.width, 0, 1);
@@ -41,6 +51,7 @@ export function useBackgroundGesture(): ComposedGesture {
   const focusTap = useTapGesture({
     testID: 'focus-tap',
     runOnJS: true,
+    enabled: canFocus,
     maxDistance: 16,
     onActivate: (touch) => toggleFocusPoint(normalizeTouch(touch)),
   });
@@ -54,5 +65,6 @@ export function useBackgroundGesture(): ComposedGesture {
     },
   });
 
-  return useCompetingGestures(objectHold, focusTap);
+  const taps = useExclusiveGestures(useFlipGesture('flip-double-tap'), focusTap);
+  return useCompetingGestures(objectHold, taps);
 }

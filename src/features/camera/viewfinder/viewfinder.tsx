@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useServices } from '@/services/services-context';
+import { MainPicture } from '@/features/modes/main-picture';
 import { colors } from '@/ui/theme';
 
 import { useBackgroundGesture } from './use-background-gesture';
@@ -11,7 +11,6 @@ import { useCameraLayout } from '../layout/use-camera-layout';
 
 /** The whole captured frame. `children` lie over it, and a later child takes a touch first. */
 export function Viewfinder({ children }: { children: ReactNode }): ReactElement {
-  const { CameraPreview } = useServices();
   const { preview } = useCameraLayout().regions;
   const backgroundGesture = useBackgroundGesture();
   // A ring can cover much of the picture, so a pinch may also start on `children`.
@@ -22,7 +21,7 @@ export function Viewfinder({ children }: { children: ReactNode }): ReactElement 
       <View testID="viewfinder" style={[styles.viewfinder, preview]}>
         <GestureDetector gesture={backgroundGesture}>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
-            <CameraPreview source="primary" style={StyleSheet.absoluteFill} />
+            <MainPicture />
           </View>
         </GestureDetector>
         {children}

@@ -1,0 +1,55 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { AppText } from '@/ui/app-text';
+import { Scrim } from '@/ui/scrim';
+import { fonts } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+const DISC_SIZE = 148;
+const PULSE = { duration: 400, easing: Easing.out(Easing.cubic) };
+
+/** Large enough to be read from where the user stands in the shot. */
+export function CountdownDigits({ remainingSec }: { remainingSec: number }): ReactElement {
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useAnnouncement(String(remainingSec));
+
+  useEffect(() => {
+    scale.set(withSequence(withTiming(1.15, { duration: 0 }), withTiming(1, PULSE)));
+  }, [remainingSec, scale]);
+
+  return (
+    <Animated.View
+      accessible
+      role="timer"
+      aria-label={`Starting in ${remainingSec}`}
+      style={[styles.countdown, pulseStyle]}
+    >
+      <Scrim style={styles.disc}>
+        <AppText allowFontScaling={false} style={styles.digits}>
+          {remainingSec}
+        </AppText>
+      </Scrim>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { pointerEvents: 'none' },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: DISC_SIZE / 2,
+  },
+  digits: { fontFamily: fonts.monoSemibold, fontSize: 88, lineHeight: 112 },
+});

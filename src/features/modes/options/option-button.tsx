@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRequirePro } from '@/features/pro/use-require-pro';
+import { useServices } from '@/services/services-context';
+import { useIsPro } from '@/store/entitlement';
+import { AppText } from '@/ui/app-text';
+import { Icon, type IconComponent } from '@/ui/icon';
+import { colors, fonts, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+interface OptionButtonProps {
+  role: 'radio' | 'switch' | 'button';
+  label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  icon?: IconComponent;
+  isSelected?: boolean;
+  /** On the free tier, `onPress` then runs only after a purchase. */
+  requiresPro?: boolean;
+  onPress: () => void;
+}
+
+export function OptionButton({
+  role,
+  label,
+  accessibilityLabel = label,
+  icon,
+  isSelected,
+  requiresPro = false,
+  onPress,
+}: OptionButtonProps): ReactElement {
+  const { haptics } = useServices();
+  const requirePro = useRequirePro();
+  const isLocked = !useIsPro() && requiresPro;
+  const color = isSelected ? 'accent' : 'text';
+
+  function selectOption(): void {
+    haptics.playHaptic('tick');
+    onPress();
+  }
+
+  return (
+    <Touchable
+      accessibilityRole={role}
+      aria-label={isLocked ? `${accessibilityLabel}, Pro` : accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={isLocked ? () => requirePro(selectOption) : selectOption}
+      style={styles.target}
+    >
+      <View style={[styles.option, isSelected && styles.selected]}>
+        {icon && <Icon icon={icon} size={15} color={color} />}
+        <AppText
+          variant="monitorValue"
+          color={color}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  option: {
+    height: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    borderRadius: radii.full,
+  },
+  selected: { backgroundColor: colors.highlight },
+  label: { fontFamily: fonts.monoSemibold, fontSize: 12, letterSpacing: -0.3 },
+});

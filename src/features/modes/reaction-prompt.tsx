@@ -1,0 +1,44 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { MODES } from '@/domain/modes/modes';
+import { Button } from '@/ui/button';
+import { StateMessage } from '@/ui/state-message';
+import { colors, spacing } from '@/ui/theme';
+
+import { useCameraMode } from '../camera/use-camera-mode';
+import { useWorkflows } from '../root/workflows-context';
+
+/** Covers the viewfinder in Reaction until a video is chosen. */
+export function ReactionPrompt(): ReactElement | null {
+  const { reactionClips } = useWorkflows();
+  const { clip, isLoading } = useStore(reactionClips.state);
+  const isReaction = MODES[useCameraMode()].output === 'reaction';
+
+  if (!isReaction || clip) return null;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.cover]}>
+      <StateMessage
+        icon={Clapperboard}
+        title="React to a video"
+        text="It plays while you record, with you in a window on top."
+        textColor="textOnScrim"
+      >
+        <Button
+          label="Choose video"
+          size="compact"
+          isLoading={isLoading}
+          onPress={() => void reactionClips.chooseClip()}
+          style={styles.button}
+        />
+      </StateMessage>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { backgroundColor: colors.backdrop },
+  button: { paddingHorizontal: spacing.xl },
+});
