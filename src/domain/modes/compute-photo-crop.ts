@@ -3,12 +3,12 @@ import type { Detection, ImageSize, NormalizedRect } from '@capture-engine/contr
 import { computeTargetX } from '../crop/compute-target-x';
 import { computeCropWidth, computeCropX } from '../crop/crop-geometry';
 import { FRAME_CENTER_X } from '../crop/crop-path';
-import { computeOverlapArea, getArea, getCenterX } from '../tracking/box-geometry';
+import { computeOverlapFraction, getArea, getCenterX } from '../tracking/box-geometry';
 import { observePeople } from '../tracking/observe-people';
 import type { TargetSelection } from '../tracking/target-selection';
 
-/** Below this intersection over union, a person in the photo is not the one who was selected. */
-const MIN_SELECTION_OVERLAP = 0.2;
+/** Below this overlap, a person in the photo is not the one who was selected. */
+const MIN_SELECTION_OVERLAP = 0.3;
 
 interface PhotoCropInput {
   photoSize: ImageSize;
@@ -17,16 +17,15 @@ interface PhotoCropInput {
   selection: Pick<TargetSelection, 'kind' | 'box'> | null;
 }
 
-function computeOverlapRatio(first: NormalizedRect, second: NormalizedRect): number {
-  const overlapArea = computeOverlapArea(first, second);
-  return overlapArea / (getArea(first) + getArea(second) - overlapArea);
+function computeMutualOverlap(first: NormalizedRect, second: NormalizedRect): number {
+  return Math.min(computeOverlapFraction(first, second), computeOverlapFraction(second, first));
 }
 
 function computeCenterX({ detections, selection }: PhotoCropInput, cropWidth: number): number {
   if (selection?.kind === 'object') return getCenterX(selection.box);
 
   const scoreBox = (box: NormalizedRect): number =>
-    selection ? computeOverlapRatio(box, selection.box) : getArea(box);
+    selection ? computeMutualOverlap(box, selection.box) : getArea(box);
   const [person] = observePeople({ tMs: 0, detections })
     .filter(({ box }) => !selection || scoreBox(box) >= MIN_SELECTION_OVERLAP)
     .sort((first, second) => scoreBox(second.box) - scoreBox(first.box));

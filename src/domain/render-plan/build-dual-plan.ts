@@ -8,16 +8,11 @@ import type { InsetLayoutChange } from '../take/take-events';
 interface DualPlanInput {
   take: Take;
   sourceUri: string;
-  inset: { sourceUri: string; durationMs: number };
+  insetUri: string;
   layouts: InsetLayoutChange[];
 }
 
-export function buildDualPlan({ take, sourceUri, inset, layouts }: DualPlanInput): RenderPlan {
+export function buildDualPlan({ take, sourceUri, insetUri, layouts }: DualPlanInput): RenderPlan {
   const plan = buildBasePlan(take, sourceUri);
-  return {
-    ...plan,
-    // After a crash, one file can have a fragment more than the other.
-    durationMs: Math.min(plan.durationMs, Math.round(inset.durationMs)),
-    layers: [...plan.layers, createInsetLayer(inset.sourceUri, layouts, take)],
-  };
+  return { ...plan, layers: [...plan.layers, createInsetLayer(insetUri, layouts, take)] };
 }

@@ -11,7 +11,7 @@ import { useSetting } from '@/store/settings';
 
 import { ExposureStatus } from './hints/exposure-status';
 import { TimelapseStatus } from './hints/timelapse-status';
-import { TransientHint } from './hints/transient-hint';
+import { useIsHintDue } from './hints/use-is-hint-due';
 import { ApertureOptions } from './options/aperture-options';
 import { PhotoOptions } from './options/photo-options';
 import { ReactionOptions } from './options/reaction-options';
@@ -23,7 +23,7 @@ import { useCameraMode } from '../camera/use-camera-mode';
 import { useRecorderPhase } from '../camera/use-recorder-phase';
 
 interface ModeInterface {
-  hint?: ComponentProps<typeof TransientHint>;
+  hint?: ComponentProps<typeof StatusPill>;
   /** Shown while idle. */
   Options?: ComponentType;
   /** Shown while recording. */
@@ -53,12 +53,14 @@ export function ModeControls(): ReactElement | null {
   const isDriveSelected = useSetting('destination') === 'external';
   const { label, output, supportsDrive } = MODES[mode];
   const { hint, Options, Status } = MODE_INTERFACES[mode];
+  const needsClip = output === 'reaction' && !clip;
+  const isHintDue = useIsHintDue(needsClip ? null : mode);
 
   if (phase === 'recording' && Status) return <Status />;
-  if (phase !== 'idle' || (output === 'reaction' && !clip)) return null;
+  if (phase !== 'idle' || needsClip) return null;
   return (
     <>
-      {hint && <TransientHint key={mode} {...hint} />}
+      {hint && isHintDue && <StatusPill markColor="accent" {...hint} />}
       {isDriveSelected && !supportsDrive && (
         <StatusPill icon={Smartphone} message={`${label} saves to the phone, not the drive`} />
       )}

@@ -23,7 +23,7 @@ export function ReactionPrompt(): ReactElement | null {
       <StateMessage
         icon={Clapperboard}
         title="React to a video"
-        text="It plays while you record, with you in a window on top."
+        text="It plays behind you while you record."
         textColor="textOnScrim"
       >
         <Button

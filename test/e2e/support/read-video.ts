@@ -20,7 +20,12 @@ interface Video {
 }
 
 /** Decodes a file with the browser's own player, which shares no code with the file's writer. */
-export function readVideo(page: Page, uri: string, frameTimesMs: number[] = []): Promise<Video> {
+export function readVideo(
+  page: Page,
+  uri: string,
+  frameTimesMs: number[] = [],
+  sampleWidth = SAMPLE_WIDTH,
+): Promise<Video> {
   return page.evaluate(
     async ({ uri, frameTimesMs, sampleWidth }) => {
       const video = document.createElement('video');
@@ -44,7 +49,7 @@ export function readVideo(page: Page, uri: string, frameTimesMs: number[] = []):
       }
       return { width, height, durationMs: video.duration * 1000, frames };
     },
-    { uri, frameTimesMs, sampleWidth: SAMPLE_WIDTH },
+    { uri, frameTimesMs, sampleWidth },
   );
 }
 

@@ -3,8 +3,10 @@ import { TIMELAPSE_PLAYBACK_FPS } from '@/domain/modes/timelapse';
 import type { Take } from '@/domain/take/take';
 import type { Services } from '@/services/services';
 import type { TakeChanges } from '@/store/takes';
+import type { MediaInfo } from '@capture-engine/contract';
 
 import { countSequenceFrames } from '../../takes/count-sequence-frames';
+import { resolveInsetUri } from '../../takes/resolve-inset-uri';
 import { resolveSourceUri } from '../../takes/take-media';
 
 async function inspectPhoto({ files }: Services, take: Take): Promise<TakeChanges> {
@@ -14,10 +16,20 @@ async function inspectPhoto({ files }: Services, take: Take): Promise<TakeChange
   return rawBytes ? { sizeBytes: photoBytes + rawBytes } : { sizeBytes: photoBytes, rawPath: null };
 }
 
+async function inspectRecordings(services: Services, take: Take): Promise<MediaInfo> {
+  const source = await services.mediaProcessor.inspectMedia(await resolveSourceUri(services, take));
+  if (getOutputKind(take) !== 'dual') return source;
+  const inset = await services.mediaProcessor.inspectMedia(await resolveInsetUri(services, take));
+  return {
+    ...source,
+    // After a crash, one file can have a fragment more than the other.
+    durationMs: Math.min(source.durationMs, inset.durationMs),
+    sizeBytes: source.sizeBytes + inset.sizeBytes,
+  };
+}
+
 async function inspectVideo(services: Services, take: Take): Promise<TakeChanges> {
-  const sourceUri = await resolveSourceUri(services, take);
-  const { durationMs, width, height, sizeBytes } =
-    await services.mediaProcessor.inspectMedia(sourceUri);
+  const { durationMs, width, height, sizeBytes } = await inspectRecordings(services, take);
   const capturedDurationMs = take.isSourceFinalized ? take.capturedDurationMs : durationMs;
   return { durationSec: durationMs / 1000, capturedDurationMs, width, height, sizeBytes };
 }

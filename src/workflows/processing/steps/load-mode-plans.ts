@@ -2,10 +2,11 @@ import { buildDualPlan } from '@/domain/render-plan/build-dual-plan';
 import { buildReactionPlan } from '@/domain/render-plan/build-reaction-plan';
 import { buildSlowMotionPlan } from '@/domain/render-plan/build-slow-motion-plan';
 import { buildTimelapsePlan } from '@/domain/render-plan/build-timelapse-plan';
-import { getImageSequenceDirectory, getInsetSourcePath } from '@/domain/take/take-paths';
+import { getImageSequenceDirectory } from '@/domain/take/take-paths';
 import type { RenderPlan } from '@capture-engine/contract';
 
 import { countSequenceFrames } from '../../takes/count-sequence-frames';
+import { resolveInsetUri } from '../../takes/resolve-inset-uri';
 import { readTakeLog } from '../../takes/take-logs';
 import { resolveSourceUri } from '../../takes/take-media';
 import type { StepContext } from '../processing-step';
@@ -32,13 +33,10 @@ export async function loadTimelapsePlan({
 }
 
 export async function loadDualPlan({ services, take, signal }: StepContext): Promise<RenderPlan> {
-  const insetPath = getInsetSourcePath(take.sourcePath);
-  const insetUri = await resolveSourceUri(services, { ...take, sourcePath: insetPath });
-  const { durationMs } = await services.mediaProcessor.inspectMedia(insetUri);
   return buildDualPlan({
     take,
     sourceUri: await resolveSourceUri(services, take),
-    inset: { sourceUri: insetUri, durationMs },
+    insetUri: await resolveInsetUri(services, take),
     layouts: await readTakeLog(services.files, take.id, 'inset-layouts', signal),
   });
 }
