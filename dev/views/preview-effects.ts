@@ -6,7 +6,7 @@ import type { Context } from '../drawing/shapes';
 const NEUTRAL_ISO_SECONDS = 250 / 60;
 const NEUTRAL_KELVIN = 5200;
 const SHARP_FOCUS_POSITION = 0.7;
-const ZEBRA_MIN_GREEN = 215;
+const ZEBRA_MIN_GREEN = 195;
 const PEAKING_MIN_GREEN_STEP = 36;
 
 /** A CSS filter that suggests manual exposure and focus. It does not reach recorded files. */
