@@ -48,7 +48,7 @@ export function createFakeDatabase(process: FakeProcess, disk: FakeDisk): FakeDa
           const rows = selectRows(database, sql, parameters);
           if (/^\s*BEGIN/i.test(sql)) isInTransaction = true;
           else if (/^\s*(COMMIT|END|ROLLBACK)/i.test(sql)) isInTransaction = false;
-          else if (!/^\s*SELECT/i.test(sql)) hasUnsavedChanges = true;
+          else if (!/^\s*(SELECT|PRAGMA [^=]*$)/i.test(sql)) hasUnsavedChanges = true;
 
           if (hasUnsavedChanges && !isInTransaction) {
             hasUnsavedChanges = false;
