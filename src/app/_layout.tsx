@@ -40,6 +40,10 @@ export default function RootLayout(): ReactElement {
           name="pro"
           options={{ presentation: 'transparentModal', animation: 'fade' }}
         />
+        <Stack.Screen
+          name="dial"
+          options={{ presentation: 'transparentModal', animation: 'none' }}
+        />
       </Stack>
     </UiProviders>
   );

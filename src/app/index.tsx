@@ -1,6 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import type { DialKind } from '@/domain/exposure/manual-values';
 import { CameraScreen } from '@/features/camera/camera-screen';
 import { OnboardingGate } from '@/features/onboarding/onboarding-gate';
 
@@ -15,6 +16,14 @@ function useIsCameraVisible(): boolean {
   return isVisible;
 }
 
+function openDial(kind: DialKind): void {
+  router.navigate({ pathname: '/dial', params: { kind } });
+}
+
+function openSettings(): void {
+  router.navigate('/settings');
+}
+
 function openLibrary(): void {
   router.navigate('/library');
 }
@@ -27,7 +36,13 @@ export default function CameraRoute(): ReactElement {
   const isVisible = useIsCameraVisible();
   return (
     <OnboardingGate onOpenLibrary={openLibrary}>
-      <CameraScreen isVisible={isVisible} onOpenLibrary={openLibrary} onOpenTake={openTake} />
+      <CameraScreen
+        isVisible={isVisible}
+        onOpenDial={openDial}
+        onOpenSettings={openSettings}
+        onOpenLibrary={openLibrary}
+        onOpenTake={openTake}
+      />
     </OnboardingGate>
   );
 }

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -5,12 +6,14 @@ import { AppText } from './app-text';
 import { Button, type ButtonAction } from './button';
 import { Icon, type IconComponent } from './icon';
 import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from './theme';
+import { Touchable } from './touchable';
 
 interface BannerProps {
   icon: IconComponent;
   message: string;
   tone?: 'info' | 'warning';
   action?: ButtonAction;
+  onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,6 +23,7 @@ export function Banner({
   message,
   tone = 'warning',
   action,
+  onDismiss,
   style,
 }: BannerProps): ReactElement {
   const isWarning = tone === 'warning';
@@ -35,6 +39,11 @@ export function Banner({
         {message}
       </AppText>
       {action && <Button {...action} variant="link" size="compact" />}
+      {onDismiss && (
+        <Touchable aria-label="Dismiss" onPress={onDismiss} style={styles.dismissButton}>
+          <Icon icon={X} size={18} color="textOnScrim" />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -49,5 +58,6 @@ const styles = StyleSheet.create({
   },
   warning: { backgroundColor: colors.warningMuted },
   message: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.md },
+  dismissButton: { justifyContent: 'center', paddingLeft: spacing.sm },
   lastChild: { paddingRight: spacing.lg },
 });

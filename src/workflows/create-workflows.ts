@@ -5,8 +5,10 @@ import { type CameraSession, createCameraSession } from './camera-session/camera
 import { createDiagnosticsLog, type DiagnosticsLog } from './diagnostics/diagnostics-log';
 import { createEntitlement, type EntitlementWorkflow } from './entitlement/entitlement';
 import { createLiveTracking, type LiveTracking } from './live-tracking/live-tracking';
+import { createManualControls, type ManualControls } from './manual-controls/manual-controls';
 import { createInset, type Inset } from './modes/inset';
 import { createReactionClips, type ReactionClips } from './modes/reaction-clips';
+import { createMonitor, type Monitor } from './monitor/monitor';
 import { createNotices, type Notices } from './notices/notices';
 import { reportStoreFailures } from './notices/report-store-failures';
 import { createPermissions, type Permissions } from './permissions/permissions';
@@ -28,6 +30,8 @@ export interface Workflows {
   permissions: Permissions;
   entitlement: EntitlementWorkflow;
   cameraSession: CameraSession;
+  manualControls: ManualControls;
+  monitor: Monitor;
   liveTracking: LiveTracking;
   inset: Inset;
   reactionClips: ReactionClips;
@@ -47,6 +51,8 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
   const common = { services, store, notices, diagnosticsLog, permissions, takeRepository };
 
   const cameraSession = createCameraSession(common);
+  const manualControls = createManualControls({ ...common, cameraSession });
+  const monitor = createMonitor({ ...common, cameraSession });
   const liveTracking = createLiveTracking({ ...common, cameraSession });
   const inset = createInset();
   const reactionClips = createReactionClips({ ...common, cameraSession });
@@ -83,6 +89,8 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     permissions,
     entitlement,
     cameraSession,
+    manualControls,
+    monitor,
     liveTracking,
     inset,
     reactionClips,

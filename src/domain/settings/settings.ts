@@ -10,6 +10,7 @@ import type { CaptureMode, StorageDestination } from '../take/take';
 /** The user's choices. `resolveCaptureFormat` reduces them to what the phone and the tier allow. */
 export interface Settings {
   hasCompletedOnboarding: boolean;
+  isPhotosHintDismissed: boolean;
   mode: CaptureMode;
 
   /** Null until the user chooses; the phone's recommendation applies. */
@@ -54,6 +55,7 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
+  isPhotosHintDismissed: false,
   mode: 'follow',
   resolution: null,
   fps: 30,

@@ -9,8 +9,10 @@ import { FlipButton } from './controls/flip-button';
 import { LensSwitcher } from './controls/lens-switcher';
 import { LibraryButton } from './controls/library-button';
 import { ModeChips } from './controls/mode-chips';
-import { RecordButton } from './controls/record-button';
+import { SettingsButton } from './controls/settings-button';
+import { ShootingControls } from './controls/shooting-controls';
 import { WhileAvailable } from './controls/while-available';
+import { WhileDialClosed } from './controls/while-dial-closed';
 import { WhileIdle } from './controls/while-idle';
 import { LastTakeButton } from './last-take/last-take-button';
 import { CameraRegion } from './layout/camera-region';
@@ -31,11 +33,15 @@ import { PhotoFlash } from '../modes/photo-flash';
 import { ReactionPrompt } from '../modes/reaction-prompt';
 import { RecorderCountdown } from '../modes/recorder-countdown';
 import { SelfTimerButton } from '../modes/self-timer-button';
+import type { MonitorStripProps } from '../monitor/monitor-strip';
+import { GridOverlay } from '../monitor/overlays/grid-overlay';
+import { LevelOverlay } from '../monitor/overlays/level-overlay';
+import { Histogram } from '../monitor/scopes/histogram';
 import { useWorkflows } from '../root/workflows-context';
 import { TrackingHint } from '../tracking/tracking-hint';
 import { TrackingOverlay } from '../tracking/tracking-overlay';
 
-interface CameraScreenProps {
+interface CameraScreenProps extends MonitorStripProps {
   /** False while another screen hides this one, which releases the camera. */
   isVisible: boolean;
   onOpenLibrary: () => void;
@@ -44,7 +50,9 @@ interface CameraScreenProps {
 
 export function CameraScreen({
   isVisible,
+  onOpenDial,
   onOpenLibrary,
+  onOpenSettings,
   onOpenTake,
 }: CameraScreenProps): ReactElement {
   const { cameraSession } = useWorkflows();
@@ -60,6 +68,8 @@ export function CameraScreen({
       <FlipArea />
       <Viewfinder>
         <TrackingOverlay />
+        <GridOverlay />
+        <LevelOverlay />
         <FocusReticle />
         <ModeInset />
         <PhotoFlash />
@@ -70,6 +80,7 @@ export function CameraScreen({
 
       <WhileAvailable>
         <CameraRegion name="content" align="topLeft">
+          <Histogram />
           <WhileIdle>
             <FreeFollowPill />
           </WhileIdle>
@@ -82,7 +93,9 @@ export function CameraScreen({
             <StorageHint />
             <PhotosHint />
           </WhileIdle>
-          <ModeControls />
+          <WhileDialClosed>
+            <ModeControls />
+          </WhileDialClosed>
         </CameraRegion>
         <LensSwitcher />
       </WhileAvailable>
@@ -91,6 +104,7 @@ export function CameraScreen({
         <ControlsBackdrop />
         <ModeChips />
         <SelfTimerButton />
+        <SettingsButton onPress={onOpenSettings} />
         <LibraryButton onPress={onOpenLibrary} />
         <LastTakeButton onPress={onOpenTake} />
       </WhileIdle>
@@ -99,7 +113,9 @@ export function CameraScreen({
       </CameraRegion>
       <RecorderCountdown />
       <FlipButton />
-      <RecordButton />
+      <WhileDialClosed>
+        <ShootingControls onOpenDial={onOpenDial} onOpenSettings={onOpenSettings} />
+      </WhileDialClosed>
     </View>
   );
 }

@@ -20,3 +20,10 @@ export function useIsCameraLive(): boolean {
     ({ status, interruption }) => status === 'running' && interruption.cameraInterruption === null,
   );
 }
+
+/** False while a message about an interruption or a failure replaces the picture. */
+export function useIsCameraAvailable(): boolean {
+  return useCameraState(
+    ({ status, interruption }) => status !== 'failed' && interruption.cameraInterruption === null,
+  );
+}

@@ -7,8 +7,10 @@ import { useWorkflows } from '@/features/root/workflows-context';
 import { Banner } from '@/ui/banner';
 
 export function PhotosDeniedBanner({
+  onDismiss,
   style,
 }: {
+  onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }): ReactElement | null {
   const { permissions } = useWorkflows();
@@ -20,6 +22,7 @@ export function PhotosDeniedBanner({
       icon={ImageOff}
       message="Photos access is off, so takes are kept only in this app."
       action={{ label: 'Allow', onPress: () => void permissions.requestPermission('photoLibrary') }}
+      onDismiss={onDismiss}
       style={style}
     />
   );

@@ -11,6 +11,8 @@ export function forwardControls(
   { services, diagnosticsLog }: CameraSessionDependencies,
 ): void {
   const sendControls = createCoalescedTask(async () => {
+    // The other listeners of this update first remove the values that a new lens lacks.
+    await Promise.resolve();
     try {
       await services.camera.setCameraControls(state.getState().controls);
     } catch (error) {

@@ -11,7 +11,7 @@ import type { Lens } from '@capture-engine/contract';
 import { formatMagnification } from './format-magnification';
 import { useCameraState } from '../use-camera-state';
 
-const TOGGLED_ZOOM_FACTOR = 2;
+export const TOGGLED_ZOOM_FACTOR = 2;
 
 interface LensButtonProps {
   lens: Lens;

@@ -17,6 +17,8 @@ export interface CameraLayoutInput {
   /** The long edge of the captured frame divided by its short edge. */
   frameAspectRatio: number;
   isTeleprompterVisible: boolean;
+  /** An open dial moves the monitor, the teleprompter and the content area clear of itself. */
+  isDialOpen?: boolean;
 }
 
 export interface CameraRegions {
@@ -37,7 +39,7 @@ export interface CameraRegions {
   /** One row of cells in landscape, two in portrait. */
   monitor: Rect;
   teleprompter: Rect;
-  /** Covers the controls nearest to the bottom of the picture. */
+  /** Replaces the controls nearest to the bottom of the picture. */
   dial: Rect;
   /** The area that no fixed control covers. Badges stack from its top-left corner. */
   content: Rect;

@@ -1,6 +1,8 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsDialOpen } from '@/features/dials/use-is-dial-open';
+
 import type { CameraRegions } from './camera-layout';
 import { GAP } from './layout-metrics';
 import { doRectsOverlap } from './rect';
@@ -21,9 +23,13 @@ export function CameraRegion({
   name,
   align = 'center',
   children,
-}: CameraRegionProps): ReactElement {
+}: CameraRegionProps): ReactElement | null {
   const { regions } = useCameraLayout();
+  const isDialOpen = useIsDialOpen();
   const rect = regions[name];
+  // The dial is translucent, so a control under it would show through.
+  if (isDialOpen && name !== 'dial' && doRectsOverlap(rect, regions.dial)) return null;
+
   const isOverPicture =
     doRectsOverlap(rect, regions.preview) && !doRectsOverlap(rect, regions.controlsBackdrop);
 

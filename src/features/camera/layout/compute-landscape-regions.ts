@@ -65,7 +65,7 @@ function computeColumns({
 
 /** Lays out a landscape screen as if its lens side were on the left. */
 export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions {
-  const { screen, insets, isTeleprompterVisible } = input;
+  const { screen, insets, isTeleprompterVisible, isDialOpen } = input;
   const { toolsLeft, toolsRight, recordLeft, recordRight, preview } = computeColumns(input);
   const middleY = screen.height / 2;
   const createToolRect = (offsetY: number): Rect =>
@@ -83,7 +83,8 @@ export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions
   const teleprompterRight = left + Math.min(MAX_TELEPROMPTER_WIDTH, (right - left) * 0.55);
   const contentLeft = isTeleprompterVisible ? teleprompterRight + GAP : left;
   const contentTop = monitorBottom + GAP;
-  const contentBottom = chipsTop - GAP;
+  const dialTop = bottom - DIAL_HEIGHT;
+  const contentBottom = (isDialOpen ? dialTop : chipsTop) - GAP;
   const lensSwitcherReach = Math.min(middleY - contentTop, contentBottom - middleY);
   const dialMargin = Math.max(right - left - MAX_DIAL_WIDTH, 0) / 2;
   const contentEdges = { right: lensSwitcherLeft - GAP, top: contentTop, bottom: contentBottom };
@@ -107,11 +108,16 @@ export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions
     }),
     modeChips: createRect({ left: contentLeft, right, top: chipsTop, bottom }),
     monitor: createRect({ left, right, top, bottom: monitorBottom }),
-    teleprompter: createRect({ left, right: teleprompterRight, top: contentTop, bottom }),
+    teleprompter: createRect({
+      left,
+      right: teleprompterRight,
+      top: contentTop,
+      bottom: isDialOpen ? contentBottom : bottom,
+    }),
     dial: createRect({
       left: left + dialMargin,
       right: right - dialMargin,
-      top: bottom - DIAL_HEIGHT,
+      top: dialTop,
       bottom,
     }),
     content: createRect({ ...contentEdges, left: contentLeft }),

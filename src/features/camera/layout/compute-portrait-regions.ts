@@ -42,7 +42,7 @@ function computePreview(input: CameraLayoutInput, modeChips: Rect): Rect {
 }
 
 export function computePortraitRegions(input: CameraLayoutInput): CameraRegions {
-  const { screen, insets, isTeleprompterVisible } = input;
+  const { screen, insets, isTeleprompterVisible, isDialOpen } = input;
   const { width } = screen;
   const createRow = (top: number, height: number): Rect =>
     createRect({ left: GAP, right: width - GAP, top, bottom: top + height });
@@ -56,12 +56,14 @@ export function computePortraitRegions(input: CameraLayoutInput): CameraRegions 
   const lensSwitcherMargin = INNER_TOOL_OFFSET + BUTTON_SIZE / 2;
   const preview = computePreview(input, modeChips);
 
+  const dialTop = chipsTop - GAP - DIAL_HEIGHT;
+  const controlsTop = isDialOpen ? dialTop : toolsTop;
   const monitorHeight = 2 * MONITOR_ROW_HEIGHT;
   const fitsAbovePreview = insets.top + monitorHeight + 2 * GAP <= preview.top;
   const top = fitsAbovePreview ? insets.top + GAP : Math.max(preview.top + GAP, insets.top);
-  const monitorTop = isTeleprompterVisible ? toolsTop - GAP - monitorHeight : top;
+  const monitorTop = isTeleprompterVisible ? controlsTop - GAP - monitorHeight : top;
   const contentTop = top + (isTeleprompterVisible ? TELEPROMPTER_HEIGHT : monitorHeight) + GAP;
-  const contentBottom = (isTeleprompterVisible ? monitorTop : toolsTop) - GAP;
+  const contentBottom = (isTeleprompterVisible ? monitorTop : controlsTop) - GAP;
   const content = createRow(contentTop, contentBottom - contentTop);
 
   return {
@@ -84,7 +86,7 @@ export function computePortraitRegions(input: CameraLayoutInput): CameraRegions 
     modeChips,
     monitor: createRow(monitorTop, monitorHeight),
     teleprompter: createRow(top, TELEPROMPTER_HEIGHT),
-    dial: createRow(chipsTop - GAP - DIAL_HEIGHT, DIAL_HEIGHT),
+    dial: createRow(dialTop, DIAL_HEIGHT),
     content,
     centeredContent: content,
   };

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getFrameSize } from '@/domain/capture-format/get-frame-size';
+import { useIsDialOpen } from '@/features/dials/use-is-dial-open';
 import { useIsPro } from '@/store/entitlement';
 import { useSetting } from '@/store/settings';
 import type { CameraSessionState } from '@/workflows/camera-session/camera-session-state';
@@ -26,10 +27,18 @@ export function useCameraLayout(): CameraLayout {
   );
   const isPro = useIsPro();
   const isTeleprompterVisible = useSetting('isTeleprompterVisible') && isPro;
+  const isDialOpen = useIsDialOpen();
 
   return useMemo(
     () =>
-      computeCameraLayout({ screen, insets, lensSide, frameAspectRatio, isTeleprompterVisible }),
-    [screen, insets, lensSide, frameAspectRatio, isTeleprompterVisible],
+      computeCameraLayout({
+        screen,
+        insets,
+        lensSide,
+        frameAspectRatio,
+        isTeleprompterVisible,
+        isDialOpen,
+      }),
+    [screen, insets, lensSide, frameAspectRatio, isTeleprompterVisible, isDialOpen],
   );
 }

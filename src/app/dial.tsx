@@ -1,0 +1,18 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { DIAL_KINDS } from '@/domain/exposure/manual-values';
+import { DialScreen } from '@/features/dials/dial-screen';
+
+export default function DialRoute(): ReactElement {
+  const params = useLocalSearchParams<{ kind?: string }>();
+  return (
+    <DialScreen
+      kind={DIAL_KINDS.find((kind) => kind === params.kind) ?? 'shutter'}
+      onClose={() => router.back()}
+      onOpenDial={(kind) => router.setParams({ kind })}
+      onOpenSettings={() => router.replace('/settings')}
+      onProRequired={() => router.replace('/pro')}
+    />
+  );
+}

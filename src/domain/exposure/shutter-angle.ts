@@ -1,0 +1,28 @@
+import { supportsLongShutter } from './exposure-limits';
+import type { CaptureFormat } from '../capture-format/capture-format';
+import type { Settings } from '../settings/settings';
+
+export type ShutterUnit = Settings['shutterUnit'];
+
+/** Photos and timelapse frames have no frame rate to which an angle could refer. */
+export function resolveShutterUnit(chosenUnit: ShutterUnit, format: CaptureFormat): ShutterUnit {
+  return supportsLongShutter(format) ? 'fraction' : chosenUnit;
+}
+
+export function convertShutterToDegrees(shutterSec: number, fps: number): number {
+  return 360 * fps * shutterSec;
+}
+
+export function convertDegreesToShutter(degrees: number, fps: number): number {
+  return degrees / 360 / fps;
+}
+
+/** Returns the shutter time after a change of frame rate. Degrees keep the angle. */
+export function adaptShutterToFrameRate(
+  shutterSec: number,
+  unit: ShutterUnit,
+  { previousFps, fps }: { previousFps: number; fps: number },
+): number {
+  const adaptedSec = unit === 'degrees' ? (shutterSec * previousFps) / fps : shutterSec;
+  return Math.min(adaptedSec, 1 / fps);
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/ui/app-text';
+import { colors, MAX_CONTROL_FONT_SCALE, radii } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+interface AutoButtonProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function AutoButton({ isSelected, onPress }: AutoButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label="Automatic"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.button, isSelected && styles.selected]}
+    >
+      <AppText
+        variant="label"
+        color={isSelected ? 'background' : 'text'}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        A
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.highlight,
+  },
+  selected: { backgroundColor: colors.text },
+});

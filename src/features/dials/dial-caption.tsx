@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formatExposureOffset } from '@/domain/exposure/format-dial-value';
+import type { DialKind } from '@/domain/exposure/manual-values';
+import { AppText } from '@/ui/app-text';
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+
+import { DIAL_TITLES } from './dial-titles';
+import { useCameraState } from '../camera/use-camera-state';
+import { useWorkflows } from '../root/workflows-context';
+
+/** The name of the dial and, under a manual exposure, the light meter's reading. */
+export function DialCaption({ kind }: { kind: DialKind }): ReactElement {
+  // Above the sensor's ISO limit the preview is darker than a long exposure, so the meter is wrong.
+  const isMetered = useCameraState(
+    ({ controls: { exposure }, format }) =>
+      exposure !== null && format !== null && exposure.iso <= format.videoFormat.isoRange.max,
+  );
+  const showsMeter = isMetered && (kind === 'shutter' || kind === 'iso');
+  const meterText = useStore(useWorkflows().monitor.state, ({ values }) =>
+    showsMeter && values ? formatExposureOffset(values.exposureOffsetEv) : null,
+  );
+
+  return (
+    <View style={styles.caption}>
+      <AppText
+        variant="monitorLabel"
+        color="textOnScrim"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.title}
+      >
+        {DIAL_TITLES[kind]}
+      </AppText>
+      {meterText !== null && (
+        <AppText variant="monoSmall" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {meterText}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingLeft: spacing.xs },
+  title: { fontSize: 11, lineHeight: 14 },
+});

@@ -1,0 +1,66 @@
+import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { DialKind } from '@/domain/exposure/manual-values';
+import { useIsPro } from '@/store/entitlement';
+
+import { DialPanel } from './dial-panel';
+import { useDialRestriction } from './use-dial-restriction';
+import { ShootingControls } from '../camera/controls/shooting-controls';
+import { CameraRegion } from '../camera/layout/camera-region';
+import { useCameraState, useIsCameraAvailable } from '../camera/use-camera-state';
+import type { MonitorStripProps } from '../monitor/monitor-strip';
+import { useWorkflows } from '../root/workflows-context';
+
+interface DialScreenProps extends MonitorStripProps {
+  kind: DialKind;
+  onClose: () => void;
+  /** Runs when a link opens the dial on the free tier, or when Pro is revoked. */
+  onProRequired: () => void;
+}
+
+/** Lies over the Camera screen. A touch outside its controls closes it. */
+export function DialScreen({
+  kind,
+  onClose,
+  onOpenDial,
+  onOpenSettings,
+  onProRequired,
+}: DialScreenProps): ReactElement {
+  const { manualControls } = useWorkflows();
+  const format = useCameraState((state) => state.format);
+  const isPro = useIsPro();
+  const isCameraAvailable = useIsCameraAvailable();
+  const isUsable = useDialRestriction(kind) === null && isCameraAvailable;
+  const leaveScreen = useEffectEvent(isUsable ? onProRequired : onClose);
+  const mustLeave = !isUsable || !isPro;
+
+  useLayoutEffect(() => {
+    manualControls.setOpenDial(kind);
+    return () => manualControls.setOpenDial(null);
+  }, [kind, manualControls]);
+
+  useEffect(() => {
+    if (mustLeave) leaveScreen();
+  }, [mustLeave]);
+
+  return (
+    <View onAccessibilityEscape={onClose} style={styles.screen}>
+      <Pressable
+        accessible={false}
+        focusable={false}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <CameraRegion name="dial" align="fill">
+        {format && <DialPanel kind={kind} format={format} onClose={onClose} />}
+      </CameraRegion>
+      <ShootingControls
+        onOpenDial={(pressedKind) => (pressedKind === kind ? onClose() : onOpenDial(pressedKind))}
+        onOpenSettings={onOpenSettings}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,13 @@
+import type { ShutterNotation } from '@/domain/exposure/format-dial-value';
+import { resolveShutterUnit } from '@/domain/exposure/shutter-angle';
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
+import { useSetting } from '@/store/settings';
+
+import { useCameraState } from '../camera/use-camera-state';
+
+export function useShutterNotation(): ShutterNotation {
+  const chosenUnit = useSetting('shutterUnit');
+  const format = useCameraState((state) => state.format);
+  if (!format) return { unit: chosenUnit, fps: DEFAULT_SETTINGS.fps };
+  return { unit: resolveShutterUnit(chosenUnit, format), fps: format.configuration.fps };
+}

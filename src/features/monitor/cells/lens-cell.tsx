@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { TOGGLED_ZOOM_FACTOR } from '@/features/camera/controls/lens-button';
+import { useSelectableLenses } from '@/features/camera/controls/use-selectable-lenses';
+import { useCameraState } from '@/features/camera/use-camera-state';
+import { useWorkflows } from '@/features/root/workflows-context';
+
+import { MISSING_VALUE, MonitorCell } from './monitor-cell';
+
+/** Shows the equivalent focal length, with the zoom included. */
+export function LensCell(): ReactElement {
+  const { cameraSession } = useWorkflows();
+  const lenses = useSelectableLenses();
+  const lensId = useCameraState(({ format }) => format?.lens.id);
+  const isZoomed = useCameraState(({ controls }) => controls.zoomFactor > 1);
+  const text = useCameraState(({ format, controls }) =>
+    format ? `${Math.round(format.lens.focalLengthMm * controls.zoomFactor)}mm` : MISSING_VALUE,
+  );
+  const nextIndex = (lenses.findIndex(({ id }) => id === lensId) + 1) % lenses.length;
+  const nextLens = lenses.length > 1 ? lenses[nextIndex] : undefined;
+
+  function changeFocalLength(): void {
+    if (nextLens) cameraSession.selectLens(nextLens);
+    else cameraSession.setZoomFactor(isZoomed ? 1 : TOGGLED_ZOOM_FACTOR);
+  }
+
+  return (
+    <MonitorCell
+      label="Lens"
+      value={text}
+      accessibilityHint={nextLens ? 'Selects the next lens' : 'Changes the zoom'}
+      onPress={changeFocalLength}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { createContext, type ReactElement, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/services/services-context';
+import { AppText } from '@/ui/app-text';
+import { type ColorName, colors, MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+/** Stands for a value that the camera has not reported. */
+export const MISSING_VALUE = '–';
+
+export const IsCompactContext = createContext(false);
+
+const SINGLE_LINE_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+};
+
+interface MonitorCellProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  /** Replaces `value` for screen readers. */
+  accessibilityValueText?: string;
+  accessibilityHint: string;
+  /** Marks the cell whose dial is open. */
+  isSelected?: boolean;
+  /** Without it the cell is only a readout. */
+  onPress?: () => void;
+  /** Is drawn instead of `value`. */
+  graphic?: ReactElement;
+}
+
+export function MonitorCell({
+  label,
+  value,
+  valueColor = 'text',
+  accessibilityLabel = label,
+  accessibilityValueText = value,
+  accessibilityHint,
+  isSelected,
+  onPress,
+  graphic,
+}: MonitorCellProps): ReactElement {
+  const { haptics } = useServices();
+  const isCompact = use(IsCompactContext);
+
+  function handlePress(): void {
+    haptics.playHaptic('tick');
+    onPress?.();
+  }
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-valuetext={accessibilityValueText}
+      aria-selected={isSelected}
+      accessibilityHint={onPress && accessibilityHint}
+      disabled={!onPress}
+      onPress={handlePress}
+      style={[styles.cell, isCompact && styles.compactCell]}
+    >
+      {isSelected && <View style={styles.selection} />}
+      <AppText
+        variant="monitorLabel"
+        color={isSelected ? 'accent' : 'textOnScrim'}
+        {...SINGLE_LINE_PROPS}
+      >
+        {label}
+      </AppText>
+      {graphic ?? (
+        <AppText
+          variant="monitorValue"
+          color={valueColor}
+          style={isCompact ? styles.compactValue : styles.value}
+          {...SINGLE_LINE_PROPS}
+        >
+          {value}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { justifyContent: 'center', paddingLeft: spacing.sm, paddingTop: 2 },
+  compactCell: { paddingLeft: 5 },
+  selection: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: spacing.xs,
+    bottom: spacing.xs,
+    borderRadius: 10,
+    backgroundColor: colors.scrim,
+  },
+  value: { letterSpacing: -0.2 },
+  compactValue: { fontSize: 12, letterSpacing: -0.3 },
+});

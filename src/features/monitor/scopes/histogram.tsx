@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Line, Path } from 'react-native-svg';
+
+import { useCameraState } from '@/features/camera/use-camera-state';
+import { Scrim } from '@/ui/scrim';
+import { colors, radii, spacing } from '@/ui/theme';
+
+import { buildHistogramPath } from './build-histogram-path';
+import { useMonitorSharedValue } from '../use-monitor-shared-value';
+
+const PLOT_SIZE = { width: 112, height: 36 };
+const QUARTER_LINE_XS = [0.25, 0.5, 0.75].map((fraction) => fraction * PLOT_SIZE.width);
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+function HistogramPlot(): ReactElement {
+  const path = useMonitorSharedValue(
+    ({ histogram }) => buildHistogramPath(histogram, PLOT_SIZE),
+    buildHistogramPath([], PLOT_SIZE),
+  );
+  const pathProps = useAnimatedProps(() => ({ d: path.get() }));
+
+  return (
+    <Scrim accessible role="img" aria-label="Brightness histogram" style={styles.frame}>
+      <Svg {...PLOT_SIZE}>
+        {QUARTER_LINE_XS.map((x) => (
+          <Line key={x} x1={x} x2={x} y1={0} y2={PLOT_SIZE.height} stroke={colors.highlight} />
+        ))}
+        <AnimatedPath animatedProps={pathProps} fill={colors.text} fillOpacity={0.85} />
+      </Svg>
+    </Scrim>
+  );
+}
+
+export function Histogram(): ReactElement | null {
+  return useCameraState(({ controls }) => controls.isHistogramEnabled) ? <HistogramPlot /> : null;
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: spacing.sm, borderRadius: radii.small, pointerEvents: 'none' },
+});
