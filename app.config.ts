@@ -85,6 +85,7 @@ const config: ExpoConfig = {
     ],
     'expo-iap',
     './plugins/with-android-privacy.js',
+    './plugins/with-detection-models.js',
   ],
 };
 

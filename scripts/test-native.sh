@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
-# Checks the native sources as far as is possible without the phone SDKs. Only ios/Core is compiled
-# and tested; the files that call iOS frameworks are checked for syntax and style alone.
+# Checks the native sources as far as is possible without the phone SDKs. Only each platform's core
+# is compiled and tested; the files that call an SDK are checked for syntax and style alone.
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
@@ -16,3 +16,9 @@ bash scripts/run-swift.sh swift format lint --strict --parallel --recursive \
 
 echo "Swift: core tests"
 bash scripts/run-swift.sh swift test --package-path "$module_directory"
+
+echo "Kotlin: syntax and style"
+ktlint --relative "$module_directory/android/src/**/*.kt" "bench/**/*.kt"
+
+echo "Kotlin: core tests"
+bash scripts/test-kotlin-core.sh

@@ -1,0 +1,46 @@
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { DETECTION_MODELS, readModelWeights } from './detection-models';
+import withDetectionModels from './with-detection-models';
+
+const PERSON_DETECTOR_PATH = path.join(
+  __dirname,
+  '../modules/capture-engine/android/src/main/java/expo/modules/captureengine/detection/PersonDetector.kt',
+);
+
+describe('withDetectionModels', () => {
+  let platformProjectRoot: string;
+
+  beforeAll(async () => {
+    platformProjectRoot = mkdtempSync(path.join(tmpdir(), 'detection-models-'));
+    const config = withDetectionModels({ name: 'app', slug: 'app' });
+    await config.mods.android.dangerous({ ...config, modRequest: { platformProjectRoot } });
+  });
+
+  afterAll(() => rmSync(platformProjectRoot, { recursive: true }));
+
+  describe.each([
+    { assetPath: 'detection-models/body.tflite', sizeBytes: 9_987_728 },
+    { assetPath: 'detection-models/face.tflite', sizeBytes: 1_083_984 },
+  ])('$assetPath', ({ assetPath, sizeBytes }) => {
+    it('is written to the assets', () => {
+      const filePath = path.join(platformProjectRoot, 'app/src/main/assets', assetPath);
+
+      expect(statSync(filePath).size).toBe(sizeBytes);
+    });
+
+    it('is the path that the detector loads', () => {
+      expect(readFileSync(PERSON_DETECTOR_PATH, 'utf8')).toContain(`"${assetPath}"`);
+    });
+  });
+});
+
+describe('readModelWeights', () => {
+  it.each(DETECTION_MODELS)('rejects $name weights that differ by one byte', (model) => {
+    expect(() => readModelWeights({ ...model, byteOffset: model.byteOffset + 1 })).toThrow(
+      `expected ${model.sha256}`,
+    );
+  });
+});
