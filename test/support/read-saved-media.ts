@@ -1,0 +1,19 @@
+import type { FakeServices } from '../fakes/create-fake-services';
+import { readExistingFile } from '../fakes/fake-disk';
+import { decodeDescriptor } from '../fakes/media/media-descriptor';
+
+function readSavedMedia({ photoLibrary, disk }: FakeServices) {
+  return photoLibrary.listAssets().map(({ uri }) => decodeDescriptor(readExistingFile(disk, uri)));
+}
+
+/** Returns the photos in the photo library, oldest first. */
+export function readSavedPhotos(services: FakeServices) {
+  return readSavedMedia(services).filter((media) => media.type === 'image');
+}
+
+/** Returns the video that was last added to the photo library. */
+export function readSavedVideo(services: FakeServices) {
+  const video = readSavedMedia(services).findLast((media) => media.type === 'video');
+  if (!video) throw new Error('The photo library has no video');
+  return video;
+}
