@@ -3,9 +3,9 @@ import type { CameraControls } from '@capture-engine/contract';
 
 import type { Context } from '../drawing/shapes';
 
-const NEUTRAL_ISO_SECONDS = 250 / 60;
+const NEUTRAL_ISO_SECONDS = 200 / 60;
 const NEUTRAL_KELVIN = 5200;
-const SHARP_FOCUS_POSITION = 0.7;
+const SHARP_FOCUS_POSITION = 0.6;
 const ZEBRA_MIN_GREEN = 195;
 const PEAKING_MIN_GREEN_STEP = 36;
 

@@ -6,7 +6,6 @@ import { colors } from '@/ui/theme';
 
 import { ControlsBackdrop } from './controls/controls-backdrop';
 import { FlipButton } from './controls/flip-button';
-import { LensSwitcher } from './controls/lens-switcher';
 import { LibraryButton } from './controls/library-button';
 import { ModeChips } from './controls/mode-chips';
 import { SettingsButton } from './controls/settings-button';
@@ -97,7 +96,6 @@ export function CameraScreen({
             <ModeControls />
           </WhileDialClosed>
         </CameraRegion>
-        <LensSwitcher />
       </WhileAvailable>
 
       <WhileIdle>

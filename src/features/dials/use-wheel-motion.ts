@@ -64,6 +64,7 @@ export function useWheelMotion(options: WheelMotionOptions): WheelMotion {
 
   useEffect(() => {
     scheduleOnUI(() => {
+      'worklet';
       if (!isTurning.get()) position.set(withTiming(selectedIndex));
     });
   }, [isTurning, position, selectedIndex]);
@@ -72,19 +73,24 @@ export function useWheelMotion(options: WheelMotionOptions): WheelMotion {
     testID: 'dial-pan',
     minDistance: 2,
     onBegin: () => {
+      'worklet';
       // A touch catches a wheel that is still moving from a flick.
       if (isTurning.get()) releaseWheel(0);
     },
     onActivate: () => {
+      'worklet';
       cancelAnimation(position);
       isTurning.set(true);
       reportedIndex.set(Math.round(position.get()));
+      // The slightest turn fixes an automatic value where it stands.
       scheduleOnRN(onTurn, reportedIndex.get(), 0);
     },
     onUpdate: ({ changeX }) => {
+      'worklet';
       position.set(Math.min(Math.max(position.get() - changeX / stepWidth, 0), maxIndex));
     },
     onDeactivate: ({ velocityX }) => {
+      'worklet';
       releaseWheel(-velocityX / stepWidth);
     },
   });

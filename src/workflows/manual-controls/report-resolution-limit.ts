@@ -14,7 +14,7 @@ export function reportResolutionLimit(sessionState: CameraSessionStore, notices:
     if (!isResolutionLimited(current) || isResolutionLimited(previous)) return;
     notices.showNotice({
       tone: 'info',
-      message: 'Photos are 12 MP while shutter or ISO is manual',
+      message: 'Manual exposure limits photos to 12 MP',
     });
   });
 }

@@ -27,7 +27,7 @@ export function computeMonitorValues(
   const shutterSec = clampNumber(
     exposure?.shutterSec ?? frameSec / 2,
     shutterSecRange.min,
-    frameSec,
+    configuration.photo ? shutterSecRange.max : frameSec,
   );
   const meteredIso = Math.round(METERED_EXPOSURE / shutterSec);
   const iso = clampNumber(exposure?.iso ?? meteredIso, isoRange.min, isoRange.max);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { MonitorStrip, type MonitorStripProps } from '@/features/monitor/monitor-strip';
 import { ScopesButton } from '@/features/monitor/scopes/scopes-button';
 
+import { LensSwitcher } from './lens-switcher';
 import { RecordButton } from './record-button';
 import { WhileAvailable } from './while-available';
 
@@ -15,6 +16,7 @@ export function ShootingControls(props: MonitorStripProps): ReactElement {
     <>
       <WhileAvailable>
         <MonitorStrip {...props} />
+        <LensSwitcher />
         <ScopesButton />
       </WhileAvailable>
       <RecordButton />

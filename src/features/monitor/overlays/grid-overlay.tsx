@@ -25,8 +25,8 @@ const styles = StyleSheet.create({
   // The shadow keeps a line visible on a white sky.
   line: {
     position: 'absolute',
-    backgroundColor: 'rgba(255,255,255,0.5)',
-    boxShadow: '0 0 1px rgba(0,0,0,0.5)',
+    backgroundColor: 'rgba(255,255,255,0.32)',
+    boxShadow: '0 0 1px rgba(0,0,0,0.55)',
   },
   vertical: { top: 0, bottom: 0, width: 1 },
   horizontal: { left: 0, right: 0, height: 1 },
