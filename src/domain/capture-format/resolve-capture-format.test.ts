@@ -135,7 +135,10 @@ describe('modes', () => {
   });
 
   it('saves JPEG photos on a phone without HEIF', () => {
-    const format = resolveFormat({ mode: 'photo', photoFileType: 'heif' }, PHONES.android);
+    const capabilities = structuredClone(PHONES.android.capabilities);
+    for (const lens of capabilities.lenses) lens.photo.fileTypes = ['jpeg'];
+
+    const format = resolveFormat({ mode: 'photo', photoFileType: 'heif' }, { capabilities });
 
     expect(format?.configuration.photo?.fileType).toBe('jpeg');
   });
