@@ -28,6 +28,10 @@ function openLibrary(): void {
   router.navigate('/library');
 }
 
+function openScripts(): void {
+  router.navigate('/scripts');
+}
+
 function openTake(takeId: string): void {
   router.navigate({ pathname: '/takes/[takeId]', params: { takeId } });
 }
@@ -41,6 +45,7 @@ export default function CameraRoute(): ReactElement {
         onOpenDial={openDial}
         onOpenSettings={openSettings}
         onOpenLibrary={openLibrary}
+        onOpenScripts={openScripts}
         onOpenTake={openTake}
       />
     </OnboardingGate>

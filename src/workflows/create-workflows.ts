@@ -16,11 +16,13 @@ import { createProcessing, type Processing } from './processing/processing';
 import { createRecorder, type Recorder } from './recording/recorder';
 import { recoverLibrary } from './recovery/recover-library';
 import { resumeDeferredWork } from './recovery/resume-deferred-work';
+import { createScriptDeleter, type ScriptDeleter } from './scripts/script-deleter';
 import { createStorageMonitor, type StorageMonitor } from './storage/storage-monitor';
 import { startAutoSave } from './takes/auto-save';
 import { createPhotoLibrarySaver } from './takes/photo-library-saver';
 import { createTakeActions, type TakeActions } from './takes/take-actions';
 import { createTakeRepository } from './takes/take-repository';
+import { createTeleprompter, type Teleprompter } from './teleprompter/teleprompter';
 
 /** The app's long-running logic. It lives as long as the process, whatever screen is shown. */
 export interface Workflows {
@@ -39,6 +41,8 @@ export interface Workflows {
   recorder: Recorder;
   processing: Processing;
   takeActions: TakeActions;
+  scriptDeleter: ScriptDeleter;
+  teleprompter: Teleprompter;
 }
 
 /** Resolves when the preferences are loaded. The library loads and recovers in the background. */
@@ -67,6 +71,8 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     storageMonitor,
     processing,
   });
+  const scriptDeleter = createScriptDeleter(common);
+  const teleprompter = createTeleprompter({ ...common, cameraSession, recorder });
   const entitlement = createEntitlement({ ...common, recorder });
   const photoLibrarySaver = createPhotoLibrarySaver(common);
   const takeActions = createTakeActions({
@@ -98,5 +104,7 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     recorder,
     processing,
     takeActions,
+    scriptDeleter,
+    teleprompter,
   };
 }

@@ -37,6 +37,8 @@ import { GridOverlay } from '../monitor/overlays/grid-overlay';
 import { LevelOverlay } from '../monitor/overlays/level-overlay';
 import { Histogram } from '../monitor/scopes/histogram';
 import { useWorkflows } from '../root/workflows-context';
+import { TeleprompterButton } from '../teleprompter/teleprompter-button';
+import { TeleprompterOverlay } from '../teleprompter/teleprompter-overlay';
 import { TrackingHint } from '../tracking/tracking-hint';
 import { TrackingOverlay } from '../tracking/tracking-overlay';
 
@@ -44,6 +46,7 @@ interface CameraScreenProps extends MonitorStripProps {
   /** False while another screen hides this one, which releases the camera. */
   isVisible: boolean;
   onOpenLibrary: () => void;
+  onOpenScripts: () => void;
   onOpenTake: (takeId: string) => void;
 }
 
@@ -51,6 +54,7 @@ export function CameraScreen({
   isVisible,
   onOpenDial,
   onOpenLibrary,
+  onOpenScripts,
   onOpenSettings,
   onOpenTake,
 }: CameraScreenProps): ReactElement {
@@ -101,6 +105,7 @@ export function CameraScreen({
       <WhileIdle>
         <ControlsBackdrop />
         <ModeChips />
+        <TeleprompterButton onOpenScripts={onOpenScripts} />
         <SelfTimerButton />
         <SettingsButton onPress={onOpenSettings} />
         <LibraryButton onPress={onOpenLibrary} />
@@ -109,6 +114,7 @@ export function CameraScreen({
       <CameraRegion name="centeredContent" align="top">
         <RecordingTimer />
       </CameraRegion>
+      <TeleprompterOverlay onOpenScripts={onOpenScripts} />
       <RecorderCountdown />
       <FlipButton />
       <WhileDialClosed>

@@ -3,8 +3,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { getFrameSize } from '@/domain/capture-format/get-frame-size';
 import { useIsDialOpen } from '@/features/dials/use-is-dial-open';
-import { useIsPro } from '@/store/entitlement';
-import { useSetting } from '@/store/settings';
+import { useTeleprompterState } from '@/features/teleprompter/use-teleprompter-state';
 import type { CameraSessionState } from '@/workflows/camera-session/camera-session-state';
 
 import type { CameraLayout } from './camera-layout';
@@ -25,8 +24,7 @@ export function useCameraLayout(): CameraLayout {
   const lensSide = useCameraState(({ controls }) =>
     controls.orientation === 'landscape_right' ? 'right' : 'left',
   );
-  const isPro = useIsPro();
-  const isTeleprompterVisible = useSetting('isTeleprompterVisible') && isPro;
+  const isTeleprompterVisible = useTeleprompterState(({ isEnabled }) => isEnabled);
   const isDialOpen = useIsDialOpen();
 
   return useMemo(

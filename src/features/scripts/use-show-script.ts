@@ -1,0 +1,14 @@
+import { useRequirePro } from '../pro/use-require-pro';
+import { useWorkflows } from '../root/workflows-context';
+
+/** Returns a function that puts a script on the camera, after the purchase of Pro if necessary. */
+export function useShowScript(onOpenCamera: () => void): (scriptId: string) => void {
+  const { teleprompter } = useWorkflows();
+  const requirePro = useRequirePro();
+
+  return (scriptId) =>
+    requirePro(() => {
+      teleprompter.showScript(scriptId);
+      onOpenCamera();
+    });
+}

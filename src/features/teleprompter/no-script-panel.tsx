@@ -1,0 +1,34 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Scrim } from '@/ui/scrim';
+import { StateMessage } from '@/ui/state-message';
+
+import { TEXT_BACKGROUND_COLOR } from './panel-style';
+import { CameraRegion } from '../camera/layout/camera-region';
+import { useCameraLayout } from '../camera/layout/use-camera-layout';
+
+export function NoScriptPanel({ onOpenScripts }: { onOpenScripts: () => void }): ReactElement {
+  const { isLandscape } = useCameraLayout();
+
+  return (
+    <CameraRegion name="teleprompter" align="fill">
+      <Scrim style={styles.panel}>
+        <StateMessage
+          icon={isLandscape ? ScrollText : undefined}
+          title="Nothing to read yet"
+          text="Add a script and it scrolls here, so your eyes stay on the lens."
+          textColor="textOnScrim"
+          action={{ label: 'Open Scripts', onPress: onOpenScripts }}
+          style={styles.message}
+        />
+      </Scrim>
+    </CameraRegion>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, overflow: 'hidden' },
+  message: { backgroundColor: TEXT_BACKGROUND_COLOR },
+});

@@ -1,0 +1,110 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, useEffect } from 'react';
+import {
+  type AccessibilityActionEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import type { ParsedScript } from '@/domain/script-text/parse-script';
+import { useWorkflows } from '@/features/root/workflows-context';
+import { useSetting } from '@/store/settings';
+import { colors, radii } from '@/ui/theme';
+
+import { ScriptBlock } from './script-block';
+import { useScriptGesture } from './use-script-gesture';
+import { useScrollPosition } from './use-scroll-position';
+import { useTextLayout } from './use-text-layout';
+import { BAR_COLOR, TEXT_BACKGROUND_COLOR, TRANSPARENT_BAR_COLOR } from '../panel-style';
+
+const LINE_HEIGHT_RATIO = 1.27;
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
+
+interface ScrollingScriptProps {
+  /** Its text must not change while mounted, as measurements are kept by character offset. */
+  script: ParsedScript;
+  /** From the top of this view to the middle of the line being read. */
+  readingLineY: number;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ScrollingScript({
+  script,
+  readingLineY,
+  style,
+}: ScrollingScriptProps): ReactElement {
+  const { teleprompter } = useWorkflows();
+  const fontSize = useSetting('teleprompterFontSize');
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+  const layout = useTextLayout(script, lineHeight);
+  const wordPosition = useScrollPosition(script.timeline, layout.lineStarts);
+  const gesture = useScriptGesture(wordPosition, layout.lineStarts);
+  const currentBlock = script.blocks[layout.currentIndex];
+
+  // Closing the overlay during a drag ends that drag.
+  useEffect(() => () => teleprompter.setDragging(false), [teleprompter]);
+
+  /** A screen reader reads the current block, and steps to the next or previous one. */
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'activate') {
+      teleprompter.togglePlayback();
+      return;
+    }
+    const indexChange = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const block = script.blocks[layout.currentIndex + indexChange];
+    if (block) teleprompter.seekTo(block.start);
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Script text"
+        aria-valuetext={script.text.slice(currentBlock?.start, currentBlock?.end)}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={[styles.viewport, style]}
+      >
+        <View style={[styles.blocks, { top: readingLineY - lineHeight / 2 }]}>
+          {layout.blocks.map((block) => (
+            <ScriptBlock
+              key={block.start}
+              script={script}
+              block={block}
+              y={layout.yByBlockStart.get(block.start)}
+              lineStarts={layout.lineStarts}
+              wordPosition={wordPosition}
+              textStyle={{ fontSize, lineHeight }}
+              onMeasure={layout.updateMeasurement}
+            />
+          ))}
+        </View>
+        <LinearGradient colors={[BAR_COLOR, TRANSPARENT_BAR_COLOR]} style={styles.topFade} />
+        <LinearGradient colors={[TRANSPARENT_BAR_COLOR, BAR_COLOR]} style={styles.bottomFade} />
+        <View
+          testID="reading-line"
+          style={[styles.readingMark, { top: readingLineY - fontSize / 2, height: fontSize }]}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden', backgroundColor: TEXT_BACKGROUND_COLOR },
+  blocks: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  topFade: { position: 'absolute', left: 0, right: 0, top: 0, height: 28 },
+  bottomFade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 28 },
+  readingMark: {
+    position: 'absolute',
+    left: 0,
+    width: 4,
+    borderTopRightRadius: radii.badge,
+    borderBottomRightRadius: radii.badge,
+    backgroundColor: colors.accent,
+  },
+});

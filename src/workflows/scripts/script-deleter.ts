@@ -1,0 +1,40 @@
+import type { Script } from '@/domain/script-text/script';
+import type { AppStore } from '@/store/app-store';
+import { getScript, removeScript, setScript } from '@/store/scripts';
+
+import type { Notices } from '../notices/notices';
+
+export interface ScriptDeleter {
+  /** Offers Undo in a notice. Deletions made while that notice is queued are undone together. */
+  deleteScript: (scriptId: string) => void;
+}
+
+interface ScriptDeleterDependencies {
+  store: AppStore;
+  notices: Notices;
+}
+
+export function createScriptDeleter({ store, notices }: ScriptDeleterDependencies): ScriptDeleter {
+  let deletedScripts: Script[] = [];
+  const undoAction = {
+    label: 'Undo',
+    onPress: () => deletedScripts.splice(0).forEach((script) => setScript(store, script)),
+  };
+
+  return {
+    deleteScript(scriptId) {
+      const script = getScript(store, scriptId);
+      if (!script) return;
+      const queuedNotice = notices.state
+        .getState()
+        .queue.find(({ action }) => action === undoAction);
+      if (queuedNotice) notices.dismissNotice(queuedNotice.id);
+      deletedScripts = queuedNotice ? [...deletedScripts, script] : [script];
+
+      removeScript(store, scriptId);
+      const count = deletedScripts.length;
+      const message = count === 1 ? 'Script deleted' : `${count} scripts deleted`;
+      notices.showNotice({ tone: 'info', message, action: undoAction });
+    },
+  };
+}
