@@ -4,9 +4,8 @@ import type { TargetSegment } from '@/domain/tracking/target-segment';
 import { computeTargetX } from './compute-target-x';
 import { FRAME_CENTER_X, sampleCropPath, type CropKeyframe, type CropPath } from './crop-path';
 import { clampTargetX, SPRING_LAG_MS } from './crop-spring';
+import { smoothTargetPath } from './smooth-target-path';
 
-/** Removes detector jitter and the swing of a stride, and keeps a change of direction. */
-const SMOOTHING_SIGMA_MS = 500;
 /** The time over which the spring's target moves to the center after a loss. */
 const RECENTERING_DURATION_MS = 1200;
 /** A pan to an entrance ends this early, because smoothing spreads its end over this time. */
@@ -34,7 +33,7 @@ export function* computeTargetPath(
     samples.push({ tMs, centerX: sampleCropPath(path, tMs) });
     yield;
   }
-  return yield* smoothSamples(samples);
+  return yield* smoothTargetPath(samples, cropWidth);
 }
 
 /** Where nobody is waiting in view, a ramp makes a gentler pan than the spring's step response. */
@@ -44,27 +43,4 @@ function createLeadIn(startMs: number, startX: number, entrance?: CropKeyframe):
     ? { tMs: entrance.tMs - ENTRANCE_MARGIN_MS, centerX: entrance.centerX }
     : { tMs: start.tMs + RECENTERING_DURATION_MS, centerX: FRAME_CENTER_X };
   return start.tMs < end.tMs ? [start, end] : [];
-}
-
-function* smoothSamples(samples: CropPath): Generator<void, CropPath> {
-  const sigma = SMOOTHING_SIGMA_MS / DETECTION_INTERVAL_MS;
-  const radius = Math.ceil(3 * sigma);
-  const kernel = Array.from({ length: 2 * radius + 1 }, (_, index) => {
-    const offset = index - radius;
-    return { offset, weight: Math.exp(-0.5 * (offset / sigma) ** 2) };
-  });
-  const smoothedPath: CropPath = [];
-  for (const [index, { tMs }] of samples.entries()) {
-    let weightedSum = 0;
-    let totalWeight = 0;
-    for (const { offset, weight } of kernel) {
-      const neighbor = samples[index + offset];
-      if (!neighbor) continue;
-      weightedSum += weight * neighbor.centerX;
-      totalWeight += weight;
-    }
-    smoothedPath.push({ tMs, centerX: weightedSum / totalWeight });
-    yield;
-  }
-  return smoothedPath;
 }

@@ -21,6 +21,15 @@ describe('following', () => {
     expect(Math.abs(sampleCropPath(cropPath, 3000) - 0.5)).toBeLessThan(0.035);
   });
 
+  it('keeps a runner inside at a sharp turn', () => {
+    const runAndTurn = (timeSec: number) => [
+      buildBody(Math.max(0.85 - 0.35 * Math.abs(timeSec - 4), 0.15)),
+    ];
+
+    // The runner turns at x 0.85, and the crop extends 0.158 beyond its center.
+    expect(sampleCropPath(planScene(8, runAndTurn).cropPath, 4000)).toBeGreaterThan(0.692);
+  });
+
   it('stays still for a swaying speaker', () => {
     const { cropPath } = planScene(20, (timeSec) => [
       buildBody(0.4 + 0.02 * Math.sin(3 * timeSec)),

@@ -74,6 +74,22 @@ it('keeps an unbroken track through a sudden change of light', () => {
   expect(routes).toHaveLength(1);
 });
 
+it('keeps identities when a lens switch doubles the zoom', () => {
+  const routes = listRoutes(8, (timeSec) => {
+    const zoom = timeSec < 4 ? 1 : 2;
+    const size = { y: 0.5 - 0.2 * zoom, width: 0.08 * zoom, height: 0.4 * zoom };
+    return [
+      buildBody(0.5 - 0.1 * zoom, { ...size, appearance: RED }),
+      buildBody(0.5 + 0.1 * zoom, { ...size, appearance: BLUE }),
+    ];
+  });
+
+  expect(routes).toEqual([
+    [0.4, 0.3],
+    [0.6, 0.7],
+  ]);
+});
+
 it('keeps one track for a seated person whose body is detected only at times', () => {
   const routes = listRoutes(10, (timeSec) => [
     timeSec % 2 < 1 && buildBody(0.5, { width: 0.3, height: 0.4 }),

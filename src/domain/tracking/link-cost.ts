@@ -7,7 +7,7 @@ import { MAX_TRACK_GAP_MS, type Track } from './track';
 // All costs are in nats.
 
 /** Saved for each established track that a link continues: people seldom appear or vanish. */
-const TRACK_END_COST = 10;
+const TRACK_END_COST = 9;
 /** The evidence at which a track is as likely to be a person as a run of false detections. */
 const EVEN_ODDS_EVIDENCE = 7;
 
@@ -16,16 +16,18 @@ const GAP_COST = 3.25;
 /** Taken off `GAP_COST` for each end of the gap at which a nearer person explains it. */
 const OCCLUSION_DISCOUNT = 0.75;
 
-/** For a difference of one body height in the mean bottom edge or the mean height. */
-const DEPTH_COST = 8.5;
+// For a difference of one body height between mean edges. The top edge shows a person's stature,
+// and the bottom edge their distance, which changes more.
+const MEAN_TOP_COST = 15;
+const MEAN_BOTTOM_COST = 8.5;
 /** Body heights. A larger difference costs no more, as people do sit down and come closer. */
-const MAX_DEPTH_DIFFERENCE = 0.3;
+const MAX_EDGE_DIFFERENCE = 0.3;
 
 /** sRGB levels by which one person's appearance varies with pose and background. */
 const APPEARANCE_NOISE_LEVELS = 15;
 const APPEARANCE_COST_PER_LEVEL = 0.5;
 /** For each detection interval, so that a change of exposure does not break an unbroken track. */
-const MAX_APPEARANCE_COST = 10;
+const MAX_APPEARANCE_COST = 6;
 
 /** The motion cost of two boxes that agree well. */
 const SAME_FACE_COST = -8;
@@ -37,7 +39,7 @@ const SAME_FACE_COST = -8;
 export function computeLinkCost(earlier: Track, later: Track): number {
   const geometryCost = isSameFaceWithoutBody(earlier.observation, later.observation)
     ? SAME_FACE_COST
-    : computeMotionCost(earlier.motion, later.motion) + computeDepthCost(earlier, later);
+    : computeMotionCost(earlier.motion, later.motion) + computeMeanEdgeCost(earlier, later);
   if (geometryCost === Infinity) return Infinity;
 
   const gapMs = later.observation.tMs - earlier.observation.tMs;
@@ -60,12 +62,12 @@ function isSameFaceWithoutBody(first: Observation, second: Observation): boolean
   return computeOverlapFraction(first.face, second.face) > 0.5;
 }
 
-function computeDepthCost(first: Track, second: Track): number {
+function computeMeanEdgeCost(first: Track, second: Track): number {
+  const topDifference = Math.abs(first.meanTop - second.meanTop) / first.motion.height;
   const bottomDifference = Math.abs(first.meanBottom - second.meanBottom) / first.motion.height;
-  const heightDifference = Math.abs(first.meanLogHeight - second.meanLogHeight);
   return (
-    DEPTH_COST * Math.min(bottomDifference, MAX_DEPTH_DIFFERENCE) +
-    DEPTH_COST * Math.min(heightDifference, MAX_DEPTH_DIFFERENCE)
+    MEAN_TOP_COST * Math.min(topDifference, MAX_EDGE_DIFFERENCE) +
+    MEAN_BOTTOM_COST * Math.min(bottomDifference, MAX_EDGE_DIFFERENCE)
   );
 }
 

@@ -34,7 +34,7 @@ function computeReturnCost(arrival: PersonProfile, absentPerson: PersonProfile):
   const exitBox = absentPerson.observation.box;
   const offsetX = Math.abs(getCenterX(entryBox) - getCenterX(exitBox));
   const absenceSec = (arrival.observation.tMs - absentPerson.observation.tMs) / 1000;
-  if (offsetX > exitBox.width + MAX_UNSEEN_SPEED * absenceSec) return Infinity;
+  if (offsetX > exitBox.width + entryBox.width + MAX_UNSEEN_SPEED * absenceSec) return Infinity;
   const displacement = offsetX + Math.abs(Math.log(entryBox.height / exitBox.height));
   const distance =
     computeAppearanceDistance(arrival.appearance, absentPerson.appearance) ??

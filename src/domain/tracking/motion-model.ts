@@ -24,9 +24,9 @@ export interface MotionState {
 }
 
 // The standard deviation of a detector's error, as a fraction of the box's size on that axis.
-const CENTER_NOISE = 0.035;
-const BOTTOM_NOISE = 0.012;
-const HEIGHT_NOISE = 0.02;
+const CENTER_NOISE = 0.045;
+const BOTTOM_NOISE = 0.018;
+const HEIGHT_NOISE = 0.025;
 const WIDTH_NOISE = 0.15;
 
 // The standard deviation of the real change in one second, in the same unit. Feet stay on the
@@ -37,8 +37,8 @@ const WIDTH_DRIFT = 0.6;
 
 /** The standard deviation of sideways speed, in body heights per second: a slow walk. */
 const TYPICAL_SPEED = 0.3;
-/** People keep their direction for about one step. */
-const VELOCITY_DECAY_SEC = 0.65;
+/** People keep their direction for about one stride. */
+const VELOCITY_DECAY_SEC = 0.9;
 /** Body heights per second: a run. */
 const MAX_SPEED = 3;
 /** Frame heights by which a box can shift at once, when a limb or the camera moves. */

@@ -7,11 +7,9 @@ import { solveAssignment } from './solve-assignment';
 /** Bounds the work for one frame. In a larger crowd, the smallest boxes are ignored. */
 const MAX_BOX_COUNT = 20;
 /** A box with less than this share of an overlapping box's confidence is a duplicate of it. */
-const DUPLICATE_CONFIDENCE_RATIO = 0.7;
+const DUPLICATE_CONFIDENCE_RATIO = 0.75;
 /** Added to the noise scale of a box whose confidence is nothing beside the frame's highest. */
-const LOW_CONFIDENCE_NOISE_SCALE = 5;
-/** Added to the noise scale of a box inside another, because detectors mix up their edges. */
-const OVERLAP_NOISE_SCALE = 0.7;
+const LOW_CONFIDENCE_NOISE_SCALE = 7;
 /** The size of a standing adult, in face widths and face heights. */
 const BODY_WIDTH_IN_FACES = 3;
 const BODY_HEIGHT_IN_FACES = 8;
@@ -38,20 +36,13 @@ function describeBody(
   bodies: Observation[],
 ): Observation {
   let maxConfidence = body.confidence;
-  let maxOverlap = 0;
   let occlusion = 0;
   for (const other of bodies) {
-    if (other === body) continue;
-    const overlap = computeOverlapFraction(body.box, other.box);
-    const isNearer = other.box.y + other.box.height > body.box.y + body.box.height;
     maxConfidence = Math.max(maxConfidence, other.confidence);
-    maxOverlap = Math.max(maxOverlap, overlap);
-    if (isNearer) occlusion = Math.max(occlusion, overlap);
+    const isNearer = other.box.y + other.box.height > body.box.y + body.box.height;
+    if (isNearer) occlusion = Math.max(occlusion, computeOverlapFraction(body.box, other.box));
   }
-  const noiseScale =
-    1 +
-    LOW_CONFIDENCE_NOISE_SCALE * (1 - body.confidence / maxConfidence) +
-    OVERLAP_NOISE_SCALE * maxOverlap;
+  const noiseScale = 1 + LOW_CONFIDENCE_NOISE_SCALE * (1 - body.confidence / maxConfidence);
   return { ...body, face, noiseScale, occlusion };
 }
 

@@ -5,45 +5,74 @@ import type { Observation } from './observation';
 import { solveAssignment } from './solve-assignment';
 import { extendTrack, isTrackActive, startTrack, type Track } from './track';
 
-/** The forward tracker's output for one frame. */
+/** The tracks that a pass has after reading one frame. */
 export interface TrackedFrame {
   tMs: number;
   tracks: Track[];
 }
 
 /**
- * Walks backwards through `frames`, cuts all tracks at each one and joins the parts again. Knowing
- * how each person moves on undoes most of the identity switches at crossings.
- * Empties `frames` to free them, and returns each trajectory's observations in increasing time.
+ * Corrects the forward tracker's output, and returns each trajectory's observations in increasing
+ * time. Knowing how each person moves on undoes most of the identity switches at crossings, and
+ * each pass starts from cleaner tracks than the last. Empties `forwardFrames` to free their memory.
  */
 export function* relinkTracks(
-  frames: TrackedFrame[],
+  forwardFrames: TrackedFrame[],
   frameSize: ImageSize,
 ): Generator<void, Observation[][]> {
-  // The `id` of a backward track is the index of its trajectory.
-  const trajectories: Observation[][] = [];
-  const backwardTracks = new Set<Track>();
+  const aspectRatio = frameSize.width / frameSize.height;
+  const backwardFrames = yield* trackInReverse(forwardFrames, aspectRatio);
+  const secondForwardFrames = yield* trackInReverse(backwardFrames, aspectRatio);
+  const secondBackwardFrames = yield* trackInReverse(secondForwardFrames, aspectRatio);
+  return yield* collectTrajectories(secondBackwardFrames.reverse());
+}
+
+/**
+ * Reads `frames` from the last to the first. At each one, the previous pass's tracks summarize the
+ * frames not yet read and this pass's tracks summarize the others, and the two sets are paired.
+ */
+function* trackInReverse(
+  frames: TrackedFrame[],
+  aspectRatio: number,
+): Generator<void, TrackedFrame[]> {
+  const reversedFrames: TrackedFrame[] = [];
+  const tracks = new Map<number, Track>();
+  let nextId = 1;
   for (let frame = frames.pop(); frame; frame = frames.pop()) {
-    for (const track of backwardTracks) {
-      if (!isTrackActive(track, frame.tMs)) backwardTracks.delete(track);
+    for (const track of tracks.values()) {
+      if (!isTrackActive(track, frame.tMs)) tracks.delete(track.id);
     }
-    const links = solveAssignment(frame.tracks, [...backwardTracks], computeLinkCost);
-    for (const forwardTrack of frame.tracks) {
-      const { observation } = forwardTrack;
+    const links = solveAssignment(frame.tracks, [...tracks.values()], computeUnorderedLinkCost);
+    for (const oppositeTrack of frame.tracks) {
       // A person who is hidden in this frame competes for a link, but has nothing to add yet.
+      if (oppositeTrack.observation.tMs !== frame.tMs) continue;
+      const next = startTrack(oppositeTrack.observation, aspectRatio);
+      const linkedTrack = links.get(oppositeTrack);
+      const track = linkedTrack ? extendTrack(linkedTrack, next) : { ...next, id: nextId++ };
+      tracks.set(track.id, track);
+    }
+    reversedFrames.push({ tMs: frame.tMs, tracks: [...tracks.values()] });
+    yield;
+  }
+  return reversedFrames;
+}
+
+function computeUnorderedLinkCost(first: Track, second: Track): number {
+  return first.observation.tMs < second.observation.tMs
+    ? computeLinkCost(first, second)
+    : computeLinkCost(second, first);
+}
+
+function* collectTrajectories(frames: TrackedFrame[]): Generator<void, Observation[][]> {
+  const trajectoryById = new Map<number, Observation[]>();
+  for (const frame of frames) {
+    for (const { id, observation } of frame.tracks) {
       if (observation.tMs !== frame.tMs) continue;
-      const next = startTrack(observation, frameSize.width / frameSize.height);
-      const backwardTrack = links.get(forwardTrack);
-      if (backwardTrack) {
-        backwardTracks.delete(backwardTrack);
-        backwardTracks.add(extendTrack(backwardTrack, next));
-        trajectories[backwardTrack.id]?.push(observation);
-      } else {
-        backwardTracks.add({ ...next, id: trajectories.length });
-        trajectories.push([observation]);
-      }
+      const trajectory = trajectoryById.get(id) ?? [];
+      trajectory.push(observation);
+      trajectoryById.set(id, trajectory);
     }
     yield;
   }
-  return trajectories.map((observations) => observations.reverse());
+  return [...trajectoryById.values()];
 }

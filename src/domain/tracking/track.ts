@@ -14,8 +14,8 @@ export interface Track {
   evidence: number;
   motion: MotionState;
   // Means over a longer time than `motion` remembers, so they outlast a crouch or a crossing.
+  meanTop: number;
   meanBottom: number;
-  meanLogHeight: number;
   appearance: Appearance | null;
 }
 
@@ -25,8 +25,10 @@ export const MAX_TRACK_GAP_MS = 6000;
 const GAP_PER_OBSERVATION_MS = 500;
 /** False detections rarely last for this many frames. */
 export const CONFIRMATION_COUNT = 5;
-/** The number of clear observations that the means remember: about two strides. */
-const MEAN_WINDOW_COUNT = 20;
+// The numbers of clear observations that the means remember. Colors change sooner than stature
+// and distance, because the background is part of them.
+const EDGE_WINDOW_COUNT = 60;
+const APPEARANCE_WINDOW_COUNT = 20;
 
 /** The result has the `id` 0, until a tracker keeps it as a track of its own. */
 export function startTrack(observation: Observation, aspectRatio: number): Track {
@@ -38,8 +40,8 @@ export function startTrack(observation: Observation, aspectRatio: number): Track
     observationCount: 1,
     evidence: 1 / observation.noiseScale ** 2,
     motion,
+    meanTop: observation.box.y,
     meanBottom: motion.bottom.value,
-    meanLogHeight: motion.logHeight.value,
     appearance: observation.appearance,
   };
 }
@@ -47,7 +49,8 @@ export function startTrack(observation: Observation, aspectRatio: number): Track
 /** `next` is the track of a single observation. */
 export function extendTrack(track: Track, next: Track): Track {
   const evidence = track.evidence + next.evidence;
-  const weight = next.evidence / Math.min(evidence, MEAN_WINDOW_COUNT);
+  const edgeWeight = next.evidence / Math.min(evidence, EDGE_WINDOW_COUNT);
+  const appearanceWeight = next.evidence / Math.min(evidence, APPEARANCE_WINDOW_COUNT);
   return {
     id: track.id,
     startMs: track.startMs,
@@ -55,9 +58,9 @@ export function extendTrack(track: Track, next: Track): Track {
     observationCount: track.observationCount + 1,
     evidence,
     motion: updateMotion(track.motion, next.motion),
-    meanBottom: track.meanBottom + weight * (next.meanBottom - track.meanBottom),
-    meanLogHeight: track.meanLogHeight + weight * (next.meanLogHeight - track.meanLogHeight),
-    appearance: blendAppearance(track.appearance, next.appearance, weight),
+    meanTop: track.meanTop + edgeWeight * (next.meanTop - track.meanTop),
+    meanBottom: track.meanBottom + edgeWeight * (next.meanBottom - track.meanBottom),
+    appearance: blendAppearance(track.appearance, next.appearance, appearanceWeight),
   };
 }
 
