@@ -1,7 +1,7 @@
 import { MODES } from '@/domain/modes/modes';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { setScriptSpeed } from '@/store/scripts';
-import { updateSettings } from '@/store/settings';
+import { getSettings, updateSettings } from '@/store/settings';
 
 import { createRunLifecycle } from './run-lifecycle';
 import { runPaceModes } from './run-pace-modes';

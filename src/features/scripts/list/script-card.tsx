@@ -16,12 +16,17 @@ import { ScriptLength } from '../script-length';
 
 /** More than fills two lines of the widest card. */
 const PREVIEW_CHARACTER_COUNT = 320;
+const CARD_DRAG_DELAY_MS = 300;
+/** Just long enough for a swipe that starts on the handle to win. */
+const HANDLE_DRAG_DELAY_MS = 80;
 
 interface ScriptCardProps {
   scriptId: string;
   isFirst: boolean;
   isLast: boolean;
   isDragging: boolean;
+  /** A tap on a swiped card only closes it. */
+  isSwiped: boolean;
   onEdit: () => void;
   onShow: () => void;
   onDragStart: () => void;
@@ -35,7 +40,7 @@ function createPreview(body: string): string {
 }
 
 export function ScriptCard(props: ScriptCardProps): ReactElement | null {
-  const { scriptId, isFirst, isLast, isDragging } = props;
+  const { scriptId, isFirst, isLast, isDragging, isSwiped } = props;
   const { onEdit, onShow, onDragStart, onMove, onDelete } = props;
   const script = useScript(scriptId);
   if (!script) return null;
@@ -56,8 +61,8 @@ export function ScriptCard(props: ScriptCardProps): ReactElement | null {
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
-        delayLongPress={300}
-        onPress={onEdit}
+        delayLongPress={CARD_DRAG_DELAY_MS}
+        onPress={isSwiped ? undefined : onEdit}
         onLongPress={onDragStart}
         style={styles.content}
       >
@@ -76,10 +81,22 @@ export function ScriptCard(props: ScriptCardProps): ReactElement | null {
           <ScriptLength body={body} speedWpm={lastSpeedWpm} variant="monoSmall" />
         </View>
       </Touchable>
-      <Pressable aria-hidden testID="drag-handle" onPressIn={onDragStart} style={styles.handle}>
+      <Pressable
+        aria-hidden
+        testID="drag-handle"
+        delayLongPress={HANDLE_DRAG_DELAY_MS}
+        onLongPress={onDragStart}
+        style={styles.handle}
+      >
         <Icon icon={GripVertical} color={isDragging ? 'accent' : 'textDisabled'} />
       </Pressable>
-      {body !== '' && <ShowScriptButton script={script} onPress={onShow} style={styles.button} />}
+      {body !== '' && (
+        <ShowScriptButton
+          script={script}
+          onPress={isSwiped ? undefined : onShow}
+          style={styles.button}
+        />
+      )}
     </View>
   );
 }

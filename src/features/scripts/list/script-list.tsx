@@ -45,17 +45,20 @@ export function ScriptList({
         return (
           <ScaleDecorator activeScale={1.02}>
             <SwipeToDelete isEnabled={!isActive} onDelete={deleteScript}>
-              <ScriptCard
-                scriptId={scriptId}
-                isFirst={index === 0}
-                isLast={index === scriptIds.length - 1}
-                isDragging={isActive}
-                onEdit={() => onEditScript(scriptId)}
-                onShow={() => onShowScript(scriptId)}
-                onDragStart={drag}
-                onMove={(indexChange) => moveScript(store, index, index + indexChange)}
-                onDelete={deleteScript}
-              />
+              {(isSwiped) => (
+                <ScriptCard
+                  scriptId={scriptId}
+                  isFirst={index === 0}
+                  isLast={index === scriptIds.length - 1}
+                  isDragging={isActive}
+                  isSwiped={isSwiped}
+                  onEdit={() => onEditScript(scriptId)}
+                  onShow={() => onShowScript(scriptId)}
+                  onDragStart={drag}
+                  onMove={(indexChange) => moveScript(store, index, index + indexChange)}
+                  onDelete={deleteScript}
+                />
+              )}
             </SwipeToDelete>
           </ScaleDecorator>
         );

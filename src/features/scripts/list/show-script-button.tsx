@@ -15,7 +15,7 @@ import { Touchable } from '@/ui/touchable';
 
 interface ShowScriptButtonProps {
   script: Script;
-  onPress: () => void;
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, {
@@ -51,12 +51,14 @@ function DeleteAction({
 interface SwipeToDeleteProps {
   isEnabled: boolean;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isSwiped` is true from the start of a swipe until the row has closed again. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /** A short swipe to the left reveals a delete button, and a long one deletes on release. */
 export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const { haptics } = useServices();
+  const [isSwiped, setIsSwiped] = useState(false);
   const isFullSwipeRef = useRef(false);
 
   function handleFullSwipeChange(isFullSwipe: boolean): void {
@@ -68,6 +70,8 @@ export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeletePr
     <Swipeable
       enabled={isEnabled}
       containerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       onSwipeableWillOpen={() => {
         if (isFullSwipeRef.current) onDelete();
       }}
@@ -79,7 +83,7 @@ export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeletePr
         />
       )}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }
