@@ -2,7 +2,7 @@ import type { CameraSource, Lens, PhotoConfiguration } from '@capture-engine/con
 
 import type { CaptureFormat, LensFormat } from './capture-format';
 import type { CaptureRequest } from './capture-request';
-import type { FormatCandidate } from './format-candidates';
+import type { FormatCandidate } from './select-nearest-candidate';
 import { MODES } from '../modes/modes';
 
 export function getCameraSource({ lens, videoFormat }: LensFormat): CameraSource {
@@ -47,6 +47,7 @@ export function buildCaptureFormat(
       isDetectionEnabled: hasLiveTracking && videoFormat.supportsFrameAnalysis,
       photo: pipeline === 'photo' ? buildPhotoConfiguration(lens, request) : null,
       reactionClipUri: pipeline === 'reaction' ? request.reactionClipUri : null,
+      // The table is a file, so it is added when the configuration is applied.
       previewColorTableUri: null,
     },
   };

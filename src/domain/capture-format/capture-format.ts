@@ -16,3 +16,8 @@ export interface CaptureFormat extends LensFormat {
   secondary: LensFormat | null;
   configuration: CameraConfiguration;
 }
+
+/** Equal for two formats that need no reconfiguration between them. */
+export function getFormatKey({ mode, configuration }: CaptureFormat): string {
+  return JSON.stringify([mode, configuration]);
+}

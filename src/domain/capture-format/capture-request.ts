@@ -32,3 +32,7 @@ export interface CaptureRequest {
   isMicrophoneGranted: boolean;
   reactionClipUri: string | null;
 }
+
+export function getPreferredResolution({ settings, capabilities }: CaptureRequest): 'hd' | '4k' {
+  return settings.resolution ?? (capabilities.recommends4k ? '4k' : 'hd');
+}

@@ -1,9 +1,13 @@
 import { buildCaptureFormat } from './build-capture-format';
-import { requiresDrive, requiresPro } from './candidate-requirements';
 import type { CaptureFormat } from './capture-format';
-import type { CaptureRequest } from './capture-request';
-import { type FormatCandidate, listFormatCandidates } from './format-candidates';
-import { type FormatPreference, selectNearestCandidate } from './select-nearest-candidate';
+import { type CaptureRequest, getPreferredResolution } from './capture-request';
+import { type FormatGroup, listFormatGroups, listModeLenses } from './format-groups';
+import { restrictToRequest } from './group-restrictions';
+import {
+  type FormatPreference,
+  selectNearestCandidate,
+  selectNearestLens,
+} from './select-nearest-candidate';
 import { MODES } from '../modes/modes';
 
 /** Ways to lower the load on the camera, from the least to the most noticeable. */
@@ -24,22 +28,18 @@ const DOWNGRADE_COMBINATIONS = DOWNGRADES.reduce<Partial<FormatPreference>[]>(
   [{}],
 );
 
-function listAllowedCandidates(request: CaptureRequest): FormatCandidate[] {
-  const { mode, capabilities, isPro, settings } = request;
+/** Returns what the tier and the destination allow on the nearest lens that the mode can use. */
+export function listAllowedGroups(request: CaptureRequest): FormatGroup[] {
+  const { mode, capabilities, isPro, lensPreference } = request;
   if (MODES[mode].isPro && !isPro) return [];
-  return listFormatCandidates(mode, capabilities).filter(
-    (candidate) =>
-      (isPro || !requiresPro(candidate)) &&
-      (settings.destination === 'external' || !requiresDrive(candidate, capabilities)),
-  );
+  const lens = selectNearestLens(listModeLenses(mode, capabilities), lensPreference);
+  return lens ? restrictToRequest(listFormatGroups(mode, capabilities, lens), request) : [];
 }
 
-function getFormatPreference(request: CaptureRequest): FormatPreference {
-  const { mode, settings, capabilities, lensPreference } = request;
+export function getFormatPreference(request: CaptureRequest): FormatPreference {
+  const { mode, settings } = request;
   return {
-    position: lensPreference.position,
-    magnification: lensPreference.magnification,
-    resolution: settings.resolution ?? (capabilities.recommends4k ? '4k' : 'hd'),
+    resolution: getPreferredResolution(request),
     isOpenGate: settings.isOpenGate,
     fps: mode === 'slowmo' ? settings.slowmoFps : settings.fps,
     codec: settings.codec,
@@ -58,10 +58,10 @@ export function resolveCaptureFormat(
   request: CaptureRequest,
   isRejected: (format: CaptureFormat) => boolean = () => false,
 ): CaptureFormat | null {
-  const candidates = listAllowedCandidates(request);
+  const groups = listAllowedGroups(request);
   const preference = getFormatPreference(request);
   for (const downgrade of DOWNGRADE_COMBINATIONS) {
-    const candidate = selectNearestCandidate(candidates, { ...preference, ...downgrade });
+    const candidate = selectNearestCandidate(groups, { ...preference, ...downgrade });
     const format = candidate && buildCaptureFormat(candidate, request);
     if (!format || !isRejected(format)) return format;
   }

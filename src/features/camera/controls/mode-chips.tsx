@@ -2,7 +2,7 @@ import { type ComponentRef, type ReactElement, useEffect, useMemo, useRef, useSt
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { listModeLenses } from '@/domain/capture-format/format-candidates';
+import { listModeLenses } from '@/domain/capture-format/format-groups';
 import { CAPTURE_MODES } from '@/domain/modes/modes';
 import type { CaptureMode } from '@/domain/take/take';
 import { Scrim } from '@/ui/scrim';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { listModeLenses } from '@/domain/capture-format/format-candidates';
+import { listModeLenses } from '@/domain/capture-format/format-groups';
 import type { Lens } from '@capture-engine/contract';
 
 import { useCameraState } from '../use-camera-state';

@@ -2,7 +2,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { type ReactElement, useMemo } from 'react';
 
-import { listFormatCandidates } from '@/domain/capture-format/format-candidates';
+import { listFormatGroups } from '@/domain/capture-format/format-groups';
 import { useCameraState } from '@/features/camera/use-camera-state';
 import { updateSettings, useSetting } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
@@ -15,13 +15,11 @@ const FRAME_RATES = [120, 240] as const;
 /** Returns the slow-motion rates of the active lens. */
 function useFrameRates(): (120 | 240)[] {
   const capabilities = useCameraState((state) => state.capabilities);
-  const lensId = useCameraState(({ format }) => format?.lens.id);
+  const lens = useCameraState(({ format }) => format?.lens);
   return useMemo(() => {
-    const candidates = capabilities ? listFormatCandidates('slowmo', capabilities) : [];
-    return FRAME_RATES.filter((rate) =>
-      candidates.some(({ lens, fps }) => lens.id === lensId && fps === rate),
-    );
-  }, [capabilities, lensId]);
+    const groups = capabilities && lens ? listFormatGroups('slowmo', capabilities, lens) : [];
+    return FRAME_RATES.filter((rate) => groups.some(({ frameRates }) => frameRates.includes(rate)));
+  }, [capabilities, lens]);
 }
 
 export function SlowMotionOptions(): ReactElement {
