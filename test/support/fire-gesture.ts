@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from './advance-time';
