@@ -3,6 +3,7 @@ import { type AppStore, openAppStore } from '@/store/app-store';
 
 import { type CameraSession, createCameraSession } from './camera-session/camera-session';
 import { createDiagnosticsLog, type DiagnosticsLog } from './diagnostics/diagnostics-log';
+import { shareDiagnostics } from './diagnostics/share-diagnostics';
 import { createEntitlement, type EntitlementWorkflow } from './entitlement/entitlement';
 import { createLiveTracking, type LiveTracking } from './live-tracking/live-tracking';
 import { createManualControls, type ManualControls } from './manual-controls/manual-controls';
@@ -17,6 +18,7 @@ import { createRecorder, type Recorder } from './recording/recorder';
 import { recoverLibrary } from './recovery/recover-library';
 import { resumeDeferredWork } from './recovery/resume-deferred-work';
 import { createScriptDeleter, type ScriptDeleter } from './scripts/script-deleter';
+import { createSettingsEditor, type SettingsEditor } from './settings/settings-editor';
 import { createStorageMonitor, type StorageMonitor } from './storage/storage-monitor';
 import { startAutoSave } from './takes/auto-save';
 import { createPhotoLibrarySaver } from './takes/photo-library-saver';
@@ -41,6 +43,8 @@ export interface Workflows {
   recorder: Recorder;
   processing: Processing;
   takeActions: TakeActions;
+  settingsEditor: SettingsEditor;
+  shareDiagnostics: () => Promise<void>;
   scriptDeleter: ScriptDeleter;
   teleprompter: Teleprompter;
 }
@@ -104,6 +108,8 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     recorder,
     processing,
     takeActions,
+    settingsEditor: createSettingsEditor({ ...common, cameraSession }),
+    shareDiagnostics: () => shareDiagnostics({ ...common, cameraSession }),
     scriptDeleter,
     teleprompter,
   };

@@ -1,4 +1,4 @@
-import type { CameraConfiguration, Lens, VideoFormat } from '@capture-engine/contract';
+import type { CameraConfiguration, Lens, LogGamut, VideoFormat } from '@capture-engine/contract';
 
 import type { CaptureMode, Resolution } from '../take/take';
 
@@ -20,4 +20,9 @@ export interface CaptureFormat extends LensFormat {
 /** Equal for two formats that need no reconfiguration between them. */
 export function getFormatKey({ mode, configuration }: CaptureFormat): string {
   return JSON.stringify([mode, configuration]);
+}
+
+/** Returns null unless `format` records log. */
+export function getLogGamut({ configuration, videoFormat }: CaptureFormat): LogGamut | null {
+  return configuration.colorProfile === 'log' ? videoFormat.logGamut : null;
 }

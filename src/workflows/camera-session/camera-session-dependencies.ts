@@ -6,7 +6,7 @@ import type { Notices } from '../notices/notices';
 import type { Permissions } from '../permissions/permissions';
 
 export interface CameraSessionDependencies {
-  services: Pick<Services, 'camera' | 'motion' | 'display' | 'appState'>;
+  services: Pick<Services, 'camera' | 'files' | 'motion' | 'display' | 'appState'>;
   store: AppStore;
   permissions: Permissions;
   notices: Notices;

@@ -19,6 +19,8 @@ export interface CameraSessionState {
   format: CaptureFormat | null;
   /** What the camera reported after applying `format`; its stabilization can be lower. */
   applied: AppliedConfiguration | null;
+  /** The keys of the formats that the phone refused although it reports their parts. */
+  rejectedFormatKeys: string[];
   /** The user's choice. `format.lens` is the nearest lens that the mode can use. */
   lensPreference: LensPreference;
   reactionClipUri: string | null;
@@ -46,6 +48,7 @@ export function createCameraSessionStore(): CameraSessionStore {
     capabilities: null,
     format: null,
     applied: null,
+    rejectedFormatKeys: [],
     lensPreference: { position: 'back', magnification: 1 },
     reactionClipUri: null,
     longShutterSec: null,

@@ -61,7 +61,6 @@ function observeCameraEvents(
   });
 }
 
-/** Resolving a format ranks thousands of candidates, so other settings must not cause it. */
 function addFormatSettingsListener(store: AppStore, listener: () => void): void {
   let previousSettings = getSettings(store);
   addSettingsListener(store, (settings) => {

@@ -1,17 +1,17 @@
-import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import {
+  type CaptureFormat,
+  getFormatKey,
+  getLogGamut,
+} from '@/domain/capture-format/capture-format';
 import { resolveCaptureFormat } from '@/domain/capture-format/resolve-capture-format';
 import { getErrorCode } from '@/domain/get-error-code';
-import { getEntitlement } from '@/store/entitlement';
-import { getSettings } from '@/store/settings';
 import type { AppliedConfiguration, CameraCapabilities } from '@capture-engine/contract';
 
+import { buildCaptureRequest } from './build-capture-request';
 import type { CameraSessionDependencies } from './camera-session-dependencies';
 import { type CameraSessionStore, NO_INTERRUPTION, resetFraming } from './camera-session-state';
 import { createCoalescedTask } from './create-coalesced-task';
-
-function getFormatKey({ mode, configuration }: CaptureFormat): string {
-  return JSON.stringify([mode, configuration]);
-}
+import { resolveColorTableUri } from '../color/resolve-color-table-uri';
 
 /**
  * Returns a function that starts, reconfigures or stops the camera to match the current state. It
@@ -19,28 +19,20 @@ function getFormatKey({ mode, configuration }: CaptureFormat): string {
  */
 export function createConfigurator(
   state: CameraSessionStore,
-  { services: { camera }, store, permissions, diagnosticsLog }: CameraSessionDependencies,
+  dependencies: CameraSessionDependencies,
 ): () => void {
-  const rejectedFormatKeys = new Set<string>();
+  const { services, permissions, diagnosticsLog } = dependencies;
+  const { camera, files } = services;
   const isRejected = (format: CaptureFormat): boolean =>
-    rejectedFormatKeys.has(getFormatKey(format));
+    state.getState().rejectedFormatKeys.includes(getFormatKey(format));
 
   /** Falls back to Video when the stored mode is unavailable, as after a refund of Pro. */
   function resolveFormat(capabilities: CameraCapabilities): CaptureFormat {
-    const { lensPreference, reactionClipUri } = state.getState();
-    const settings = getSettings(store);
-    const request = {
-      settings,
-      capabilities,
-      lensPreference,
-      reactionClipUri,
-      isPro: getEntitlement(store).isPro,
-      isMicrophoneGranted: permissions.state.getState().microphone === 'granted',
-    };
+    const request = buildCaptureRequest(capabilities, state.getState(), dependencies);
     const format =
-      resolveCaptureFormat({ ...request, mode: settings.mode }, isRejected) ??
+      resolveCaptureFormat(request, isRejected) ??
       resolveCaptureFormat({ ...request, mode: 'video' }, isRejected);
-    if (!format) throw new Error(`No supported configuration for mode=${settings.mode}`);
+    if (!format) throw new Error(`No supported configuration for mode=${request.mode}`);
     return format;
   }
 
@@ -52,9 +44,11 @@ export function createConfigurator(
 
   /** Resolves with null when the phone refuses the combination. */
   async function applyFormat(format: CaptureFormat): Promise<AppliedConfiguration | null> {
-    if (!(await camera.isConfigurationSupported(format.configuration))) return null;
+    const previewColorTableUri = await resolveColorTableUri(files, getLogGamut(format));
+    const configuration = { ...format.configuration, previewColorTableUri };
+    if (!(await camera.isConfigurationSupported(configuration))) return null;
     try {
-      return await camera.applyConfiguration(format.configuration);
+      return await camera.applyConfiguration(configuration);
     } catch (error) {
       if (getErrorCode(error) === 'ERR_UNSUPPORTED_CONFIGURATION') return null;
       throw error;
@@ -68,7 +62,9 @@ export function createConfigurator(
     state.setState({ status: 'starting' });
     const applied = await applyFormat(format);
     if (!applied) {
-      rejectedFormatKeys.add(getFormatKey(format));
+      state.setState(({ rejectedFormatKeys }) => ({
+        rejectedFormatKeys: [...rejectedFormatKeys, getFormatKey(format)],
+      }));
       return runCamera(capabilities);
     }
     if (format.lens.id !== state.getState().format?.lens.id) resetFraming(state);
@@ -101,8 +97,7 @@ export function createConfigurator(
     } catch (error) {
       diagnosticsLog.logError('configureCamera', error);
       // A refusal may have had the same temporary cause as this failure.
-      rejectedFormatKeys.clear();
-      state.setState({ status: 'failed' });
+      state.setState({ status: 'failed', rejectedFormatKeys: [] });
     }
   });
 }

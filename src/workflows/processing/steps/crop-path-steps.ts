@@ -2,6 +2,7 @@ import { sampleCropPath } from '@/domain/crop/crop-path';
 import { planFollow } from '@/domain/crop/plan-follow';
 import { checkFollowQuota } from '@/store/follow-quota';
 
+import { resolveColorTableUri } from '../../color/resolve-color-table-uri';
 import { getTakeLogPath, readTakeLog, replaceTakeLog } from '../../takes/take-logs';
 import { resolveTakeUri } from '../../takes/take-media';
 import { runTimeSliced } from '../../takes/time-slicing';
@@ -18,6 +19,7 @@ export const analyzeStep: ProcessingStep = {
   isNeeded: (take) => take.verticalStatus === 'processing' && !take.areDetectionsComplete,
   async run({ services, take, runMediaJob }) {
     const sourceUri = await resolveTakeUri(services, take, 'original');
+    const colorTableUri = await resolveColorTableUri(services.files, take.logGamut);
     await runMediaJob((jobId) =>
       services.mediaProcessor.analyzeVideo(jobId, {
         sourceUri,
@@ -25,7 +27,7 @@ export const analyzeStep: ProcessingStep = {
         intervalMs: DETECTION_INTERVAL_MS,
         detectsPeople: true,
         objectSeeds: [],
-        colorTableUri: null,
+        colorTableUri,
       }),
     );
     return { areDetectionsComplete: true };

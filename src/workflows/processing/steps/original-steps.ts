@@ -3,6 +3,7 @@ import { buildRepairPlan } from '@/domain/render-plan/build-repair-plan';
 import type { Take } from '@/domain/take/take';
 import { getTakeFilePath } from '@/domain/take/take-paths';
 
+import { resolveColorTableUri } from '../../color/resolve-color-table-uri';
 import { resolveSourceUri, resolveTakeUri } from '../../takes/take-media';
 import type { ProcessingStep } from '../processing-step';
 import { commitOutput, renderOutput } from '../render-output';
@@ -52,7 +53,7 @@ export const thumbnailStep: ProcessingStep = {
       outputUri: services.files.getUri(thumbnailPath),
       tMs: getOutputKind(take) === 'photo' ? null : getThumbnailTimeMs(take),
       maxEdgePixels: THUMBNAIL_MAX_EDGE_PIXELS,
-      colorTableUri: null,
+      colorTableUri: await resolveColorTableUri(services.files, take.logGamut),
     });
     return { thumbnailPath };
   },

@@ -2,6 +2,7 @@ import { buildFollowPlan } from '@/domain/render-plan/build-follow-plan';
 import type { Take } from '@/domain/take/take';
 import { chargeFollowQuota } from '@/store/follow-quota';
 
+import { resolveColorTableUri } from '../../color/resolve-color-table-uri';
 import { resolveTakeUri } from '../../takes/take-media';
 import { runTimeSliced } from '../../takes/time-slicing';
 import { getStepResult, type ProcessingStep } from '../processing-step';
@@ -38,7 +39,7 @@ export const renderVerticalStep: ProcessingStep = {
       take,
       sourceUri: await resolveTakeUri(services, take, 'original'),
       cropPath: getStepResult(results, 'follow').cropPath,
-      colorTableUri: null,
+      colorTableUri: await resolveColorTableUri(services.files, take.logGamut),
     });
     results.verticalPlan = await runTimeSliced(planning, signal);
     await renderOutput(context, 'vertical', results.verticalPlan);

@@ -1,0 +1,114 @@
+import type { FormatChoice } from '@/domain/capture-format/format-values';
+import { planFormatChoice } from '@/domain/capture-format/plan-format-choice';
+import { describeSideEffects, type FormatRow } from '@/domain/settings/describe-side-effects';
+import { RESOLUTION_LABELS } from '@/domain/settings/format-labels';
+import {
+  type EditableFormat,
+  resolveEditableFormat,
+} from '@/domain/settings/resolve-editable-format';
+import type { Settings } from '@/domain/settings/settings';
+import type { Services } from '@/services/services';
+import type { AppStore } from '@/store/app-store';
+import { updateSettings } from '@/store/settings';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { buildCaptureRequest } from '../camera-session/build-capture-request';
+import type { CameraSession } from '../camera-session/camera-session';
+import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
+import type { Notices } from '../notices/notices';
+import type { Permissions } from '../permissions/permissions';
+
+/**
+ * Edits the settings that decide the video format, and tells the user what else each edit changed.
+ * Edits are ignored while the format is locked.
+ */
+export interface SettingsEditor {
+  /** Applies `choice`, at the cost of any option that conflicts with it. */
+  chooseFormat: (choice: FormatChoice, editedRow: FormatRow) => void;
+  applyChanges: (changes: Partial<Settings>, editedRow: FormatRow | null) => void;
+  /** Shows the system's directory picker, and records to the directory that the user picks. */
+  pickDrive: () => Promise<void>;
+}
+
+interface SettingsEditorDependencies {
+  services: Pick<Services, 'storage'>;
+  store: AppStore;
+  permissions: Permissions;
+  cameraSession: CameraSession;
+  notices: Notices;
+  diagnosticsLog: DiagnosticsLog;
+}
+
+/** Explains a conflict that recording to a drive would avoid. */
+function describeDriveLimit(editable: EditableFormat, choice: FormatChoice): string | null {
+  const { resolution, fps, codec } = { ...editable.values, ...choice };
+  if (editable.findUnavailableReason({ resolution, fps, codec }) !== 'destination') return null;
+  return `ProRes in ${RESOLUTION_LABELS[resolution]} at ${fps} fps needs an external drive.`;
+}
+
+export function createSettingsEditor(dependencies: SettingsEditorDependencies): SettingsEditor {
+  const { services, store, cameraSession, notices, diagnosticsLog } = dependencies;
+  let latestMessage = '';
+
+  function readEditableFormat(): EditableFormat | null {
+    const state = cameraSession.state.getState();
+    if (!state.capabilities) return null;
+    const request = buildCaptureRequest(state.capabilities, state, dependencies);
+    return resolveEditableFormat(request, state.rejectedFormatKeys);
+  }
+
+  /** Removes the notice of the previous edit, which may no longer be true. */
+  function replaceNotice(message: string): void {
+    const staleNotice = notices.state
+      .getState()
+      .queue.find((notice) => notice.message === latestMessage);
+    if (staleNotice) notices.dismissNotice(staleNotice.id);
+    latestMessage = message;
+    if (message) notices.showNotice({ tone: 'info', message });
+  }
+
+  function applyChanges(
+    changes: Partial<Settings>,
+    editedRow: FormatRow | null,
+    choice: FormatChoice = {},
+  ): void {
+    if (cameraSession.state.getState().isFormatLocked) return;
+    const previous = readEditableFormat();
+    updateSettings(store, changes);
+    const current = readEditableFormat();
+    if (!previous || !current) return;
+
+    const isChoiceApplied = shallow(current.values, { ...current.values, ...choice });
+    const sentences = [
+      isChoiceApplied ? null : 'This phone can’t record that combination.',
+      describeSideEffects(previous.values, current.values, editedRow),
+      describeDriveLimit(previous, choice),
+    ];
+    replaceNotice(sentences.filter((sentence) => sentence !== null).join(' '));
+  }
+
+  return {
+    applyChanges,
+    chooseFormat(choice, editedRow) {
+      const editable = readEditableFormat();
+      const changes = editable && planFormatChoice(editable.request, choice);
+      if (changes) applyChanges(changes, editedRow, choice);
+    },
+    async pickDrive() {
+      try {
+        const drive = await services.storage.pickDirectory();
+        if (!drive) return;
+        applyChanges(
+          { destination: 'external', driveBookmark: drive.bookmark, driveName: drive.name },
+          null,
+        );
+      } catch (error) {
+        diagnosticsLog.logError('pickDirectory', error);
+        notices.showNotice({
+          tone: 'warning',
+          message: 'That folder can’t be used. Choose another on the drive.',
+        });
+      }
+    },
+  };
+}
