@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.outline,
   },
-  target: { justifyContent: 'center' },
+  target: { flexGrow: 1, justifyContent: 'center' },
   segment: {
     height: 30,
     flexDirection: 'row',

@@ -17,11 +17,23 @@ interface ToggleProps {
   isDisabled?: boolean;
 }
 
-export function Toggle({ label, value, onChange, isDisabled = false }: ToggleProps): ReactElement {
+/** The picture of a toggle, for a row that is itself the switch. */
+export function ToggleTrack({
+  value,
+  isDisabled,
+}: Pick<ToggleProps, 'value' | 'isDisabled'>): ReactElement {
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
 
+  return (
+    <View style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabled]}>
+      <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbPosition]} />
+    </View>
+  );
+}
+
+export function Toggle({ label, value, onChange, isDisabled = false }: ToggleProps): ReactElement {
   return (
     <Touchable
       accessibilityRole="switch"
@@ -29,11 +41,9 @@ export function Toggle({ label, value, onChange, isDisabled = false }: TogglePro
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={[styles.target, isDisabled && styles.disabled]}
+      style={styles.target}
     >
-      <View style={[styles.track, value && styles.checkedTrack]}>
-        <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbPosition]} />
-      </View>
+      <ToggleTrack value={value} isDisabled={isDisabled} />
     </Touchable>
   );
 }

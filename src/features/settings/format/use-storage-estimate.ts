@@ -1,0 +1,21 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import { estimateFormatBitRate } from '@/domain/monitor/estimate-format-bit-rate';
+import { computeRemainingSec } from '@/domain/take/recording-limits';
+import { describeRemainingTime } from '@/domain/text/format-remaining-time';
+import { formatSize } from '@/domain/text/format-size';
+import { useSettings } from '@/store/settings';
+import { getDestinationBookmark } from '@/workflows/storage/storage-monitor';
+
+import { useVolumeStatus } from '../use-volume-status';
+
+/** Returns a text such as `About 190 MB a minute. 214 minutes left.` */
+export function useStorageEstimate(format: CaptureFormat): string {
+  const settings = useSettings();
+  const volume = useVolumeStatus(getDestinationBookmark({ ...settings, mode: format.mode }));
+  const bitRate = estimateFormatBitRate(format, settings.timelapseIntervalMs);
+  const sizeText = `About ${formatSize((bitRate / 8) * 60)} a minute.`;
+
+  if (!volume) return sizeText;
+  if (!volume.isConnected) return `${sizeText} The drive isn’t connected.`;
+  return `${sizeText} ${describeRemainingTime(computeRemainingSec(volume.freeBytes, bitRate))}.`;
+}

@@ -1,0 +1,58 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useCameraState } from '@/features/camera/use-camera-state';
+import { useWorkflows } from '@/features/root/workflows-context';
+import { Banner } from '@/ui/banner';
+import { colors, spacing } from '@/ui/theme';
+
+import { PhotoSection } from './photo-section';
+import { FormatSection } from '../format/format-section';
+import { SettingsSection } from '../settings-section';
+import { useCaptureRequest } from '../use-capture-request';
+
+function MissingFormatsMessage(): ReactElement {
+  const { permissions, cameraSession } = useWorkflows();
+  const isGranted = useStore(permissions.state, ({ camera }) => camera === 'granted');
+  const hasFailed = useCameraState(({ status }) => status === 'failed');
+
+  if (!isGranted) {
+    const action = { label: 'Allow', onPress: () => void permissions.requestPermission('camera') };
+    return (
+      <Banner icon={CameraOff} message="Allow camera access to choose a format" action={action} />
+    );
+  }
+  if (hasFailed) {
+    const action = { label: 'Retry', onPress: cameraSession.retryCamera };
+    return <Banner icon={CameraOff} message="Couldn’t read this phone’s formats" action={action} />;
+  }
+  return (
+    <ActivityIndicator
+      aria-label="Reading formats"
+      color={colors.textSecondary}
+      style={styles.spinner}
+    />
+  );
+}
+
+/** The sections that depend on what the camera reports. */
+export function CaptureSections(): ReactElement {
+  const request = useCaptureRequest();
+  if (!request) {
+    return (
+      <SettingsSection title="Format">
+        <MissingFormatsMessage />
+      </SettingsSection>
+    );
+  }
+  return (
+    <>
+      <FormatSection request={request} />
+      <PhotoSection request={request} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: spacing.xl } });

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StoreFailureBanner } from '@/features/root/store-failure-banner';
+import { Screen } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+import { spacing } from '@/ui/theme';
+
+import { AboutSection } from './sections/about-section';
+import { CaptureSections } from './sections/capture-sections';
+import { ControlsSection } from './sections/controls-section';
+import { ProSection } from './sections/pro-section';
+import { StorageSection } from './sections/storage-section';
+
+/** At the default text size, each column then fits the six frame rates. */
+const MIN_TWO_COLUMN_WIDTH = 660;
+
+interface SettingsScreenProps {
+  onBack: () => void;
+  onOpenScripts: () => void;
+  onOpenPro: () => void;
+}
+
+export function SettingsScreen({
+  onBack,
+  onOpenScripts,
+  onOpenPro,
+}: SettingsScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const contentWidth = useSafeAreaFrame().width - insets.left - insets.right;
+  const hasTwoColumns =
+    contentWidth >= MIN_TWO_COLUMN_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
+  const columnStyle = hasTwoColumns && styles.column;
+
+  return (
+    <Screen extendsToBottomEdge>
+      <ScreenHeader title="Settings" onBack={onBack} />
+      <StoreFailureBanner storeName="preferences" style={styles.banner} />
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          hasTwoColumns && styles.columns,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
+        <View style={columnStyle}>
+          <CaptureSections />
+        </View>
+        <View style={columnStyle}>
+          <StorageSection />
+          <ControlsSection onOpenScripts={onOpenScripts} />
+          <ProSection onOpenPro={onOpenPro} />
+          <AboutSection />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  column: { flex: 1 },
+});
