@@ -1,4 +1,4 @@
-import { resolveOrientation } from './resolve-orientation';
+import { computeHorizonDegrees, resolveOrientation } from './resolve-orientation';
 
 function computeGravity(rollDegrees: number, magnitude = 1) {
   const radians = (rollDegrees * Math.PI) / 180;
@@ -30,4 +30,18 @@ it('keeps the orientation while the phone is nearly flat', () => {
 
 it('keeps the orientation while the phone is upside down', () => {
   expect(resolveOrientation({ x: 0, y: 1 }, 'landscape_right')).toBe('landscape_right');
+});
+
+describe('computeHorizonDegrees', () => {
+  it.each([
+    ['portrait', { x: -0.1, y: -1 }],
+    ['landscape_left', { x: -1, y: 0.1 }],
+    ['landscape_right', { x: 1, y: -0.1 }],
+  ] as const)('turns the horizon against a counterclockwise roll in %s', (orientation, gravity) => {
+    expect(computeHorizonDegrees(gravity, orientation)).toBeCloseTo(5.71);
+  });
+
+  it('reports no horizon while the phone lies flat', () => {
+    expect(computeHorizonDegrees({ x: 0.1, y: 0.1 }, 'portrait')).toBeNull();
+  });
 });

@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useLayoutEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { DialKind } from '@/domain/exposure/manual-values';
@@ -32,17 +33,18 @@ export function DialScreen({
   const isPro = useIsPro();
   const isCameraAvailable = useIsCameraAvailable();
   const isUsable = useDialRestriction(kind) === null && isCameraAvailable;
-  const leaveScreen = useEffectEvent(isUsable ? onProRequired : onClose);
-  const mustLeave = !isUsable || !isPro;
 
   useLayoutEffect(() => {
     manualControls.setOpenDial(kind);
     return () => manualControls.setOpenDial(null);
   }, [kind, manualControls]);
 
-  useEffect(() => {
-    if (mustLeave) leaveScreen();
-  }, [mustLeave]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isUsable) onClose();
+      else if (!isPro) onProRequired();
+    }, [isPro, isUsable, onClose, onProRequired]),
+  );
 
   return (
     <View onAccessibilityEscape={onClose} style={styles.screen}>

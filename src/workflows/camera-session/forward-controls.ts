@@ -11,8 +11,6 @@ export function forwardControls(
   { services, diagnosticsLog }: CameraSessionDependencies,
 ): void {
   const sendControls = createCoalescedTask(async () => {
-    // The other listeners of this update first remove the values that a new lens lacks.
-    await Promise.resolve();
     try {
       await services.camera.setCameraControls(state.getState().controls);
     } catch (error) {
@@ -21,7 +19,9 @@ export function forwardControls(
   });
 
   state.subscribe(({ status, controls }, previous) => {
-    const hasChanged = controls !== previous.controls || status !== previous.status;
-    if (status === 'running' && hasChanged) sendControls();
+    if (status !== 'running') return;
+    // At a start, the other listeners of this update first remove the values that the lens lacks.
+    if (previous.status !== 'running') void Promise.resolve().then(sendControls);
+    else if (controls !== previous.controls) sendControls();
   });
 }

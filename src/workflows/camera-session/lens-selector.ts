@@ -33,8 +33,8 @@ export function createLensSelector(
     isSwitching = true;
     try {
       const captureTimeMs = await services.camera.switchCamera(format.configuration.primarySource);
-      resetFraming(state);
       state.setState({ format, lensPreference: lens });
+      resetFraming(state);
       switchListeners.forEach((listener) => listener({ captureTimeMs, camera: lens.position }));
     } catch (error) {
       diagnosticsLog.logError('switchCamera', error);

@@ -71,6 +71,15 @@ describe.each(INPUTS)(
       ? [...CONTROLS, 'teleprompter']
       : CONTROLS;
 
+    it('keeps an open dial clear of the record button, the monitor and the text', () => {
+      const dialRegions = computeCameraLayout({ ...input, isDialOpen: true }).regions;
+      const keptNames: RegionName[] = ['recordButton', 'monitor', 'content', 'teleprompter'];
+
+      expect(
+        keptNames.filter((name) => doRectsOverlap(dialRegions[name], dialRegions.dial)),
+      ).toEqual([]);
+    });
+
     it('shows the whole frame across the short edge of the screen', () => {
       const { width, height } = regions.preview;
       const shortEdge = Math.min(input.screen.width, input.screen.height);
