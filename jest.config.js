@@ -35,7 +35,11 @@ module.exports = {
       preset: 'jest-expo/ios',
       // Without this resolver, expo-router's testing library replaces Reanimated with an empty object.
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup.js',
+        '@shopify/flash-list/jestSetup.js',
+        '<rootDir>/test/support/mock-shared-value-listeners.ts',
+      ],
       testMatch: ['**/*.test.ts?(x)'],
       testPathIgnorePatterns: ['/node_modules/', DOMAIN_DIRECTORY],
     },

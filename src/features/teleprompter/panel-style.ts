@@ -5,6 +5,10 @@ export const FOOTER_HEIGHT = TOUCH_TARGET_SIZE + spacing.xs;
 /** From the sides of the panel to the script, its title and the labels of the controls. */
 export const TEXT_MARGIN = 20;
 
+export function getLineHeight(fontSize: number): number {
+  return Math.round(fontSize * 1.27);
+}
+
 /** Added to the scrim, so that the words already read keep their contrast over a white picture. */
 export const TEXT_BACKGROUND_COLOR = 'rgba(10,10,12,0.56)';
 /** Behind the controls. The text fades into it at both ends. */

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Scrim } from '@/ui/scrim';
 
@@ -8,13 +7,14 @@ import { FallbackNotice } from './controls/fallback-notice';
 import { OptionSliders } from './controls/option-sliders';
 import { PanelFooter } from './controls/panel-footer';
 import { TitleBar } from './controls/title-bar';
-import { BAR_COLOR, FOOTER_HEIGHT, HEADER_HEIGHT } from './panel-style';
+import { BAR_COLOR, FOOTER_HEIGHT } from './panel-style';
 import { ScrollingScript } from './text/scrolling-script';
+import { useReadingLineY } from './use-reading-line-y';
 import { useTeleprompterState } from './use-teleprompter-state';
+import { GAP } from '../camera/layout/layout-metrics';
+import { doRectsOverlap } from '../camera/layout/rect';
 import { useCameraLayout } from '../camera/layout/use-camera-layout';
-
-/** As near to the lens as leaves the previous line visible. */
-const PORTRAIT_READING_LINE_Y = 52;
+import { useIsDialOpen } from '../dials/use-is-dial-open';
 
 interface ScriptPanelProps {
   scriptId: string;
@@ -29,25 +29,35 @@ interface ScriptPanelProps {
 export function ScriptPanel({ scriptId, onOpenScripts }: ScriptPanelProps): ReactElement {
   const { isLandscape, regions } = useCameraLayout();
   const { left, top, width, height } = regions.teleprompter;
-  const lensY = useSafeAreaFrame().height / 2;
+  const isUnderDial = useIsDialOpen() && doRectsOverlap(regions.teleprompter, regions.dial);
+  const columnHeight = isUnderDial ? regions.dial.top - GAP - top : height;
+  const readingLineY = useReadingLineY();
   const script = useTeleprompterState((state) => state.script);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+
+  // The options give way to the text and the recording timer when a take starts.
+  const isTake = useTeleprompterState((state) => state.isTake);
+  const [wasTake, setWasTake] = useState(isTake);
+  if (isTake !== wasTake) {
+    setWasTake(isTake);
+    setAreOptionsOpen(false);
+  }
 
   const titleBar = <TitleBar scriptId={scriptId} onOpenScripts={onOpenScripts} />;
   return (
     <Scrim
       testID="teleprompter"
-      style={[styles.panel, { left, top, width }, isLandscape && { height }]}
+      style={[styles.panel, { left, top, width }, isLandscape && { height: columnHeight }]}
     >
       {isLandscape && <View style={styles.bar}>{titleBar}</View>}
       <ScrollingScript
         key={script.text}
         script={script}
-        readingLineY={isLandscape ? lensY - top - HEADER_HEIGHT : PORTRAIT_READING_LINE_Y}
+        readingLineY={readingLineY}
         style={isLandscape ? styles.fill : { height: height - FOOTER_HEIGHT }}
       />
       {/* Reversed in landscape, so that the footer stays where it is in both orientations. */}
-      <View style={[styles.bar, isLandscape && styles.reversed]}>
+      <View style={[styles.bar, isLandscape && styles.reversed, isUnderDial && styles.hidden]}>
         <PanelFooter
           width={width}
           areOptionsOpen={areOptionsOpen}
@@ -65,5 +75,6 @@ const styles = StyleSheet.create({
   panel: { position: 'absolute', overflow: 'hidden' },
   fill: { flex: 1 },
   bar: { backgroundColor: BAR_COLOR },
+  hidden: { display: 'none' },
   reversed: { flexDirection: 'column-reverse' },
 });

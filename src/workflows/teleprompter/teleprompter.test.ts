@@ -10,7 +10,7 @@ const SECOND_PARAGRAPH_OFFSET = SAMPLE_BODY.indexOf('Today');
 describe('fixed pace', () => {
   it.each([
     ['English at 40 wpm in the smallest text', SAMPLE_BODY, 40, 16, 45_000],
-    ['English at 300 wpm in the largest text', SAMPLE_BODY, 300, 44, 6000],
+    ['English at 300 wpm in the largest text', SAMPLE_BODY, 300, 40, 6000],
     ['one word a paragraph', 'word\n'.repeat(50), 300, 24, 10_000],
     ['a script with long cues', '[walk to the window]\nOne two.\n[sit down again]', 60, 24, 2000],
     ['Chinese', '今天我们去公园散步吧。'.repeat(5), 120, 24, 15_000],

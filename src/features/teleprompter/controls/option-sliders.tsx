@@ -12,7 +12,7 @@ import { TEXT_MARGIN } from '../panel-style';
 import { useTeleprompterState } from '../use-teleprompter-state';
 
 const MIN_FONT_SIZE = 16;
-const MAX_FONT_SIZE = 44;
+const MAX_FONT_SIZE = 40;
 
 interface OptionSliderProps extends Pick<SliderProps, 'minimumValue' | 'maximumValue' | 'step'> {
   label: string;

@@ -7,6 +7,7 @@ import type { ParsedScript } from '@/domain/script-text/parse-script';
 import type { TextBlock } from '@/domain/script-text/split-blocks';
 import { findRangeIndex } from '@/domain/script-text/text-range';
 import { directionStyles } from '@/features/scripts/direction-styles';
+import { AppText } from '@/ui/app-text';
 import { colors, fonts } from '@/ui/theme';
 
 import { convertCoordinate } from './line-coordinates';
@@ -29,9 +30,15 @@ interface ScriptBlockProps {
   onMeasure: (block: TextBlock, changes: BlockMeasurement) => void;
 }
 
-/** The first line also contains the direction mark, which is not part of the script. */
-function getLineLengths({ nativeEvent }: TextLayoutEvent): number[] {
-  return nativeEvent.lines.map(({ text }, index) => (index === 0 ? text.length - 1 : text.length));
+function getLineOffsets({ nativeEvent }: TextLayoutEvent, block: TextBlock): number[] {
+  const lineOffsets: number[] = [];
+  // The first line also contains the direction mark, which is not part of the script.
+  let charOffset = block.start - 1;
+  for (const line of nativeEvent.lines) {
+    lineOffsets.push(Math.max(charOffset, block.start));
+    charOffset += line.text.length;
+  }
+  return lineOffsets;
 }
 
 export function ScriptBlock(props: ScriptBlockProps): ReactElement {
@@ -61,7 +68,7 @@ export function ScriptBlock(props: ScriptBlockProps): ReactElement {
       <Text
         allowFontScaling={false}
         textBreakStrategy="simple"
-        onTextLayout={(event) => onMeasure(block, { lineLengths: getLineLengths(event) })}
+        onTextLayout={(event) => onMeasure(block, { lineOffsets: getLineOffsets(event, block) })}
         style={[styles.text, textStyle, directionStyles[block.direction]]}
       >
         {DIRECTION_MARKS[block.direction]}
@@ -71,6 +78,16 @@ export function ScriptBlock(props: ScriptBlockProps): ReactElement {
           </Text>
         ))}
       </Text>
+      {block.end === text.length && (
+        <AppText
+          variant="chip"
+          color="textOnScrim"
+          allowFontScaling={false}
+          style={[styles.endLabel, { lineHeight: textStyle.lineHeight }]}
+        >
+          End of script
+        </AppText>
+      )}
     </Animated.View>
   );
 }
@@ -85,4 +102,5 @@ const spanStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   block: { position: 'absolute', top: 0, left: TEXT_MARGIN, right: TEXT_MARGIN },
   text: { fontFamily: fonts.semibold },
+  endLabel: { position: 'absolute', top: '100%' },
 });

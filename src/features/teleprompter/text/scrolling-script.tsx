@@ -18,9 +18,13 @@ import { ScriptBlock } from './script-block';
 import { useScriptGesture } from './use-script-gesture';
 import { useScrollPosition } from './use-scroll-position';
 import { useTextLayout } from './use-text-layout';
-import { BAR_COLOR, TEXT_BACKGROUND_COLOR, TRANSPARENT_BAR_COLOR } from '../panel-style';
+import {
+  BAR_COLOR,
+  getLineHeight,
+  TEXT_BACKGROUND_COLOR,
+  TRANSPARENT_BAR_COLOR,
+} from '../panel-style';
 
-const LINE_HEIGHT_RATIO = 1.27;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
 
 interface ScrollingScriptProps {
@@ -38,7 +42,7 @@ export function ScrollingScript({
 }: ScrollingScriptProps): ReactElement {
   const { teleprompter } = useWorkflows();
   const fontSize = useSetting('teleprompterFontSize');
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+  const lineHeight = getLineHeight(fontSize);
   const layout = useTextLayout(script, lineHeight);
   const wordPosition = useScrollPosition(script.timeline, layout.lineStarts);
   const gesture = useScriptGesture(wordPosition, layout.lineStarts);

@@ -4,17 +4,17 @@ import { convertCoordinate, findNearestLine, snapToLineStart } from './line-coor
 import { type BlockMeasurement, computeTextLayout } from './text-layout';
 
 const LINE_HEIGHT = 30;
-const { blocks, timeline } = parseScript('one two six ten.\nred hat');
+const script = parseScript('one two six ten.\nred hat');
 
 function layOutText(first: BlockMeasurement, second: BlockMeasurement = {}) {
   const measurements = new Map([
     [0, first],
     [17, second],
   ]);
-  return computeTextLayout(blocks, measurements, timeline, LINE_HEIGHT);
+  return computeTextLayout(script, script.blocks, measurements, LINE_HEIGHT);
 }
 
-const { lineStarts } = layOutText({ height: 60, lineLengths: [8, 8] }, { height: 30 });
+const { lineStarts } = layOutText({ height: 60, lineOffsets: [0, 8] }, { height: 30 });
 
 it('stacks the measured lines, with a gap between paragraphs', () => {
   expect(lineStarts).toEqual([
@@ -29,8 +29,10 @@ it('leaves out a block that is not measured yet', () => {
   expect(layOutText({ height: 60 }).yByBlockStart.has(17)).toBe(false);
 });
 
-it('ignores line lengths from another text size', () => {
-  expect(layOutText({ height: 90, lineLengths: [8, 8] }).lineStarts).toHaveLength(4);
+it('estimates the lines while their offsets are from another text size', () => {
+  const layout = layOutText({ height: 90, lineOffsets: [0, 8] });
+
+  expect(layout.lineStarts.map(({ charOffset }) => charOffset)).toEqual([0, 4, 12, 16]);
 });
 
 it('scrolls evenly between two lines', () => {

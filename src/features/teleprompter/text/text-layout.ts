@@ -1,13 +1,18 @@
-import { convertToWordPosition, type PaceTimeline } from '@/domain/script-text/pace-timeline';
+import { clampNumber } from '@/domain/clamp-number';
+import { convertToWordPosition } from '@/domain/script-text/pace-timeline';
+import type { ParsedScript } from '@/domain/script-text/parse-script';
 import type { TextBlock } from '@/domain/script-text/split-blocks';
+import { findRangeIndex } from '@/domain/script-text/text-range';
+import type { Word } from '@/domain/script-text/words';
 
 /** In line heights. */
 const PARAGRAPH_GAP = 0.4;
 
+/** The two values arrive in separate layout events, so either can be missing or outdated. */
 export interface BlockMeasurement {
   height?: number;
-  /** In UTF-16 code units. */
-  lineLengths?: number[];
+  /** The offset in the script at which each line starts. */
+  lineOffsets?: number[];
 }
 
 /** The start of one line of text, in the three coordinates that scrolling converts between. */
@@ -25,17 +30,21 @@ export interface TextLayout {
   yByBlockStart: Map<number, number>;
 }
 
-/** Without line lengths that fit the height, the lines are taken as equal and the last as half. */
-function getLineLengths(block: TextBlock, lineCount: number, measuredLengths?: number[]): number[] {
-  if (measuredLengths?.length === lineCount) return measuredLengths;
-  return new Array<number>(lineCount).fill((block.end - block.start) / (lineCount - 0.5));
+/** Takes the lines as equally long and the last as half full, and starts each at a word. */
+function estimateLineOffsets(block: TextBlock, lineCount: number, words: Word[]): number[] {
+  const lineLength = (block.end - block.start) / (lineCount - 0.5);
+  return Array.from({ length: lineCount }, (_, lineIndex) => {
+    const charOffset = block.start + lineIndex * lineLength;
+    const wordStart = words[findRangeIndex(words, charOffset)]?.start ?? charOffset;
+    return clampNumber(wordStart, charOffset - lineLength / 2, charOffset);
+  });
 }
 
 /** Stacks the measured `blocks`. Nothing depends on the height of the text outside them. */
 export function computeTextLayout(
+  { words, timeline }: ParsedScript,
   blocks: readonly TextBlock[],
   measurementByBlockStart: ReadonlyMap<number, BlockMeasurement>,
-  timeline: PaceTimeline,
   lineHeight: number,
 ): TextLayout {
   const points: { charOffset: number; y: number }[] = [];
@@ -43,14 +52,16 @@ export function computeTextLayout(
   let endPoint = null;
   let y = 0;
   for (const block of blocks) {
-    const { height, lineLengths } = measurementByBlockStart.get(block.start) ?? {};
+    const { height, lineOffsets } = measurementByBlockStart.get(block.start) ?? {};
     if (!height) continue;
     const lineCount = Math.max(Math.round(height / lineHeight), 1);
     yByBlockStart.set(block.start, y);
-    let charOffset = block.start;
-    for (const lineLength of getLineLengths(block, lineCount, lineLengths)) {
+    const charOffsets =
+      lineOffsets?.length === lineCount
+        ? lineOffsets
+        : estimateLineOffsets(block, lineCount, words);
+    for (const charOffset of charOffsets) {
       points.push({ charOffset, y });
-      charOffset += lineLength;
       y += height / lineCount;
     }
     endPoint = { charOffset: block.end, y };

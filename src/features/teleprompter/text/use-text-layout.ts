@@ -26,7 +26,7 @@ export function useTextLayout(script: ParsedScript, lineHeight: number): NearbyT
     [script, currentIndex],
   );
   const layout = useMemo(
-    () => computeTextLayout(blocks, measurements, script.timeline, lineHeight),
+    () => computeTextLayout(script, blocks, measurements, lineHeight),
     [blocks, measurements, script, lineHeight],
   );
 
