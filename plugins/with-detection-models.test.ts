@@ -2,6 +2,8 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { compileModsAsync } from 'expo/config-plugins';
+
 import { DETECTION_MODELS, readModelWeights } from './detection-models';
 import withDetectionModels from './with-detection-models';
 
@@ -11,22 +13,22 @@ const PERSON_DETECTOR_PATH = path.join(
 );
 
 describe('withDetectionModels', () => {
-  let platformProjectRoot: string;
+  let projectRoot: string;
 
   beforeAll(async () => {
-    platformProjectRoot = mkdtempSync(path.join(tmpdir(), 'detection-models-'));
+    projectRoot = mkdtempSync(path.join(tmpdir(), 'detection-models-'));
     const config = withDetectionModels({ name: 'app', slug: 'app' });
-    await config.mods.android.dangerous({ ...config, modRequest: { platformProjectRoot } });
+    await compileModsAsync(config, { projectRoot, platforms: ['android'] });
   });
 
-  afterAll(() => rmSync(platformProjectRoot, { recursive: true }));
+  afterAll(() => rmSync(projectRoot, { recursive: true }));
 
   describe.each([
     { assetPath: 'detection-models/body.tflite', sizeBytes: 9_987_728 },
     { assetPath: 'detection-models/face.tflite', sizeBytes: 1_083_984 },
   ])('$assetPath', ({ assetPath, sizeBytes }) => {
     it('is written to the assets', () => {
-      const filePath = path.join(platformProjectRoot, 'app/src/main/assets', assetPath);
+      const filePath = path.join(projectRoot, 'android/app/src/main/assets', assetPath);
 
       expect(statSync(filePath).size).toBe(sizeBytes);
     });

@@ -17,6 +17,17 @@ const NATIVE_LANGUAGES: { language: string; directory: string; syntax: NativeSyn
       emitPattern: /\bemit\(\s*event: "(?<name>\w+)"/g,
     },
   },
+  {
+    language: 'Kotlin',
+    directory: 'android/src/main',
+    syntax: {
+      fileExtension: '.kt',
+      recordPattern: /\bclass (?<name>\w+)\((?<body>\s*@Field[\s\S]*?)\) : Record\b/g,
+      enumPattern: /^enum class (?<name>\w+)\(.*\) : Enumerable\b(?<body>[\s\S]*?)^\}/gm,
+      enumCasePattern: /^ {2}(?<name>\w+)\("(?<value>\w+)"\)/gm,
+      emitPattern: /\b(?:emit|send)Event\(\s*"(?<name>\w+)"/g,
+    },
+  },
 ];
 
 /** Unions that only name a subset of another, and so never cross the native boundary. */
