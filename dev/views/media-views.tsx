@@ -27,6 +27,7 @@ export function VideoPlayer({
   ref,
   uri,
   isPlaying,
+  isMuted = false,
   initialTimeMs = 0,
   style,
   onTimeUpdate,
@@ -51,7 +52,7 @@ export function VideoPlayer({
     const video = videoRef.current;
     if (!video || !isPlaying) return;
     // Browsers refuse to play sound before the user's first interaction with the page.
-    video.muted = !navigator.userActivation.hasBeenActive;
+    video.muted = isMuted || !navigator.userActivation.hasBeenActive;
     // A pause rejects a pending play; a real failure reaches the element's error event.
     video.play().catch(() => undefined);
     const timer = setInterval(() => reportTime(video.currentTime * 1000), TIME_UPDATE_INTERVAL_MS);
@@ -59,7 +60,7 @@ export function VideoPlayer({
       clearInterval(timer);
       video.pause();
     };
-  }, [isPlaying, uri]);
+  }, [isMuted, isPlaying, uri]);
 
   return (
     <View style={[styles.clip, style]}>

@@ -36,6 +36,9 @@ export default function RootLayout(): ReactElement {
         )}
       >
         <Stack.Screen name="index" />
+        {/* A back swipe from anywhere would compete with scrubbing on these two screens. */}
+        <Stack.Screen name="takes/[takeId]" options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="retarget/[takeId]" options={{ gestureEnabled: false }} />
         <Stack.Screen
           name="pro"
           options={{ presentation: 'transparentModal', animation: 'fade' }}

@@ -16,6 +16,7 @@ function SingleSourcePlayer({
   ref,
   uri,
   isPlaying,
+  isMuted = false,
   initialTimeMs = 0,
   style,
   onTimeUpdate,
@@ -23,6 +24,7 @@ function SingleSourcePlayer({
 }: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.loop = true;
+    newPlayer.muted = isMuted;
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     // In this mode a paused player never activates the audio session that the camera records with.
     newPlayer.audioMixingMode = 'auto';

@@ -10,6 +10,8 @@ export interface VideoPlayerProps {
   ref?: Ref<VideoPlayerHandle>;
   uri: string;
   isPlaying: boolean;
+  /** Read when `uri` opens. */
+  isMuted?: boolean;
   /** The position at which `uri` opens. */
   initialTimeMs?: number;
   style?: StyleProp<ViewStyle>;

@@ -25,6 +25,7 @@ import { createPhotoLibrarySaver } from './takes/photo-library-saver';
 import { createTakeActions, type TakeActions } from './takes/take-actions';
 import { createTakeRepository } from './takes/take-repository';
 import { createTeleprompter, type Teleprompter } from './teleprompter/teleprompter';
+import { importVideo } from './video-import/import-video';
 
 /** The app's long-running logic. It lives as long as the process, whatever screen is shown. */
 export interface Workflows {
@@ -43,6 +44,7 @@ export interface Workflows {
   recorder: Recorder;
   processing: Processing;
   takeActions: TakeActions;
+  importVideo: () => Promise<string | null>;
   settingsEditor: SettingsEditor;
   shareDiagnostics: () => Promise<void>;
   scriptDeleter: ScriptDeleter;
@@ -108,6 +110,7 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     recorder,
     processing,
     takeActions,
+    importVideo: () => importVideo({ ...common, processing }),
     settingsEditor: createSettingsEditor({ ...common, cameraSession }),
     shareDiagnostics: () => shareDiagnostics({ ...common, cameraSession }),
     scriptDeleter,

@@ -9,6 +9,7 @@ export default function ClipReviewRoute(): ReactElement {
     <ClipReviewScreen
       takeId={takeId}
       onBack={() => router.back()}
+      onRetarget={() => router.navigate({ pathname: '/retarget/[takeId]', params: { takeId } })}
       onOpenLibrary={() => router.dismissTo('/library')}
     />
   );

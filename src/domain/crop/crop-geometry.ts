@@ -1,7 +1,7 @@
 import { clampNumber } from '@/domain/clamp-number';
 import type { ImageSize } from '@capture-engine/contract';
 
-const CROP_ASPECT_RATIO = 9 / 16;
+export const CROP_ASPECT_RATIO = 9 / 16;
 
 /** Returns the width of a full-height 9:16 crop as a fraction of the source width, at most 1. */
 export function computeCropWidth({ width, height }: ImageSize): number {

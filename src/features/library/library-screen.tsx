@@ -14,7 +14,9 @@ import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { StateMessage } from '@/ui/state-message';
 import { colors, spacing } from '@/ui/theme';
+import { useIsLandscape } from '@/ui/use-is-landscape';
 
+import { ImportButton } from './import-button';
 import { SelectionBar } from './selection-bar';
 import { TakeGrid } from './take-grid';
 
@@ -32,6 +34,7 @@ export function LibraryScreen({
   const takes = useDatedTakeIds();
   const sizeBytes = useLibrarySizeBytes();
   const isLoaded = useIsLibraryLoaded();
+  const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const hasTakes = takes.length > 0;
@@ -54,14 +57,17 @@ export function LibraryScreen({
         }
         onBack={onBack}
         actions={
-          hasTakes && (
-            <Button
-              label={selectedIds ? 'Done' : 'Select'}
-              variant="secondary"
-              size="compact"
-              onPress={() => setSelectedIds(selectedIds ? null : new Set())}
-            />
-          )
+          <>
+            {!selectedIds && <ImportButton onImported={onOpenTake} />}
+            {hasTakes && (
+              <Button
+                label={selectedIds ? 'Done' : 'Select'}
+                variant="secondary"
+                size="compact"
+                onPress={() => setSelectedIds(selectedIds ? null : new Set())}
+              />
+            )}
+          </>
         }
       />
       <StoreFailureBanner storeName="library" style={styles.banner} />
@@ -71,7 +77,7 @@ export function LibraryScreen({
       )}
       {isLoaded && !hasTakes && (
         <StateMessage
-          illustration={<Illustration width={168} />}
+          illustration={!isLandscape && <Illustration width={168} />}
           title="No takes yet"
           text="Film sideways once, and both the horizontal and the vertical appear here."
           action={{ label: 'Open camera', onPress: onOpenCamera }}

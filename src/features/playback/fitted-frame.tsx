@@ -29,7 +29,7 @@ export function FittedFrame({ aspectRatio, children, style }: FittedFrameProps):
 }
 
 const styles = StyleSheet.create({
-  space: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  space: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   frame: {
     position: 'absolute',
     overflow: 'hidden',

@@ -12,11 +12,18 @@ interface PlaybackVideoProps {
   /** Give the component a new `key` with each `uri`, so that it opens at the current position. */
   uri: string;
   playback: Playback;
+  /** A second picture of the same playback is silent and does not report its time. */
+  isSecondary?: boolean;
   onError: () => void;
 }
 
 /** Fills its parent with a video that `playback` controls. */
-export function PlaybackVideo({ uri, playback, onError }: PlaybackVideoProps): ReactElement {
+export function PlaybackVideo({
+  uri,
+  playback,
+  isSecondary,
+  onError,
+}: PlaybackVideoProps): ReactElement {
   const { VideoPlayer } = useServices();
   const [initialTimeMs] = useState(() => playback.state.getState().tMs);
   const isHeld = useStore(playback.state, ({ isPaused, isScrubbing }) => isPaused || isScrubbing);
@@ -30,7 +37,8 @@ export function PlaybackVideo({ uri, playback, onError }: PlaybackVideoProps): R
       uri={uri}
       initialTimeMs={initialTimeMs}
       isPlaying={isFocused && isInForeground && !isHeld}
-      onTimeUpdate={reportTime}
+      isMuted={isSecondary}
+      onTimeUpdate={isSecondary ? undefined : reportTime}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -17,12 +17,14 @@ interface ClipReviewScreenProps {
   takeId: string;
   onBack: () => void;
   onOpenLibrary: () => void;
+  onRetarget: () => void;
 }
 
 export function ClipReviewScreen({
   takeId,
   onBack,
   onOpenLibrary,
+  onRetarget,
 }: ClipReviewScreenProps): ReactElement {
   const take = useTake(takeId);
   const isLibraryLoaded = useIsLibraryLoaded();
@@ -47,7 +49,9 @@ export function ClipReviewScreen({
         onBack={onBack}
         actions={<IconButton icon={Images} label="Library" onPress={onOpenLibrary} />}
       />
-      {take && <TakeReview key={take.id} take={take} onDeleted={closeScreen} />}
+      {take && (
+        <TakeReview key={take.id} take={take} onRetarget={onRetarget} onDeleted={closeScreen} />
+      )}
       {!take && isLibraryLoaded && !isClosing && (
         <StateMessage
           icon={Film}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CROP_ASPECT_RATIO } from '@/domain/crop/crop-geometry';
 import type { Take, TakeVersion } from '@/domain/take/take';
 import { type Playback, usePlayback } from '@/features/playback/use-playback';
 import { useIsLandscape } from '@/ui/use-is-landscape';
@@ -10,8 +11,6 @@ import { StageMessage } from './stage-message';
 import { TakePlayer } from './take-player';
 import { useCropPath } from './use-crop-path';
 
-const VERTICAL_ASPECT_RATIO = 9 / 16;
-
 interface ReviewPictureProps {
   take: Take;
   version: TakeVersion;
@@ -20,12 +19,12 @@ interface ReviewPictureProps {
 
 function VerticalPreview({ take, playback }: { take: Take; playback: Playback }): ReactElement {
   const cropPath = useCropPath(take.id);
-  if (!cropPath) return <MessageFrame take={take} aspectRatio={VERTICAL_ASPECT_RATIO} />;
+  if (!cropPath) return <MessageFrame take={take} aspectRatio={CROP_ASPECT_RATIO} />;
   return (
     <TakePlayer
       take={take}
       version="original"
-      aspectRatio={VERTICAL_ASPECT_RATIO}
+      aspectRatio={CROP_ASPECT_RATIO}
       cropPath={cropPath}
       playback={playback}
     />
@@ -36,7 +35,7 @@ export function ReviewPicture({ take, version, stage }: ReviewPictureProps): Rea
   // One playback serves both versions, so that switching between them keeps the position.
   const playback = usePlayback();
   const isLandscape = useIsLandscape();
-  const aspectRatio = version === 'vertical' ? VERTICAL_ASPECT_RATIO : take.width / take.height;
+  const aspectRatio = version === 'vertical' ? CROP_ASPECT_RATIO : take.width / take.height;
   // Text does not fit a frame that lies across the screen's orientation.
   const messageAspectRatio = aspectRatio > 1 === isLandscape ? aspectRatio : null;
 

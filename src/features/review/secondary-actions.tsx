@@ -1,8 +1,11 @@
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { canRetarget } from '@/domain/take/can-retarget';
+import { getVerticalPolicy } from '@/domain/take/vertical-policy';
 import type { Take, TakeVersion } from '@/domain/take/take';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { DeleteTakesDialog } from '@/features/takes/delete-takes-dialog';
@@ -15,6 +18,7 @@ interface SecondaryActionsProps {
   take: Take;
   version: TakeVersion;
   stage: ReviewStage;
+  onRetarget: () => void;
   onDeleted: () => void;
 }
 
@@ -22,6 +26,7 @@ export function SecondaryActions({
   take,
   version,
   stage,
+  onRetarget,
   onDeleted,
 }: SecondaryActionsProps): ReactElement {
   const { takeActions } = useWorkflows();
@@ -35,6 +40,14 @@ export function SecondaryActions({
         isDisabled={stage !== 'ready'}
         onPress={() => void takeActions.shareTake(take.id, version)}
       />
+      {getVerticalPolicy(take) !== 'never' && (
+        <ActionButton
+          icon={ScanFace}
+          label="Retarget"
+          isDisabled={!canRetarget(take)}
+          onPress={onRetarget}
+        />
+      )}
       <ActionButton
         icon={Trash}
         label="Delete"

@@ -26,13 +26,19 @@ const VERSION_OPTIONS: SegmentOption<TakeVersion>[] = [
 
 interface TakeReviewProps {
   take: Take;
+  onRetarget: () => void;
   onDeleted: () => void;
 }
 
+function getInitialVersion({ mode, verticalStatus }: Take): TakeVersion {
+  if (mode === 'photo') return 'original';
+  return mode === 'imported' || verticalStatus !== 'none' ? 'vertical' : 'original';
+}
+
 /** The picture of a take with its controls: under it in portrait, and beside it in landscape. */
-export function TakeReview({ take, onDeleted }: TakeReviewProps): ReactElement {
+export function TakeReview({ take, onRetarget, onDeleted }: TakeReviewProps): ReactElement {
   const hasVertical = take.verticalStatus !== 'none';
-  const [version, setVersion] = useState<TakeVersion>(hasVertical ? 'vertical' : 'original');
+  const [version, setVersion] = useState(getInitialVersion(take));
   const isLandscape = useIsLandscape();
   const isPro = useIsPro();
   const isFreeFollowAvailable = useIsFreeFollowAvailable();
@@ -63,7 +69,13 @@ export function TakeReview({ take, onDeleted }: TakeReviewProps): ReactElement {
         <View style={styles.actions}>
           {take.status === 'processing' && <ProcessingProgress take={take} />}
           <PrimaryAction take={take} version={version} stage={stage} />
-          <SecondaryActions take={take} version={version} stage={stage} onDeleted={onDeleted} />
+          <SecondaryActions
+            take={take}
+            version={version}
+            stage={stage}
+            onRetarget={onRetarget}
+            onDeleted={onDeleted}
+          />
         </View>
       </View>
     </View>

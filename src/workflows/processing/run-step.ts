@@ -4,6 +4,7 @@ import type { Subscription } from '@capture-engine/contract';
 
 import type { ProcessingDependencies } from './processing-state';
 import type { ProcessingStep, StepContext } from './processing-step';
+import { runMediaJob } from './run-media-job';
 import { throwIfAborted } from '../takes/time-slicing';
 
 interface StepRun extends Pick<StepContext, 'take' | 'results' | 'signal' | 'publishCropPath'> {
@@ -26,34 +27,6 @@ function markPossibleCrash({ services, store }: ProcessingDependencies, take: Ta
       setMarked(false);
     },
   };
-}
-
-async function runMediaJob(
-  { services, diagnosticsLog }: ProcessingDependencies,
-  { signal, onProgress }: StepRun,
-  startJob: (jobId: string) => Promise<void>,
-): Promise<void> {
-  throwIfAborted(signal);
-  const jobId = services.system.createUuid();
-  const cancelJob = (): void => {
-    services.mediaProcessor
-      .cancelJob(jobId)
-      .catch((error: unknown) => diagnosticsLog.logError('cancelJob', error));
-  };
-  const subscriptions = [
-    // A locked screen would suspend the job.
-    services.display.keepAwake(),
-    services.mediaProcessor.addListener('onJobProgress', (progress) => {
-      if (progress.jobId === jobId && !signal.aborted) onProgress(progress.fraction);
-    }),
-  ];
-  signal.addEventListener('abort', cancelJob);
-  try {
-    await startJob(jobId);
-  } finally {
-    signal.removeEventListener('abort', cancelJob);
-    for (const subscription of subscriptions) subscription.remove();
-  }
 }
 
 /** Runs one step, saves its changes and logs its duration. */

@@ -13,9 +13,13 @@ import type { DetectionFrame } from '@capture-engine/contract';
 
 import { appendJsonLine, readJsonLines, writeJsonLines } from './json-lines';
 
+/** The track of one selected object. */
+export type ObjectLogName = `object-${string}`;
+
 /** The JSON Lines files in a take's directory, and the entry that each holds. */
 interface TakeLogEntries {
   detections: DetectionFrame;
+  [logName: ObjectLogName]: DetectionFrame;
   selections: TargetSelection;
   'camera-switches': CameraSwitch;
   'inset-layouts': InsetLayoutChange;
@@ -36,7 +40,9 @@ function isObject(value: unknown): boolean {
 function hasEntryShape(logName: TakeLogName, record: Record<string, unknown>): boolean {
   const { tMs, detections, box } = record;
   if (typeof tMs !== 'number') return false;
-  if (logName === 'detections') return Array.isArray(detections) && detections.every(isObject);
+  if (logName === 'detections' || logName.startsWith('object-')) {
+    return Array.isArray(detections) && detections.every(isObject);
+  }
   return logName !== 'selections' || isObject(box);
 }
 

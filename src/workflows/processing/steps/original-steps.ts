@@ -3,8 +3,8 @@ import { buildRepairPlan } from '@/domain/render-plan/build-repair-plan';
 import type { Take } from '@/domain/take/take';
 import { getTakeFilePath } from '@/domain/take/take-paths';
 
-import { resolveColorTableUri } from '../../color/resolve-color-table-uri';
-import { resolveSourceUri, resolveTakeUri } from '../../takes/take-media';
+import { resolveSourceUri } from '../../takes/take-media';
+import { writeThumbnail } from '../../takes/write-thumbnail';
 import type { ProcessingStep } from '../processing-step';
 import { commitOutput, renderOutput } from '../render-output';
 import { inspectSource } from './inspect-source';
@@ -48,12 +48,10 @@ export const thumbnailStep: ProcessingStep = {
   isNeeded: (take) => take.thumbnailPath === null,
   async run({ services, take }) {
     const thumbnailPath = getTakeFilePath(take.id, 'thumbnail.jpg');
-    await services.mediaProcessor.createThumbnail({
-      sourceUri: await resolveTakeUri(services, take, 'original'),
-      outputUri: services.files.getUri(thumbnailPath),
+    await writeThumbnail(services, take, {
+      outputPath: thumbnailPath,
       tMs: getOutputKind(take) === 'photo' ? null : getThumbnailTimeMs(take),
       maxEdgePixels: THUMBNAIL_MAX_EDGE_PIXELS,
-      colorTableUri: await resolveColorTableUri(services.files, take.logGamut),
     });
     return { thumbnailPath };
   },
