@@ -26,7 +26,7 @@ export interface FormatGroup extends LensFormat {
   stabilizations: Stabilization[];
 }
 
-function intersectLists<Value>(first: Value[], second: readonly Value[]): Value[] {
+function intersectLists<Value>(first: Value[], second: readonly NoInfer<Value>[]): Value[] {
   return first.filter((value) => second.includes(value));
 }
 

@@ -7,9 +7,6 @@ const CODE_PER_STOP = 0.08550479;
 const CODE_OFFSET = 0.69336945;
 const TOE_END_CODE = TOE_SCALE * (TOE_END_LINEAR - MIN_LINEAR) ** 2;
 
-/** The scene reflectance that the code value 1 encodes. */
-export const MAX_LOG_LINEAR = 12;
-
 /** Returns the scene reflectance of a code value from 0 to 1; middle gray is 0.18. */
 export function decodeLog(code: number): number {
   if (code < 0) return MIN_LINEAR;

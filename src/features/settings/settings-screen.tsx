@@ -38,6 +38,7 @@ export function SettingsScreen({
       <ScreenHeader title="Settings" onBack={onBack} />
       <StoreFailureBanner storeName="preferences" style={styles.banner} />
       <ScrollView
+        style={styles.list}
         contentContainerStyle={[
           styles.content,
           hasTwoColumns && styles.columns,
@@ -60,6 +61,7 @@ export function SettingsScreen({
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  list: { marginTop: spacing.xs },
   content: { paddingHorizontal: spacing.lg },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
   column: { flex: 1 },

@@ -8,10 +8,10 @@ import { getErrorCode } from '@/domain/get-error-code';
 import type { AppliedConfiguration, CameraCapabilities } from '@capture-engine/contract';
 
 import { buildCaptureRequest } from './build-capture-request';
+import { buildConfiguration } from './build-configuration';
 import type { CameraSessionDependencies } from './camera-session-dependencies';
 import { type CameraSessionStore, NO_INTERRUPTION, resetFraming } from './camera-session-state';
 import { createCoalescedTask } from './create-coalesced-task';
-import { resolveColorTableUri } from '../color/resolve-color-table-uri';
 
 /**
  * Returns a function that starts, reconfigures or stops the camera to match the current state. It
@@ -22,7 +22,7 @@ export function createConfigurator(
   dependencies: CameraSessionDependencies,
 ): () => void {
   const { services, permissions, diagnosticsLog } = dependencies;
-  const { camera, files } = services;
+  const { camera } = services;
   const isRejected = (format: CaptureFormat): boolean =>
     state.getState().rejectedFormatKeys.includes(getFormatKey(format));
 
@@ -44,8 +44,11 @@ export function createConfigurator(
 
   /** Resolves with null when the phone refuses the combination. */
   async function applyFormat(format: CaptureFormat): Promise<AppliedConfiguration | null> {
-    const previewColorTableUri = await resolveColorTableUri(files, getLogGamut(format));
-    const configuration = { ...format.configuration, previewColorTableUri };
+    const configuration = await buildConfiguration(services, format).catch((error: unknown) => {
+      // A phone too full to store a color table can still record to a drive.
+      diagnosticsLog.logError('buildConfiguration', error);
+      return format.configuration;
+    });
     if (!(await camera.isConfigurationSupported(configuration))) return null;
     try {
       return await camera.applyConfiguration(configuration);

@@ -1,26 +1,26 @@
 import {
-  buildLogTable,
-  LOG_TABLE_SIZE_BYTES,
-  LOG_TABLE_VERSION,
-} from '@/domain/color/build-log-table';
+  buildColorTable,
+  type ColorEncoding,
+  COLOR_TABLE_SIZE_BYTES,
+  COLOR_TABLE_VERSION,
+} from '@/domain/color/build-color-table';
 import type { Files } from '@/services/files';
-import type { LogGamut } from '@capture-engine/contract';
 
 import { runTimeSliced } from '../takes/time-slicing';
 
 /**
- * Resolves with the URI of the table from log to Rec.709, which is built on first use. Resolves
- * with null for a null `logGamut`, because only log needs a table.
+ * Resolves with the URI of the table from `encoding` to Rec.709, which is built on first use.
+ * Resolves with null for a null `encoding`, such as the `logGamut` of a take that is not log.
  */
 export async function resolveColorTableUri(
   files: Files,
-  logGamut: LogGamut | null,
+  encoding: ColorEncoding | null,
 ): Promise<string | null> {
-  if (logGamut === null) return null;
+  if (encoding === null) return null;
 
-  const path = `color-tables/${logGamut}-v${LOG_TABLE_VERSION}.bin`;
-  if ((await files.getSizeBytes(path)) !== LOG_TABLE_SIZE_BYTES) {
-    const table = await runTimeSliced(buildLogTable(logGamut));
+  const path = `color-tables/${encoding}-v${COLOR_TABLE_VERSION}.bin`;
+  if ((await files.getSizeBytes(path)) !== COLOR_TABLE_SIZE_BYTES) {
+    const table = await runTimeSliced(buildColorTable(encoding));
     await files.writeFile(path, new Uint8Array(table.buffer));
   }
   return files.getUri(path);

@@ -1,4 +1,4 @@
-import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import { type CaptureFormat, getLogGamut } from '@/domain/capture-format/capture-format';
 import { getFrameSize } from '@/domain/capture-format/get-frame-size';
 import { isProResCodec } from '@/domain/capture-format/is-prores-codec';
 import { formatLocalDate } from '@/domain/quota/format-local-date';
@@ -38,7 +38,7 @@ export function buildTake(
     fps,
     codec,
     colorProfile,
-    logGamut: colorProfile === 'log' ? format.videoFormat.logGamut : null,
+    logGamut: getLogGamut(format),
     stabilization: applied?.stabilization ?? stabilization,
     storage: isInternal ? 'internal' : 'external',
     driveBookmark,

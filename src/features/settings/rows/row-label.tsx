@@ -15,7 +15,7 @@ export interface RowLabelProps {
 
 export function RowLabel({ title, note, hasProBadge, isDisabled }: RowLabelProps): ReactElement {
   return (
-    <View style={styles.label}>
+    <View style={[styles.label, Boolean(note) && styles.labelWithNote]}>
       <View style={styles.titleLine}>
         <AppText color={isDisabled ? 'textDisabled' : 'text'} style={styles.title}>
           {title}
@@ -33,6 +33,7 @@ export function RowLabel({ title, note, hasProBadge, isDisabled }: RowLabelProps
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1, paddingVertical: spacing.sm },
+  labelWithNote: { paddingVertical: spacing.md },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
 });

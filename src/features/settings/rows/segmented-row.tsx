@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   wideControl: { flexGrow: 1, maxWidth: 400 },
-  note: { paddingBottom: spacing.xs },
+  note: { paddingBottom: spacing.sm },
 });

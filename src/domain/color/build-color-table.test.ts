@@ -1,4 +1,4 @@
-import { buildLogTable } from './build-log-table';
+import { buildColorTable } from './build-color-table';
 import { runGenerator } from '../../../test/support/run-generator';
 
 function readEntry(table: Float32Array, redIndex: number, greenIndex: number, blueIndex: number) {
@@ -10,7 +10,7 @@ describe.each([
   { gamut: 'bt2020', expectedOrange: [0.4976, 0.3015, 0.2076] },
   { gamut: 'apple_wide_gamut', expectedOrange: [0.5076, 0.3165, 0.1883] },
 ] as const)('gamut=$gamut', ({ gamut, expectedOrange }) => {
-  const table = runGenerator(buildLogTable(gamut));
+  const table = runGenerator(buildColorTable(gamut));
   const grays = Array.from({ length: 33 }, (_, index) => readEntry(table, index, index, index));
 
   it('has the size that the native modules accept', () => {
