@@ -25,12 +25,11 @@ interface FormatSummary {
   encoding: string;
 }
 
-/** A manual exposure rules out the multi-frame processing that a 48 MP photo needs. */
-export function summarizeFormat(format: CaptureFormat, isExposureManual: boolean): FormatSummary {
+export function summarizeFormat(format: CaptureFormat): FormatSummary {
   const { photo, fps, codec, colorProfile } = format.configuration;
   if (photo) {
     return {
-      size: photo.isHighResolution && !isExposureManual ? '48MP' : '12MP',
+      size: photo.isHighResolution ? '48MP' : '12MP',
       encoding: photo.isRaw ? 'RAW' : photo.fileType.toUpperCase(),
     };
   }

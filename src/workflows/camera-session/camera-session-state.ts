@@ -79,3 +79,7 @@ export function updateControls(state: CameraSessionStore, changes: Partial<Camer
 export function resetFraming(state: CameraSessionStore): void {
   updateControls(state, { zoomFactor: 1, focusPoint: null });
 }
+
+export function isManualPhoto({ format, controls }: CameraSessionState): boolean {
+  return format?.mode === 'photo' && controls.exposure !== null;
+}

@@ -9,6 +9,7 @@ import type { CameraSessionDependencies } from './camera-session-dependencies';
 import {
   type CameraSessionStore,
   createCameraSessionStore,
+  isManualPhoto,
   updateControls,
 } from './camera-session-state';
 import { createConfigurator } from './configurator';
@@ -88,7 +89,10 @@ export function createCameraSession(dependencies: CameraSessionDependencies): Ca
   });
   state.subscribe((current, previous) => {
     const inputs = ['isVisible', 'isFormatLocked', 'lensPreference', 'reactionClipUri'] as const;
-    if (inputs.some((key) => current[key] !== previous[key])) configureCamera();
+    const hasChanged =
+      inputs.some((key) => current[key] !== previous[key]) ||
+      isManualPhoto(current) !== isManualPhoto(previous);
+    if (hasChanged) configureCamera();
   });
   configureCamera();
 

@@ -184,15 +184,29 @@ it('returns to automatic when Pro is lost', async () => {
   expect(await readControls()).toMatchObject({ exposure: null, whiteBalanceKelvin: null });
 });
 
-it('says that a manual exposure rules out 48 MP', async () => {
-  const { manualControls, notices } = await launchProCamera({
-    mode: 'photo',
-    isHighResolutionPhoto: true,
+describe('48 MP', () => {
+  const launchPhotoCamera = () => launchProCamera({ mode: 'photo', isHighResolutionPhoto: true });
+
+  it('is turned off by a manual exposure, with a notice', async () => {
+    const { services, manualControls, notices } = await launchPhotoCamera();
+
+    manualControls.setValue('iso', 800);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(services.camera.getConfiguration()?.photo?.isHighResolution).toBe(false);
+    expect(notices.state.getState().queue).toMatchObject([
+      { message: 'Manual exposure limits photos to 12 MP' },
+    ]);
   });
 
-  manualControls.setValue('iso', 800);
+  it('returns with automatic exposure', async () => {
+    const { services, manualControls } = await launchPhotoCamera();
+    manualControls.setValue('iso', 800);
+    await jest.advanceTimersByTimeAsync(0);
 
-  expect(notices.state.getState().queue).toMatchObject([
-    { message: 'Manual exposure limits photos to 12 MP' },
-  ]);
+    manualControls.setValue('iso', null);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(services.camera.getConfiguration()?.photo?.isHighResolution).toBe(true);
+  });
 });

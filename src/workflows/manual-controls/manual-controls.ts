@@ -94,7 +94,7 @@ export function createManualControls(dependencies: ManualControlsDependencies): 
   });
   lightMeter.subscribe(applyValues);
   addEntitlementListener(store, applyValues);
-  reportResolutionLimit(cameraSession.state, notices);
+  reportResolutionLimit(cameraSession.state, store, notices);
 
   return { state, setValue, setOpenDial: (openDial) => state.setState({ openDial }) };
 }

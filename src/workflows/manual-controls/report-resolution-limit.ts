@@ -1,20 +1,29 @@
-import type {
-  CameraSessionState,
-  CameraSessionStore,
-} from '../camera-session/camera-session-state';
+import type { AppStore } from '@/store/app-store';
+import { addSettingsListener, getSettings } from '@/store/settings';
+
+import { type CameraSessionStore, isManualPhoto } from '../camera-session/camera-session-state';
 import type { Notices } from '../notices/notices';
 
-function isResolutionLimited({ format, controls }: CameraSessionState): boolean {
-  return controls.exposure !== null && format?.configuration.photo?.isHighResolution === true;
-}
+/** Tells the user when a manual exposure starts to override the choice of 48 MP. */
+export function reportResolutionLimit(
+  sessionState: CameraSessionStore,
+  store: AppStore,
+  notices: Notices,
+): void {
+  let wasLimited = false;
 
-/** The camera keeps a manual exposure only at its standard resolution, so the user is told. */
-export function reportResolutionLimit(sessionState: CameraSessionStore, notices: Notices): void {
-  sessionState.subscribe((current, previous) => {
-    if (!isResolutionLimited(current) || isResolutionLimited(previous)) return;
-    notices.showNotice({
-      tone: 'info',
-      message: 'Manual exposure limits photos to 12 MP',
-    });
-  });
+  function checkLimit(): void {
+    const session = sessionState.getState();
+    const isLimited =
+      isManualPhoto(session) &&
+      session.format?.lens.photo.supportsHighResolution === true &&
+      getSettings(store).isHighResolutionPhoto;
+    if (isLimited && !wasLimited) {
+      notices.showNotice({ tone: 'info', message: 'Manual exposure limits photos to 12 MP' });
+    }
+    wasLimited = isLimited;
+  }
+
+  sessionState.subscribe(checkLimit);
+  addSettingsListener(store, checkLimit);
 }

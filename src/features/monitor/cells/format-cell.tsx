@@ -8,8 +8,7 @@ import { IsCompactContext, MISSING_VALUE, MonitorCell } from './monitor-cell';
 export function FormatCell({ onPress }: { onPress?: () => void }): ReactElement {
   const isCompact = use(IsCompactContext);
   const format = useCameraState((state) => state.format);
-  const isExposureManual = useCameraState(({ controls }) => controls.exposure !== null);
-  const summary = format && summarizeFormat(format, isExposureManual);
+  const summary = format && summarizeFormat(format);
   const fullText = summary ? `${summary.size} ${summary.encoding}` : MISSING_VALUE;
   const texts =
     isCompact && summary
