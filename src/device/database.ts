@@ -11,6 +11,9 @@ export const database: Database = {
       { useNewConnection: true },
       Paths.document.uri,
     );
-    return { executeSql: (sql, parameters) => connection.getAllAsync<SqlRow>(sql, parameters) };
+    return {
+      executeSql: (sql, parameters) => connection.getAllAsync<SqlRow>(sql, parameters),
+      close: () => connection.closeAsync(),
+    };
   },
 };

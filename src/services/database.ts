@@ -4,6 +4,7 @@ export type SqlRow = Record<string, SqlValue>;
 export interface DatabaseConnection {
   /** Runs one statement with `?` placeholders, and resolves with the rows that it selects. */
   executeSql(sql: string, parameters: SqlValue[]): Promise<SqlRow[]>;
+  close(): Promise<void>;
 }
 
 export interface Database {

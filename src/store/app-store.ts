@@ -27,12 +27,14 @@ export async function openAppStore(
 
   const preferences = openPersistedStore({
     schema: PREFERENCES_SCHEMA,
+    files,
     openConnection: (path) => database.openConnection(path),
     onError,
   });
   await preferences.waitUntilLoaded();
   const library = openPersistedStore({
     schema: LIBRARY_SCHEMA,
+    files,
     openConnection: openLibraryConnection,
     onError,
   });

@@ -45,18 +45,33 @@ export function chargeFollowQuota(store: AppStore, request: FollowRequest): Foll
   });
 }
 
+function findChargedDate({ library: { tables } }: AppStore, takeId: string): string | undefined {
+  return tables
+    .getRowIds('followQuota')
+    .find((localDate) => tables.getCell('followQuota', localDate, 'takeId') === takeId);
+}
+
 /** Refunds the date that the take was charged to, unless it already has a followed vertical. */
 export function refundFollowQuota(store: AppStore, takeId: string): void {
   const take = getTake(store, takeId);
   if (!take?.followCounted || take.hasFollowedVertical) return;
   const { tables } = store.library;
-  const chargedDate = tables
-    .getRowIds('followQuota')
-    .find((localDate) => tables.getCell('followQuota', localDate, 'takeId') === takeId);
+  const chargedDate = findChargedDate(store, takeId);
   tables.transaction(() => {
     if (chargedDate) tables.setRow('followQuota', chargedDate, { used: 0, takeId: null });
     updateTake(store, takeId, { followCounted: false });
   });
+}
+
+/**
+ * Restores the charge of a take that was rebuilt from its manifest, to the date of its recording.
+ * That is never after the date that was charged, so it cannot use up a quota that is still free.
+ */
+export function restoreFollowCharge(store: AppStore, take: Take): void {
+  if (!take.followCounted || isFollowQuotaUsed(store, take.createdAt)) return;
+  if (findChargedDate(store, take.id)) return;
+  const charge = { used: 1, takeId: take.id };
+  store.library.tables.setRow('followQuota', formatLocalDate(take.createdAt), charge);
 }
 
 /** Whether today's quota is unused. It does not depend on the entitlement. */

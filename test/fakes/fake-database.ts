@@ -58,6 +58,7 @@ export function createFakeDatabase(process: FakeProcess, disk: FakeDisk): FakeDa
           }
           return rows;
         },
+        close: () => Promise.resolve(database.close()),
       };
     },
   };

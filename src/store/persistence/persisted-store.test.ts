@@ -18,7 +18,12 @@ let services: FakeServices;
 async function openStore(schema = SCHEMA) {
   const connection = await services.database.openConnection(schema.path);
   const openConnection = () => Promise.resolve(connection);
-  const store = openPersistedStore({ schema, openConnection, onError: jest.fn() });
+  const store = openPersistedStore({
+    schema,
+    files: services.files,
+    openConnection,
+    onError: jest.fn(),
+  });
   await store.waitUntilLoaded();
   return { ...store, executeSql: jest.spyOn(connection, 'executeSql') };
 }
@@ -118,4 +123,24 @@ it('never overwrites the data of a newer version', async () => {
 
   expect(state.getState().loadStatus).toBe('newer_version');
   expect((await readTables(NEXT_SCHEMA)).items?.a?.name).toBe('first!');
+});
+
+it('moves every row to a new file when a save finds corruption', async () => {
+  const store = await openStore();
+  store.executeSql.mockRejectedValue(new Error('Error code 11: database disk image is malformed'));
+
+  store.tables.setCell('items', 'b', 'name', 'second');
+  await store.flushChanges();
+
+  expect(await readTables()).toEqual({ items: { a: { name: 'first' }, b: { name: 'second' } } });
+});
+
+it('leaves a corrupt file in place when its replacement cannot be written', async () => {
+  await services.files.writeFile(SCHEMA.path, 'No SQLite header');
+  services.database.setFailingStatements(/CREATE TABLE/);
+
+  const store = await openStore();
+
+  expect(store.state.getState().loadStatus).toBe('failed');
+  expect(await services.files.readText(SCHEMA.path)).toBe('No SQLite header');
 });

@@ -3,19 +3,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DatabaseConnection } from '@/services/database';
 
-import {
-  type DatabaseSchema,
-  migrateDatabase,
-  NewerSchemaError,
-  runTransaction,
-} from './database-schema';
-import { buildRowStatement, loadTable } from './table-rows';
+import { migrateDatabase, NewerSchemaError, runTransaction } from './database-schema';
+import { type DatabaseFile, isCorruptionError, repairDatabase } from './repair-database';
+import { buildRowStatement, loadReadableRows, loadTable } from './table-rows';
 
 export interface PersistenceState {
   /** After `failed` or `newer_version` the store works in memory and never writes to its file. */
   loadStatus: 'loading' | 'loaded' | 'failed' | 'newer_version';
   /** True from a failed save until the next successful one, which includes the failed rows. */
   hasSaveFailed: boolean;
+  /** True once a corrupt file was replaced by one with the rows that could still be read. */
+  wasRepaired: boolean;
 }
 
 export interface PersistedStore {
@@ -28,9 +26,7 @@ export interface PersistedStore {
   flushChanges: () => Promise<boolean>;
 }
 
-interface PersistedStoreOptions {
-  schema: DatabaseSchema;
-  openConnection: (path: string) => Promise<DatabaseConnection>;
+interface PersistedStoreOptions extends DatabaseFile {
   onError: (operation: string, error: unknown) => void;
 }
 
@@ -46,6 +42,7 @@ export function openPersistedStore(options: PersistedStoreOptions): PersistedSto
   const state = createStore<PersistenceState>(() => ({
     loadStatus: 'loading',
     hasSaveFailed: false,
+    wasRepaired: false,
   }));
   let dirtyRows = new Map<string, { tableId: string; rowId: string }>();
   let loadedConnection: DatabaseConnection | null = null;
@@ -64,6 +61,11 @@ export function openPersistedStore(options: PersistedStoreOptions): PersistedSto
     try {
       await runTransaction(connection, async () => {
         for (const { sql, parameters } of statements) await connection.executeSql(sql, parameters);
+      }).catch((error: unknown) => {
+        // Corruption in a page that loading does not read would fail this save at every launch.
+        if (!isCorruptionError(error)) throw error;
+        onError(`repair ${schema.path}`, error);
+        return repairFile(connection);
       });
       state.setState({ hasSaveFailed: false });
       return true;
@@ -80,14 +82,31 @@ export function openPersistedStore(options: PersistedStoreOptions): PersistedSto
     return lastSave;
   }
 
-  async function loadTables(): Promise<PersistenceState['loadStatus']> {
+  async function repairFile(corruptConnection: DatabaseConnection): Promise<void> {
+    loadedConnection = await repairDatabase(options, corruptConnection, tables);
+    state.setState({ wasRepaired: true });
+  }
+
+  async function loadFile(connection: DatabaseConnection): Promise<void> {
     try {
-      const connection = await openConnection(schema.path);
       await migrateDatabase(connection, schema);
       for (const [tableId, tableSchema] of Object.entries(schema.tables)) {
         await loadTable(connection, tables, tableId, tableSchema);
       }
       loadedConnection = connection;
+    } catch (error) {
+      if (!isCorruptionError(error)) throw error;
+      onError(`repair ${schema.path}`, error);
+      for (const [tableId, tableSchema] of Object.entries(schema.tables)) {
+        await loadReadableRows(connection, tables, tableId, tableSchema);
+      }
+      await repairFile(connection);
+    }
+  }
+
+  async function loadTables(): Promise<PersistenceState['loadStatus']> {
+    try {
+      await loadFile(await openConnection(schema.path));
       tables.addRowListener(null, null, (_tables, tableId, rowId) => {
         dirtyRows.set(`${tableId}/${rowId}`, { tableId, rowId });
         void flushChanges();

@@ -33,6 +33,33 @@ export async function loadTable(
   } while (page.length === PAGE_ROW_COUNT);
 }
 
+/** Loads the rows of a corrupt table that can be reached from its first or its last row. */
+export async function loadReadableRows(
+  connection: DatabaseConnection,
+  tables: Store,
+  tableId: string,
+  tableSchema: TableSchema,
+): Promise<void> {
+  const scans = [
+    { condition: 'rowid > ? ORDER BY rowid', startRowId: 0 },
+    { condition: 'rowid < ? ORDER BY rowid DESC', startRowId: Number.MAX_SAFE_INTEGER },
+  ];
+  for (const { condition, startRowId } of scans) {
+    const sql = `SELECT rowid, * FROM "${tableId}" WHERE ${condition} LIMIT 1`;
+    const readNextRow = async (rowId: number): Promise<SqlRow | undefined> =>
+      (await connection.executeSql(sql, [rowId]).catch(() => []))[0];
+
+    // Corrupt pages can be out of order, so a scan can return to an earlier row.
+    const visitedRowIds = new Set<number>();
+    let sqlRow = await readNextRow(startRowId);
+    while (sqlRow && !visitedRowIds.has(Number(sqlRow.rowid))) {
+      visitedRowIds.add(Number(sqlRow.rowid));
+      tables.setRow(tableId, String(sqlRow.id), decodeRow(sqlRow, tableSchema));
+      sqlRow = await readNextRow(Number(sqlRow.rowid));
+    }
+  }
+}
+
 /** Returns the statement that makes the stored row equal to the row in `tables`. */
 export function buildRowStatement(
   tables: Store,

@@ -9,6 +9,11 @@ const LOAD_FAILURE_MESSAGES: Record<keyof AppStore, string> = {
   library: 'Couldn’t open your Library’s records. Your takes are safe. Restart the app.',
 };
 
+const REPAIR_MESSAGES: Record<keyof AppStore, string> = {
+  preferences: 'Your settings and scripts were damaged. Everything readable has been restored.',
+  library: 'Your Library’s records were damaged and have been rebuilt. Your takes are safe.',
+};
+
 /** Returns the message for a failed load or save, or null when the store works. */
 export function describeStoreFailure(
   storeName: keyof AppStore,
@@ -21,7 +26,7 @@ export function describeStoreFailure(
   return hasSaveFailed ? 'Couldn’t save your latest changes. Check your free space.' : null;
 }
 
-/** Shows a notice whenever a load or save of either store starts to fail. */
+/** Shows a notice whenever a load or save of either store starts to fail, and after a repair. */
 export function reportStoreFailures({
   store,
   notices,
@@ -40,8 +45,15 @@ export function reportStoreFailures({
       notices.showNotice({ tone: 'warning', message, action });
     }
 
+    function showRepair(): void {
+      if (!state.getState().wasRepaired) return;
+      notices.showNotice({ tone: 'warning', message: REPAIR_MESSAGES[storeName] });
+    }
+
     showFailure();
+    showRepair();
     state.subscribe((_state, previousState) => {
+      if (!previousState.wasRepaired) showRepair();
       if (!previousState.hasSaveFailed) showFailure();
     });
   }

@@ -91,13 +91,13 @@ describe('with a damaged library', () => {
 
   it('keeps a take that is recorded while the database cannot be loaded', async () => {
     const services = killProcess((await launchRecorder()).services);
-    await services.files.writeFile('takes/library.db', 'This is not a database.');
+    services.database.setFailingStatements(/FROM "takes"/);
     const firstApp = await launchRecorder({ services });
     const takeId = await firstApp.recordTake(3000);
 
     const app = await relaunchRecorder(firstApp);
 
-    expect(app.store.library.state.getState().loadStatus).toBe('failed');
+    expect(firstApp.store.library.state.getState().loadStatus).toBe('failed');
     expect(app.getTake(takeId)?.verticalStatus).toBe('ready');
   });
 

@@ -3,6 +3,7 @@ import type { Take } from '@/domain/take/take';
 import { TAKES_DIRECTORY } from '@/domain/take/take-paths';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
+import { restoreFollowCharge } from '@/store/follow-quota';
 import { getPendingDeletions } from '@/store/pending-deletions';
 import { findTakeIds, getTake, getTakeIds, insertTake } from '@/store/takes';
 
@@ -37,6 +38,7 @@ async function rebuildRows(
       const isBeingDeleted = getPendingDeletions(store).some(({ id }) => id === takeId);
       if (!take || isBeingDeleted || getTake(store, takeId)) continue;
       insertTake(store, take);
+      restoreFollowCharge(store, take);
       rebuiltIds.push(takeId);
     } catch (error) {
       diagnosticsLog.logError(`readManifest(${takeId})`, error);

@@ -15,7 +15,10 @@ type DeletionOutcome = 'deleted' | 'drive_unavailable' | 'failed';
 
 /** Keeps each take's row and directory consistent. Each function resolves when it is durable. */
 export interface TakeRepository {
-  /** Rejects when the take's directory or manifest cannot be written. */
+  /**
+   * Rejects when the take's directory or manifest cannot be written. It does not wait for a library
+   * that is still loading: the row follows later, and so do the changes to that row.
+   */
   addTake: (take: Take) => Promise<void>;
   /** Changes the row at once, and does nothing for a deleted take. It never rejects. */
   saveTake: (takeId: string, changes: TakeChanges) => Promise<void>;
@@ -34,6 +37,13 @@ export function createTakeRepository(dependencies: TakeRepositoryDependencies): 
   const { files, storage } = services;
   // The order prevents a late manifest from recreating the directory of a deleted take.
   const enqueueFileTask = createSerialQueue();
+  const deferredInsertions = new Map<string, Promise<void>>();
+
+  async function insertWhenLoaded(take: Take): Promise<void> {
+    await store.library.waitUntilLoaded();
+    insertTake(store, take);
+    deferredInsertions.delete(take.id);
+  }
 
   async function persistTake(takeId: string): Promise<void> {
     try {
@@ -48,12 +58,17 @@ export function createTakeRepository(dependencies: TakeRepositoryDependencies): 
 
   return {
     async addTake(take) {
-      await store.library.waitUntilLoaded();
+      if (store.library.state.getState().loadStatus === 'loading') {
+        deferredInsertions.set(take.id, insertWhenLoaded(take));
+        await enqueueFileTask(() => writeManifest(files, take));
+        return;
+      }
       insertTake(store, take);
       await persistTake(take.id);
     },
 
     async saveTake(takeId, changes) {
+      if (deferredInsertions.has(takeId)) await deferredInsertions.get(takeId);
       updateTake(store, takeId, changes);
       await persistTake(takeId).catch((error: unknown) =>
         diagnosticsLog.logError('writeManifest', error),
@@ -61,6 +76,7 @@ export function createTakeRepository(dependencies: TakeRepositoryDependencies): 
     },
 
     async deleteTake(take, filesReleased) {
+      if (deferredInsertions.has(take.id)) await deferredInsertions.get(take.id);
       startDeletion(store, take);
       // Deletion continues after a failed save, because it is the remedy for a full disk.
       await Promise.all([store.library.flushChanges(), filesReleased]);

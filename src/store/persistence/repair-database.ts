@@ -1,0 +1,60 @@
+import type { Store } from 'tinybase/store';
+
+import type { DatabaseConnection } from '@/services/database';
+import type { Files } from '@/services/files';
+
+import { type DatabaseSchema, migrateDatabase, runTransaction } from './database-schema';
+import { buildRowStatement } from './table-rows';
+
+export interface DatabaseFile {
+  schema: DatabaseSchema;
+  files: Files;
+  openConnection: (path: string) => Promise<DatabaseConnection>;
+}
+
+/** Matches SQLITE_CORRUPT and SQLITE_NOTADB. A locked file or a full disk is not corruption. */
+export function isCorruptionError(error: unknown): boolean {
+  return /disk image is malformed|malformed database schema|not a database/.test(String(error));
+}
+
+async function writeDatabase(file: DatabaseFile, path: string, tables: Store): Promise<void> {
+  const statements = tables
+    .getTableIds()
+    .flatMap((tableId) =>
+      tables.getRowIds(tableId).map((rowId) => buildRowStatement(tables, tableId, rowId)),
+    );
+  await file.files.deletePath(path);
+  const connection = await file.openConnection(path);
+  try {
+    await migrateDatabase(connection, file.schema);
+    await runTransaction(connection, async () => {
+      for (const { sql, parameters } of statements) await connection.executeSql(sql, parameters);
+    });
+  } finally {
+    await connection.close();
+  }
+}
+
+async function findUnusedArchivePath(files: Files, path: string): Promise<string> {
+  let index = 1;
+  while ((await files.getSizeBytes(`${path}.corrupt-${index}`)) !== null) index += 1;
+  return `${path}.corrupt-${index}`;
+}
+
+/**
+ * Replaces a corrupt file with one that holds `tables`, and resolves with its connection. The
+ * corrupt file is kept as `<path>.corrupt-<n>`, and is renamed only once the new one is complete.
+ */
+export async function repairDatabase(
+  file: DatabaseFile,
+  corruptConnection: DatabaseConnection,
+  tables: Store,
+): Promise<DatabaseConnection> {
+  const { files, schema } = file;
+  const replacementPath = `${schema.path}.replacement`;
+  await writeDatabase(file, replacementPath, tables);
+  await corruptConnection.close();
+  await files.moveFile(schema.path, await findUnusedArchivePath(files, schema.path));
+  await files.moveFile(replacementPath, schema.path);
+  return file.openConnection(schema.path);
+}
