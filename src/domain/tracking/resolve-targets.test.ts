@@ -29,6 +29,12 @@ describe('the automatic target', () => {
     ]);
   });
 
+  it('is kept when it returns just after being lost', () => {
+    const scene = (timeSec: number) => [(timeSec <= 3 || timeSec >= 6) && LARGE_LEFT, SMALL_RIGHT];
+
+    expect(listTargets(9, scene)).toEqual(['0: person 1', '5000: person 1']);
+  });
+
   it('is chosen again once it is lost', () => {
     expect(listTargets(8, (timeSec) => [timeSec <= 3 && LARGE_LEFT, SMALL_RIGHT])).toEqual([
       '0: person 1',

@@ -3,7 +3,13 @@ import { findMinimum } from './find-minimum';
 import type { Person } from './identify-people';
 import type { Observation } from './observation';
 import { TARGET_LOST_TIMEOUT_MS, type Target } from './target-segment';
-import { findFirstInRange, findTimeIndex, sliceTimeRange, type TimeRange } from './time-series';
+import {
+  findFirstInRange,
+  findTimeIndex,
+  intersectRanges,
+  sliceTimeRange,
+  type TimeRange,
+} from './time-series';
 
 /** Consecutive observations of a target. The range runs from the first until the target is lost. */
 export interface TargetRun extends TimeRange {
@@ -35,32 +41,38 @@ export function* listAutomaticRuns(
   range: TimeRange,
 ): Generator<void, TargetRun[]> {
   const runs: TargetRun[] = [];
-  let run = yield* readAutomaticRun(people, range);
-  while (run) {
+  let person = choosePerson(people, null, range);
+  let remainingRange = range;
+  while (person) {
+    const target: Target = { kind: 'person', id: person.id, isAutomatic: true };
+    const run = yield* readRun(target, person.observations, remainingRange);
+    if (!run) break;
     runs.push(run);
-    run = yield* readAutomaticRun(people, { startMs: run.endMs, endMs: range.endMs });
+    remainingRange = { startMs: run.endMs, endMs: range.endMs };
+    person = choosePerson(people, person, remainingRange);
   }
   return runs;
 }
 
-function* readAutomaticRun(
+/** Returns the largest of the first people to appear, unless `lostPerson` is about to return. */
+function choosePerson(
   people: readonly Person[],
+  lostPerson: Person | null,
   range: TimeRange,
-): Generator<void, TargetRun | null> {
+): Person | null {
   const startMs = people.reduce(
     (earliestMs, { observations }) =>
       Math.min(earliestMs, findFirstInRange(observations, range)?.tMs ?? Infinity),
     Infinity,
   );
+  const returnRange = intersectRanges(range, { startMs, endMs: startMs + TARGET_LOST_TIMEOUT_MS });
+  if (lostPerson && findFirstInRange(lostPerson.observations, returnRange)) return lostPerson;
   const endMs = Math.min(startMs + AUTOMATIC_CHOICE_WINDOW_MS, range.endMs);
-  const person = findMinimum(
+  return findMinimum(
     people,
     ({ observations }) => -sumAreas(sliceTimeRange(observations, { startMs, endMs })),
     0,
   );
-  if (!person) return null;
-  const target: Target = { kind: 'person', id: person.id, isAutomatic: true };
-  return yield* readRun(target, person.observations, range);
 }
 
 function sumAreas(observations: Observation[]): number {
