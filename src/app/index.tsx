@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { DialKind } from '@/domain/exposure/manual-values';
 import { CameraScreen } from '@/features/camera/camera-screen';
+import { HardwareButtonCapture } from '@/features/camera/hardware-button-capture';
 import { OnboardingGate } from '@/features/onboarding/onboarding-gate';
 
 /** Routes through which the screen under them stays visible. */
@@ -38,6 +39,7 @@ function openTake(takeId: string): void {
 
 export default function CameraRoute(): ReactElement {
   const isVisible = useIsCameraVisible();
+  const isProSheetOpen = usePathname() === '/pro';
   return (
     <OnboardingGate onOpenLibrary={openLibrary}>
       <CameraScreen
@@ -48,6 +50,7 @@ export default function CameraRoute(): ReactElement {
         onOpenScripts={openScripts}
         onOpenTake={openTake}
       />
+      {isVisible && !isProSheetOpen && <HardwareButtonCapture />}
     </OnboardingGate>
   );
 }

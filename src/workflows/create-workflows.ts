@@ -1,12 +1,15 @@
 import type { Services } from '@/services/services';
 import { type AppStore, openAppStore } from '@/store/app-store';
+import type { Subscription } from '@capture-engine/contract';
 
 import { type CameraSession, createCameraSession } from './camera-session/camera-session';
 import { createDiagnosticsLog, type DiagnosticsLog } from './diagnostics/diagnostics-log';
 import { shareDiagnostics } from './diagnostics/share-diagnostics';
 import { createEntitlement, type EntitlementWorkflow } from './entitlement/entitlement';
+import { captureHardwareButtons } from './hardware-buttons/capture-hardware-buttons';
 import { createLiveTracking, type LiveTracking } from './live-tracking/live-tracking';
 import { createManualControls, type ManualControls } from './manual-controls/manual-controls';
+import { reportMicrophoneChanges } from './microphone/report-microphone-changes';
 import { createInset, type Inset } from './modes/inset';
 import { createReactionClips, type ReactionClips } from './modes/reaction-clips';
 import { createMonitor, type Monitor } from './monitor/monitor';
@@ -42,6 +45,7 @@ export interface Workflows {
   reactionClips: ReactionClips;
   storageMonitor: StorageMonitor;
   recorder: Recorder;
+  captureHardwareButtons: () => Subscription;
   processing: Processing;
   takeActions: TakeActions;
   importVideo: () => Promise<string | null>;
@@ -68,8 +72,10 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
   const reactionClips = createReactionClips({ ...common, cameraSession });
   const storageMonitor = createStorageMonitor(common);
   const processing = createProcessing(common);
+  const settingsEditor = createSettingsEditor({ ...common, cameraSession });
   const recorder = createRecorder({
     ...common,
+    settingsEditor,
     cameraSession,
     liveTracking,
     inset,
@@ -89,6 +95,7 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
   });
 
   reportStoreFailures(common);
+  reportMicrophoneChanges({ ...common, cameraSession });
   void recoverLibrary({ ...common, processing })
     .then(() => resumeDeferredWork({ ...common, processing }))
     .then(reactionClips.deleteUnusedClips);
@@ -108,10 +115,11 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     reactionClips,
     storageMonitor,
     recorder,
+    captureHardwareButtons: () => captureHardwareButtons({ ...common, cameraSession, recorder }),
     processing,
     takeActions,
     importVideo: () => importVideo({ ...common, processing }),
-    settingsEditor: createSettingsEditor({ ...common, cameraSession }),
+    settingsEditor,
     shareDiagnostics: () => shareDiagnostics({ ...common, cameraSession }),
     scriptDeleter,
     teleprompter,

@@ -17,7 +17,9 @@ let services: FakeServices;
 
 async function openStore(schema = SCHEMA) {
   const connection = await services.database.openConnection(schema.path);
-  const openConnection = () => Promise.resolve(connection);
+  const openConnection = jest
+    .fn((path: string) => services.database.openConnection(path))
+    .mockResolvedValueOnce(connection);
   const store = openPersistedStore({
     schema,
     files: services.files,

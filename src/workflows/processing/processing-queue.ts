@@ -23,6 +23,7 @@ interface ProcessingQueue {
 
 interface ActiveStep {
   takeId: string;
+  isPowerIntensive: boolean;
   controller: AbortController;
   completion: Promise<void>;
 }
@@ -55,6 +56,7 @@ export function createProcessingQueue(
     const job = selectJob();
     if (!job) return;
 
+    const isPowerIntensive = findNextStep(store, job)?.isPowerIntensive ?? false;
     const controller = new AbortController();
     const completion = advanceJob(dependencies, state, job, controller.signal).then((status) => {
       activeStep = null;
@@ -62,12 +64,14 @@ export function createProcessingQueue(
       if (status === 'suspended') setTimeout(startNextStep, RESUME_DELAY_MS);
       else startNextStep();
     });
-    activeStep = { takeId: job.takeId, controller, completion };
+    activeStep = { takeId: job.takeId, isPowerIntensive, controller, completion };
   }
 
   services.appState.addForegroundListener(startNextStep);
   state.subscribe((current, previous) => {
-    if (current.powerLimit !== previous.powerLimit) startNextStep();
+    if (current.powerLimit === previous.powerLimit) return;
+    if (current.powerLimit && activeStep?.isPowerIntensive) activeStep.controller.abort();
+    startNextStep();
   });
 
   return {

@@ -8,6 +8,7 @@ import type { Inset } from '../modes/inset';
 import type { ReactionClips } from '../modes/reaction-clips';
 import type { Notices } from '../notices/notices';
 import type { Processing } from '../processing/processing';
+import type { SettingsEditor } from '../settings/settings-editor';
 import type { StorageMonitor } from '../storage/storage-monitor';
 import type { TakeRepository } from '../takes/take-repository';
 
@@ -18,6 +19,7 @@ export interface RecorderDependencies {
   liveTracking: LiveTracking;
   inset: Inset;
   reactionClips: ReactionClips;
+  settingsEditor: SettingsEditor;
   storageMonitor: StorageMonitor;
   processing: Processing;
   takeRepository: TakeRepository;

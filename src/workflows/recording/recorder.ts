@@ -6,10 +6,10 @@ import { getSettings } from '@/store/settings';
 import type { Subscription } from '@capture-engine/contract';
 
 import { buildTake } from './build-take';
+import { checkCanCapture } from './check-can-capture';
 import { createPhotoCapture } from './photo-capture';
 import type { RecorderDependencies } from './recorder-dependencies';
 import { createRecorderLifecycle, type RecorderState } from './recorder-state';
-import { checkDestination } from './recording-storage';
 import { startSecondsTimer } from './start-seconds-timer';
 import { createVideoCapture } from './video-capture';
 
@@ -40,7 +40,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
   function prepareCapture(): void {
     const { status, format } = cameraSession.state.getState();
-    if (status !== 'running' || !format || !checkDestination(dependencies)) return;
+    if (status !== 'running' || !format || !checkCanCapture(dependencies, format)) return;
     const { output, recordsAudio } = MODES[format.mode];
     const { clip, isLoading } = reactionClips.state.getState();
     if (output === 'reaction' && (!clip || isLoading)) {
@@ -63,7 +63,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
         return;
       }
       timer.remove();
-      if (checkDestination(dependencies)) startCapture(format);
+      if (checkCanCapture(dependencies, format)) startCapture(format);
       else returnToIdle();
     });
     holdResources(timer);

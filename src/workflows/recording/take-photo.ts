@@ -5,6 +5,7 @@ import type { Take } from '@/domain/take/take';
 import type { RecorderDependencies } from './recorder-dependencies';
 import { getPhotoFailureMessage } from './recording-messages';
 import { appendTakeLog } from '../takes/take-logs';
+import { hasRecordedMedia } from '../takes/take-media';
 
 async function capturePhoto(
   { services, liveTracking, takeRepository, diagnosticsLog }: RecorderDependencies,
@@ -33,20 +34,33 @@ async function capturePhoto(
   });
 }
 
-/** Captures one photo and queues it, or removes its take and says why. Never rejects. */
+/** A capture can fail after its photo was written, as when no space is left for the RAW file. */
+async function finishFailedCapture(
+  { services, processing, takeRepository }: RecorderDependencies,
+  take: Take,
+): Promise<void> {
+  if (await hasRecordedMedia(services, take)) {
+    await takeRepository.saveTake(take.id, getProcessingFields(take));
+    processing.enqueueTake(take.id);
+  } else {
+    await takeRepository.deleteTake(take);
+  }
+}
+
+/** Captures one photo and queues it, or says why it failed. Never rejects. */
 export async function takePhoto(
   dependencies: RecorderDependencies,
   take: Take,
   longShutterSec: number | null,
 ): Promise<void> {
-  const { cameraSession, processing, takeRepository, notices, diagnosticsLog } = dependencies;
+  const { cameraSession, processing, notices, diagnosticsLog } = dependencies;
   // The pause also lets the photo be processed ahead of a long render.
   const locks = [cameraSession.lockFormat(), processing.pauseProcessing()];
   try {
     await capturePhoto(dependencies, take, longShutterSec);
     processing.enqueueTake(take.id);
   } catch (error) {
-    await takeRepository.deleteTake(take);
+    await finishFailedCapture(dependencies, take);
     if (getErrorCode(error) === 'ERR_CANCELLED') return;
     diagnosticsLog.logError('capturePhoto', error);
     notices.showNotice({ tone: 'warning', message: getPhotoFailureMessage(error, take) });

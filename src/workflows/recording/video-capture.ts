@@ -34,6 +34,7 @@ export function createVideoCapture(
       notices.showNotice({ tone: 'warning', message: getStartFailureMessage(error) });
       await dependencies.takeRepository.deleteTake(take);
       returnToIdle();
+      await dependencies.storageMonitor.refreshStatus();
     }
   }
 

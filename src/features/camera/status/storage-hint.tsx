@@ -3,12 +3,27 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useWorkflows } from '@/features/root/workflows-context';
+import { useSetting } from '@/store/settings';
 import { isStorageNearlyFull } from '@/workflows/storage/storage-monitor';
 
 import { StatusPill } from './status-pill';
 
 export function StorageHint(): ReactElement | null {
-  const isNearlyFull = useStore(useWorkflows().storageMonitor.state, isStorageNearlyFull);
+  const { storageMonitor } = useWorkflows();
+  const isConnected = useStore(storageMonitor.state, (state) => state.isConnected);
+  const isNearlyFull = useStore(storageMonitor.state, isStorageNearlyFull);
+  const driveName = useSetting('driveName') ?? 'the drive';
+
+  if (!isConnected) {
+    return (
+      <StatusPill
+        icon={HardDrive}
+        markColor="warning"
+        message="No drive"
+        detail={`Connect ${driveName}`}
+      />
+    );
+  }
   if (!isNearlyFull) return null;
   return (
     <StatusPill

@@ -6,7 +6,7 @@ import type { TakeChanges } from '@/store/takes';
 import type { MediaInfo } from '@capture-engine/contract';
 
 import { countSequenceFrames } from '../../takes/count-sequence-frames';
-import { resolveInsetUri } from '../../takes/resolve-inset-uri';
+import { inspectInset } from '../../takes/inspect-inset';
 import { resolveSourceUri } from '../../takes/take-media';
 
 async function inspectPhoto({ files }: Services, take: Take): Promise<TakeChanges> {
@@ -18,8 +18,8 @@ async function inspectPhoto({ files }: Services, take: Take): Promise<TakeChange
 
 async function inspectRecordings(services: Services, take: Take): Promise<MediaInfo> {
   const source = await services.mediaProcessor.inspectMedia(await resolveSourceUri(services, take));
-  if (getOutputKind(take) !== 'dual') return source;
-  const inset = await services.mediaProcessor.inspectMedia(await resolveInsetUri(services, take));
+  const inset = getOutputKind(take) === 'dual' ? await inspectInset(services, take) : null;
+  if (!inset) return source;
   return {
     ...source,
     // After a crash, one file can have a fragment more than the other.

@@ -6,7 +6,7 @@ import { getImageSequenceDirectory } from '@/domain/take/take-paths';
 import type { RenderPlan } from '@capture-engine/contract';
 
 import { countSequenceFrames } from '../../takes/count-sequence-frames';
-import { resolveInsetUri } from '../../takes/resolve-inset-uri';
+import { inspectInset } from '../../takes/inspect-inset';
 import { readTakeLog } from '../../takes/take-logs';
 import { resolveSourceUri } from '../../takes/take-media';
 import type { StepContext } from '../processing-step';
@@ -32,11 +32,17 @@ export async function loadTimelapsePlan({
   });
 }
 
-export async function loadDualPlan({ services, take, signal }: StepContext): Promise<RenderPlan> {
+export async function loadDualPlan({
+  services,
+  take,
+  signal,
+}: StepContext): Promise<RenderPlan | null> {
+  const inset = await inspectInset(services, take);
+  if (!inset) return null;
   return buildDualPlan({
     take,
     sourceUri: await resolveSourceUri(services, take),
-    insetUri: await resolveInsetUri(services, take),
+    insetUri: inset.uri,
     layouts: await readTakeLog(services.files, take.id, 'inset-layouts', signal),
   });
 }

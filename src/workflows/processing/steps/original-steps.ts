@@ -31,6 +31,7 @@ export const repairStep: ProcessingStep = {
   isNeeded: (take) =>
     !take.isOriginalReady &&
     !take.isSourceFinalized &&
+    getOutputKind(take) !== 'photo' &&
     take.storage === 'internal' &&
     take.renderedPath === null,
   async run(context) {

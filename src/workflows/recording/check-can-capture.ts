@@ -1,0 +1,44 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import { MODES } from '@/domain/modes/modes';
+
+import type { RecorderDependencies } from './recorder-dependencies';
+import type { NoticeContent } from '../notices/notices';
+import { isStorageNearlyFull } from '../storage/storage-monitor';
+
+const POWER_LIMIT_MESSAGES = {
+  low_battery: 'Battery is almost empty. Plug in to record.',
+  critical_heat: 'The phone is too hot to record. Let it cool down.',
+};
+
+function findRefusal(
+  { storageMonitor, processing, settingsEditor }: RecorderDependencies,
+  format: CaptureFormat,
+): Omit<NoticeContent, 'tone'> | null {
+  const storageState = storageMonitor.state.getState();
+  if (!storageState.isConnected) {
+    // The editor says what else changes, such as a ProRes format that needs the drive.
+    const selectPhone = (): void => settingsEditor.applyChanges({ destination: 'internal' }, null);
+    return {
+      message: 'Not recording: the drive isn’t connected.',
+      action: { label: 'Use phone', onPress: selectPhone },
+    };
+  }
+  if (isStorageNearlyFull(storageState)) return { message: 'Storage nearly full' };
+
+  // The camera module would stop such a recording at its first frames.
+  const { powerLimit } = processing.state.getState();
+  const isVideo = MODES[format.mode].output !== 'photo';
+  return powerLimit && isVideo ? { message: POWER_LIMIT_MESSAGES[powerLimit] } : null;
+}
+
+/** Returns whether a capture in `format` can start, and shows the reason when it cannot. */
+export function checkCanCapture(
+  dependencies: RecorderDependencies,
+  format: CaptureFormat,
+): boolean {
+  const refusal = findRefusal(dependencies, format);
+  if (!refusal) return true;
+  dependencies.notices.showNotice({ ...refusal, tone: 'warning' });
+  dependencies.services.haptics.playHaptic('warning');
+  return false;
+}
