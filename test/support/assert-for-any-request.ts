@@ -31,11 +31,14 @@ const contextArbitrary = fc.record({
 });
 
 /** Checks a property on seeded combinations of settings, mode, phone, lens and tier. */
-export function assertForAnyRequest(assertProperty: (request: CaptureRequest) => void) {
+export function assertForAnyRequest(
+  assertProperty: (request: CaptureRequest) => void,
+  runCount = 500,
+) {
   fc.assert(
     fc.property(settingsArbitrary, contextArbitrary, (settings, context) =>
       assertProperty(createCaptureRequest(settings, context)),
     ),
-    { seed: 1, numRuns: 500 },
+    { seed: 1, numRuns: runCount },
   );
 }
