@@ -8,11 +8,14 @@ import type { InsetLayoutChange } from '../take/take-events';
 interface DualPlanInput {
   take: Take;
   sourceUri: string;
-  insetUri: string;
+  inset: { uri: string; durationMs: number };
   layouts: InsetLayoutChange[];
 }
 
-export function buildDualPlan({ take, sourceUri, insetUri, layouts }: DualPlanInput): RenderPlan {
+export function buildDualPlan({ take, sourceUri, inset, layouts }: DualPlanInput): RenderPlan {
   const plan = buildBasePlan(take, sourceUri);
-  return { ...plan, layers: [...plan.layers, createInsetLayer(insetUri, layouts, take)] };
+  // The files end together but may start apart. After a crash, their ends tell nothing.
+  const startMs = take.isSourceFinalized ? plan.durationMs - Math.round(inset.durationMs) : 0;
+  const insetLayer = { ...createInsetLayer(inset.uri, layouts, take), startMs };
+  return { ...plan, layers: [...plan.layers, insetLayer] };
 }

@@ -23,7 +23,9 @@ async function inspectRecordings(services: Services, take: Take): Promise<MediaI
   return {
     ...source,
     // After a crash, one file can have a fragment more than the other.
-    durationMs: Math.min(source.durationMs, inset.durationMs),
+    durationMs: take.isSourceFinalized
+      ? source.durationMs
+      : Math.min(source.durationMs, inset.durationMs),
     sizeBytes: source.sizeBytes + inset.sizeBytes,
   };
 }

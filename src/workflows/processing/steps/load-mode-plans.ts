@@ -42,7 +42,7 @@ export async function loadDualPlan({
   return buildDualPlan({
     take,
     sourceUri: await resolveSourceUri(services, take),
-    insetUri: inset.uri,
+    inset,
     layouts: await readTakeLog(services.files, take.id, 'inset-layouts', signal),
   });
 }
