@@ -29,6 +29,8 @@ export function createConfigurator(
   /** Falls back to Video when the stored mode is unavailable, as after a refund of Pro. */
   function resolveFormat(capabilities: CameraCapabilities): CaptureFormat {
     const request = buildCaptureRequest(capabilities, state.getState(), dependencies);
+    // 48 MP needs multi-frame processing, which would override a manual exposure.
+    if (state.getState().controls.exposure) request.settings.isHighResolutionPhoto = false;
     const format =
       resolveCaptureFormat(request, isRejected) ??
       resolveCaptureFormat({ ...request, mode: 'video' }, isRejected);
