@@ -1,0 +1,28 @@
+/** One account of the speech so far: the script position at which it ends, and its total cost. */
+export interface Hypothesis {
+  position: number;
+  cost: number;
+}
+
+/** The immutable state of the search after one letter of speech. */
+export interface Alignment {
+  /** The hypotheses in which the speaker is reading. */
+  costByPosition: ReadonlyMap<number, number>;
+  /** The best hypothesis in which the speaker has left the script. */
+  adLib: Hypothesis;
+  best: Hypothesis;
+  /** The last letters of speech, oldest first. */
+  recentLetters: string;
+  /** The value of `best` before each of `recentLetters`. */
+  recentBests: readonly Hypothesis[];
+}
+
+export function createAlignment(position: number): Alignment {
+  return {
+    costByPosition: new Map([[position, 0]]),
+    adLib: { position, cost: Infinity },
+    best: { position, cost: 0 },
+    recentLetters: '',
+    recentBests: [],
+  };
+}
