@@ -3,7 +3,7 @@ import { chooseSpeechLocale } from '@/domain/script-text/choose-speech-locale';
 import { listContextualStrings } from '@/domain/script-text/list-contextual-strings';
 import type { ParsedScript } from '@/domain/script-text/parse-script';
 import { findRangeIndex } from '@/domain/script-text/text-range';
-import { createScriptMatcher } from '@/workflows/teleprompter/exact-matcher';
+import { createScriptMatcher } from '@/domain/speech-alignment/script-matcher';
 import { getSettings, updateSettings } from '@/store/settings';
 import type { RecognitionOptions, Subscription } from '@capture-engine/contract';
 
