@@ -1,11 +1,10 @@
 import type { Take } from '@/domain/take/take';
+import { DETECTION_INTERVAL_MS } from '@/domain/tracking/observation';
 import type { Services } from '@/services/services';
 import { resolveColorTableUri } from '@/workflows/color/resolve-color-table-uri';
 import type { ObjectSeed } from '@capture-engine/contract';
 
 import { resolveTakeUri } from './take-media';
-
-const DETECTION_INTERVAL_MS = 100;
 
 export interface AnalysisContext {
   services: Services;

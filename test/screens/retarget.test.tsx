@@ -1,0 +1,132 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { FakeServices } from '../fakes/create-fake-services';
+import { movingObjectScene, twoStandingScene } from '../fakes/scenes';
+import { advanceTime } from '../support/advance-time';
+import { pressButton } from '../support/press-button';
+import { readSavedVertical } from '../support/read-saved-vertical';
+import { FULL_PROCESSING_MS, recordTake } from '../support/record-take';
+import { renderApp } from '../support/render-app';
+
+const TAKE_DURATION_MS = 12_000;
+const PLANNING_MS = 100;
+
+async function openRetarget(scene = twoStandingScene) {
+  const app = await renderApp({ scene });
+  await recordTake(TAKE_DURATION_MS);
+  await pressButton('Last take');
+  await pressButton('Retarget');
+  await advanceTime(PLANNING_MS);
+  return app;
+}
+
+async function scrubToMiddle() {
+  for (let stepIndex = 0; stepIndex < 10; stepIndex++) {
+    await fireEvent(screen.getByRole('adjustable', { name: 'Position' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+  }
+}
+
+async function selectSecondPerson() {
+  const rings = screen.getAllByLabelText('Follow person 2', { includeHiddenElements: true });
+  await fireEvent.press(rings.at(-1)!);
+  await advanceTime(PLANNING_MS);
+}
+
+async function selectScope(name: string) {
+  await fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime(PLANNING_MS);
+}
+
+/** Leaves Retarget through `buttonName`, and returns the crop center of the resulting vertical. */
+async function closeRetarget(services: FakeServices, buttonName = 'Done') {
+  await pressButton(buttonName);
+  await advanceTime(FULL_PROCESSING_MS);
+  const { getCrop } = await readSavedVertical(services);
+  return (tMs: number) => getCrop(tMs).x + getCrop(tMs).width / 2;
+}
+
+it('follows the tapped person for the whole clip', async () => {
+  const { services } = await openRetarget();
+  await scrubToMiddle();
+
+  await selectSecondPerson();
+
+  const getCenterX = await closeRetarget(services);
+  expect(getCenterX(0)).toBeCloseTo(0.75, 1);
+});
+
+it('keeps the earlier target before the playhead with From here', async () => {
+  const { services } = await openRetarget();
+  await scrubToMiddle();
+
+  await selectScope('From here');
+  await selectSecondPerson();
+
+  const getCenterX = await closeRetarget(services);
+  expect(getCenterX(5500)).toBeCloseTo(0.25, 1);
+  expect(getCenterX(11_000)).toBeCloseTo(0.75, 1);
+});
+
+it('applies a scope that is chosen after the tap', async () => {
+  const { services } = await openRetarget();
+  await scrubToMiddle();
+
+  await selectSecondPerson();
+  await selectScope('From here');
+
+  const getCenterX = await closeRetarget(services);
+  expect(getCenterX(5500)).toBeCloseTo(0.25, 1);
+});
+
+it('changes nothing on Cancel', async () => {
+  const { services } = await openRetarget();
+
+  await selectSecondPerson();
+
+  const getCenterX = await closeRetarget(services, 'Cancel');
+  expect(getCenterX(6000)).toBeCloseTo(0.25, 1);
+});
+
+describe('holding an object', () => {
+  const getBallCenter = (tMs: number) => {
+    const { box } = movingObjectScene(tMs)[0]!;
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  };
+
+  async function holdBall() {
+    // Layout never runs in Jest, so the picture measures 1 by 1 point.
+    await act(() => fireGestureHandler(getByGestureTestId('retarget-hold'), [getBallCenter(0)]));
+    await advanceTime(FULL_PROCESSING_MS);
+  }
+
+  it('follows the object in the vertical', async () => {
+    const { services } = await openRetarget(movingObjectScene);
+
+    await holdBall();
+
+    const getCenterX = await closeRetarget(services);
+    expect(getCenterX(4500)).toBeCloseTo(getBallCenter(4500).x, 1);
+  });
+
+  it('analyzes the file once for both the preview and the render', async () => {
+    const { services } = await openRetarget(movingObjectScene);
+
+    await holdBall();
+    await closeRetarget(services);
+
+    expect(services.mediaProcessor.analyses).toHaveLength(1);
+  });
+});
+
+it('disables Retarget for a blocked vertical', async () => {
+  await renderApp();
+  await recordTake(TAKE_DURATION_MS);
+  await recordTake(TAKE_DURATION_MS);
+
+  await pressButton('Last take');
+
+  expect(screen.getByRole('button', { name: 'Retarget' })).toBeDisabled();
+});
