@@ -5,20 +5,20 @@ import { StyleSheet } from 'react-native';
 import { Scrim } from '@/ui/scrim';
 import { StateMessage } from '@/ui/state-message';
 
-import { TEXT_BACKGROUND_COLOR } from './panel-style';
+import { MIN_FULL_COLUMN_HEIGHT, TEXT_BACKGROUND_COLOR } from './panel-style';
 import { CameraRegion } from '../camera/layout/camera-region';
 import { useCameraLayout } from '../camera/layout/use-camera-layout';
 
 export function NoScriptPanel({ onOpenScripts }: { onOpenScripts: () => void }): ReactElement {
-  const { isLandscape } = useCameraLayout();
+  const isFullColumn = useCameraLayout().regions.teleprompter.height >= MIN_FULL_COLUMN_HEIGHT;
 
   return (
     <CameraRegion name="teleprompter" align="fill">
       <Scrim style={styles.panel}>
         <StateMessage
-          icon={isLandscape ? ScrollText : undefined}
+          icon={isFullColumn ? ScrollText : undefined}
           title="Nothing to read yet"
-          text="Add a script and it scrolls here, so your eyes stay on the lens."
+          text="Your script scrolls here, so your eyes stay on the lens."
           textColor="textOnScrim"
           action={{ label: 'Open Scripts', onPress: onOpenScripts }}
           style={styles.message}

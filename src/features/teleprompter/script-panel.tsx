@@ -7,14 +7,11 @@ import { FallbackNotice } from './controls/fallback-notice';
 import { OptionSliders } from './controls/option-sliders';
 import { PanelFooter } from './controls/panel-footer';
 import { TitleBar } from './controls/title-bar';
-import { BAR_COLOR, FOOTER_HEIGHT } from './panel-style';
+import { BAR_COLOR, FOOTER_HEIGHT, MIN_FULL_COLUMN_HEIGHT } from './panel-style';
 import { ScrollingScript } from './text/scrolling-script';
 import { useReadingLineY } from './use-reading-line-y';
 import { useTeleprompterState } from './use-teleprompter-state';
-import { GAP } from '../camera/layout/layout-metrics';
-import { doRectsOverlap } from '../camera/layout/rect';
 import { useCameraLayout } from '../camera/layout/use-camera-layout';
-import { useIsDialOpen } from '../dials/use-is-dial-open';
 
 interface ScriptPanelProps {
   scriptId: string;
@@ -29,8 +26,7 @@ interface ScriptPanelProps {
 export function ScriptPanel({ scriptId, onOpenScripts }: ScriptPanelProps): ReactElement {
   const { isLandscape, regions } = useCameraLayout();
   const { left, top, width, height } = regions.teleprompter;
-  const isUnderDial = useIsDialOpen() && doRectsOverlap(regions.teleprompter, regions.dial);
-  const columnHeight = isUnderDial ? regions.dial.top - GAP - top : height;
+  const isShortened = isLandscape && height < MIN_FULL_COLUMN_HEIGHT;
   const readingLineY = useReadingLineY();
   const script = useTeleprompterState((state) => state.script);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
@@ -47,7 +43,7 @@ export function ScriptPanel({ scriptId, onOpenScripts }: ScriptPanelProps): Reac
   return (
     <Scrim
       testID="teleprompter"
-      style={[styles.panel, { left, top, width }, isLandscape && { height: columnHeight }]}
+      style={[styles.panel, { left, top, width }, isLandscape && { height }]}
     >
       {isLandscape && <View style={styles.bar}>{titleBar}</View>}
       <ScrollingScript
@@ -57,7 +53,7 @@ export function ScriptPanel({ scriptId, onOpenScripts }: ScriptPanelProps): Reac
         style={isLandscape ? styles.fill : { height: height - FOOTER_HEIGHT }}
       />
       {/* Reversed in landscape, so that the footer stays where it is in both orientations. */}
-      <View style={[styles.bar, isLandscape && styles.reversed, isUnderDial && styles.hidden]}>
+      <View style={[styles.bar, isLandscape && styles.reversed, isShortened && styles.hidden]}>
         <PanelFooter
           width={width}
           areOptionsOpen={areOptionsOpen}
