@@ -1,8 +1,4 @@
-import {
-  type CaptureFormat,
-  getFormatKey,
-  getLogGamut,
-} from '@/domain/capture-format/capture-format';
+import { type CaptureFormat, getFormatKey } from '@/domain/capture-format/capture-format';
 import { resolveCaptureFormat } from '@/domain/capture-format/resolve-capture-format';
 import { getErrorCode } from '@/domain/get-error-code';
 import type { AppliedConfiguration, CameraCapabilities } from '@capture-engine/contract';

@@ -8,7 +8,7 @@ import { killProcess } from '../../../test/support/launch-workflows';
 import { readVideo } from '../../../test/support/read-media';
 
 const LOG_TABLE_PATH = 'color-tables/bt2020-v1.bin';
-const LOG_TABLE_URI = expect.stringContaining(LOG_TABLE_PATH);
+const LOG_TABLE_URI: unknown = expect.stringContaining(LOG_TABLE_PATH);
 
 function launchWithFormat(settings: Partial<Settings>) {
   return launchRecorder({ isPro: true, settings });

@@ -1,8 +1,8 @@
+import { FORMAT_SETTING_KEYS } from '@/domain/capture-format/capture-request';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getEntitlement } from '@/store/entitlement';
 import { getSettings } from '@/store/settings';
-import { FORMAT_SETTING_KEYS } from '@/domain/capture-format/capture-request';
 
 import type { DiagnosticsLog } from './diagnostics-log';
 import { redactMessage } from './redact-message';

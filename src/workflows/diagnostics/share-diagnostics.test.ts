@@ -22,20 +22,18 @@ it('includes render times', async () => {
   const app = await launchRecorder();
   const takeId = await app.recordTake(3000);
 
-  expect(JSON.parse(await readSharedReport(app)).stageTimings).toContainEqual({
-    takeId,
-    stage: 'render',
-    durationMs: expect.closeTo(1000, -2),
-  });
+  const report = JSON.parse(await readSharedReport(app)) as { stageTimings: unknown[] };
+
+  expect(report.stageTimings).toContainEqual({ takeId, stage: 'render', durationMs: 1000 });
 });
 
 it('includes recent errors', async () => {
   const app = await launchRecorder();
   app.services.camera.failSession();
 
-  expect(JSON.parse(await readSharedReport(app)).errors).toMatchObject([
-    { code: 'ERR_CAPTURE_FAILED' },
-  ]);
+  expect(JSON.parse(await readSharedReport(app))).toMatchObject({
+    errors: [{ code: 'ERR_CAPTURE_FAILED' }],
+  });
 });
 
 it('contains no text of the user', async () => {

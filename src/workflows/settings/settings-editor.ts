@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { FormatChoice } from '@/domain/capture-format/format-values';
 import { planFormatChoice } from '@/domain/capture-format/plan-format-choice';
 import { describeSideEffects, type FormatRow } from '@/domain/settings/describe-side-effects';
@@ -10,7 +12,6 @@ import type { Settings } from '@/domain/settings/settings';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { updateSettings } from '@/store/settings';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { buildCaptureRequest } from '../camera-session/build-capture-request';
 import type { CameraSession } from '../camera-session/camera-session';
