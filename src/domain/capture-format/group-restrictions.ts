@@ -15,7 +15,7 @@ function restrictToFreeTier(groups: FormatGroup[]): FormatGroup[] {
     .filter(hasCombinations);
 }
 
-export function restrictToInternalStorage(
+function restrictToInternalStorage(
   groups: FormatGroup[],
   { maxInternalProResPixelRate }: CameraCapabilities,
 ): FormatGroup[] {

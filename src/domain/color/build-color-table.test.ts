@@ -19,7 +19,7 @@ describe.each([
 
   it('converts an orange to Rec.709, with the red index fastest', () => {
     expect(readEntry(table, 16, 14, 12)).toEqual([
-      ...expectedOrange.map((value): unknown => expect.closeTo(value, 3)),
+      ...expectedOrange.map((value) => expect.closeTo(value, 3) as number),
       1,
     ]);
   });
