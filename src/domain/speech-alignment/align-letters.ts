@@ -15,6 +15,8 @@ import { getLetterWeight } from './letters';
 const BEAM_WIDTH = 12;
 /** A jump gets credit for at most this many past letters, which outweigh the cost of any jump. */
 const RECENT_LETTER_COUNT = 32;
+/** The speech matches the script when its last letters, about one word, cost at most this much. */
+const CONFIRMATION = { letterCount: 4, maxCost: -0.5 };
 
 /** Computes the next column of the edit distance table, for the cells of at most `maxCost`. */
 function advanceHypotheses(
@@ -64,18 +66,27 @@ function findBest(costByPosition: Map<number, number>, adLib: Hypothesis): Hypot
   return best;
 }
 
+/** Holds the position through the first words of a skip or an ad-lib, which resemble errors. */
+function confirmPosition(previous: Alignment, best: Hypothesis): number {
+  const [earlierBest = previous.best] = previous.recentBests.slice(1 - CONFIRMATION.letterCount);
+  const isConfirmed = best.cost - earlierBest.cost <= CONFIRMATION.maxCost;
+  return isConfirmed ? best.position : previous.confirmedPosition;
+}
+
 function alignLetter(script: ScriptIndex, previous: Alignment, letter: string): Alignment {
   const maxCost = previous.best.cost + BEAM_WIDTH;
   const costByPosition = advanceHypotheses(script, previous, letter, maxCost);
   const adLib = advanceAdLib(script, previous);
+  const best = findBest(costByPosition, adLib);
   const alignment = {
     costByPosition,
     adLib,
-    best: findBest(costByPosition, adLib),
+    best,
+    confirmedPosition: confirmPosition(previous, best),
     recentLetters: (previous.recentLetters + letter).slice(-RECENT_LETTER_COUNT),
     recentBests: previous.recentBests.concat(previous.best).slice(-RECENT_LETTER_COUNT),
   };
-  // These are added after `best` is chosen, so the next letter has to confirm them.
+  // These are added after `best` is chosen, so the next letter has to support them.
   const resumption = { position: adLib.position, cost: adLib.cost + AD_LIB_END_COST };
   for (const { position, cost } of [resumption, ...findJumps(script, alignment)]) {
     if (cost < (costByPosition.get(position) ?? maxCost)) costByPosition.set(position, cost);

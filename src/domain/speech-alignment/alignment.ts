@@ -11,6 +11,8 @@ export interface Alignment {
   /** The best hypothesis in which the speaker has left the script. */
   adLib: Hypothesis;
   best: Hypothesis;
+  /** The position of `best` when the speech last matched the script. */
+  confirmedPosition: number;
   /** The last letters of speech, oldest first. */
   recentLetters: string;
   /** The value of `best` before each of `recentLetters`. */
@@ -22,6 +24,7 @@ export function createAlignment(position: number): Alignment {
     costByPosition: new Map([[position, 0]]),
     adLib: { position, cost: Infinity },
     best: { position, cost: 0 },
+    confirmedPosition: position,
     recentLetters: '',
     recentBests: [],
   };
