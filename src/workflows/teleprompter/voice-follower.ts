@@ -3,8 +3,9 @@ import { chooseSpeechLocale } from '@/domain/script-text/choose-speech-locale';
 import { listContextualStrings } from '@/domain/script-text/list-contextual-strings';
 import type { ParsedScript } from '@/domain/script-text/parse-script';
 import { findRangeIndex } from '@/domain/script-text/text-range';
-import { createScriptMatcher } from '@/domain/speech-alignment/script-matcher';
+import { createScriptMatcher, type ScriptMatcher } from '@/domain/speech-alignment/script-matcher';
 import { getSettings, updateSettings } from '@/store/settings';
+import { runTimeSliced } from '@/workflows/takes/time-slicing';
 import type { RecognitionOptions, Subscription } from '@capture-engine/contract';
 
 import type { TeleprompterDependencies } from './teleprompter-dependencies';
@@ -21,7 +22,7 @@ export interface VoiceFollower {
 interface SpeechContext {
   script: ParsedScript;
   options: RecognitionOptions;
-  matcher: ReturnType<typeof createScriptMatcher>;
+  matcher: ScriptMatcher;
 }
 
 /** Returns the start of the first word that starts at or after `charOffset`, or the text's end. */
@@ -79,6 +80,7 @@ export function createVoiceFollower(
       try {
         const fallbackReason = await findFallbackReason();
         if (fallbackReason) fallBackToFixed(fallbackReason);
+        else await runTimeSliced(getSpeechContext().matcher.buildIndex());
       } catch (error) {
         handleError(error);
       }
