@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
 
 import type { FakeServices } from '../fakes/create-fake-services';
 import { movingObjectScene, twoStandingScene } from '../fakes/scenes';
 import { advanceTime } from '../support/advance-time';
+import { fireGesture } from '../support/fire-gesture';
 import { pressButton } from '../support/press-button';
 import { readSavedVertical } from '../support/read-saved-vertical';
 import { FULL_PROCESSING_MS, recordTake } from '../support/record-take';
@@ -98,7 +99,7 @@ describe('holding an object', () => {
 
   async function holdBall() {
     // Layout never runs in Jest, so the picture measures 1 by 1 point.
-    await act(() => fireGestureHandler(getByGestureTestId('retarget-hold'), [getBallCenter(0)]));
+    await fireGesture('retarget-hold', [{ ...getBallCenter(0), state: State.ACTIVE }]);
     await advanceTime(FULL_PROCESSING_MS);
   }
 
