@@ -8,7 +8,7 @@ import type { FakeProcess } from './fake-process';
 
 // This build embeds its WebAssembly, so it loads the same way in Jest and in a browser.
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- The build has no type declarations.
-const initSqlJs = require('sql.js/dist/sql-wasm-inline.js') as () => Promise<SqlJsStatic>;
+export const initSqlJs = require('sql.js/dist/sql-wasm-inline.js') as () => Promise<SqlJsStatic>;
 
 export interface FakeDatabase extends Database {
   /** Statements that match `pattern` reject until it is set to null. */

@@ -27,9 +27,11 @@ export async function loadTable(
   let page: SqlRow[] = [];
   do {
     page = await connection.executeSql(sql, [page.at(-1)?.id ?? '']);
-    for (const sqlRow of page) {
-      tables.setRow(tableId, String(sqlRow.id), decodeRow(sqlRow, tableSchema));
-    }
+    tables.transaction(() => {
+      for (const sqlRow of page) {
+        tables.setRow(tableId, String(sqlRow.id), decodeRow(sqlRow, tableSchema));
+      }
+    });
   } while (page.length === PAGE_ROW_COUNT);
 }
 

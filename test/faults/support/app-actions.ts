@@ -1,0 +1,29 @@
+import { createRetargetSession } from '@/workflows/retarget/retarget-session';
+
+import { createVideoFile } from '../../fakes/media/media-descriptor';
+import { type Scene, twoStandingScene } from '../../fakes/scenes';
+import type { RecorderApp } from '../../support/launch-recorder';
+
+/** The person on the right of `twoStandingScene`. */
+export const oneStandingScene: Scene = (tMs) => twoStandingScene(tMs).slice(0, 1);
+
+/** Lengthens the running take without simulating its frames, which would dominate the test's time. */
+export async function skipCaptureTime(durationMs: number): Promise<void> {
+  jest.setSystemTime(Date.now() + durationMs);
+  await jest.advanceTimersByTimeAsync(100);
+}
+
+export async function chooseReactionClip(app: RecorderApp): Promise<void> {
+  app.services.videoPicker.setNextVideo(createVideoFile());
+  await app.reactionClips.chooseClip();
+}
+
+/** Follows the person of `oneStandingScene` through the whole take. */
+export async function retargetTake(app: RecorderApp, takeId: string): Promise<void> {
+  const { box } = oneStandingScene(0)[0]!;
+  const session = createRetargetSession(app, app.getTake(takeId)!);
+  await session.previewSelections([
+    { kind: 'person', tMs: 300, startMs: 0, box, appearance: null, point: null },
+  ]);
+  await session.saveSelections();
+}
