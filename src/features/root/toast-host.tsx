@@ -15,7 +15,9 @@ const IMPORTANT_DURATION_MS = 7000;
 const BACKLOG_DURATION_MS = 3000;
 
 /** Clears the header and the control under it. In landscape a toast fits between the buttons. */
-const PORTRAIT_TOP_OFFSET = 112;
+const TOP_OFFSETS = { portrait: 112, landscape: spacing.sm };
+/** Clears the timer, which shows that the take continues despite a warning. */
+const RECORDING_TOP_OFFSETS = { portrait: 136, landscape: 100 };
 
 export type ToastPosition = 'top' | 'bottom';
 
@@ -26,11 +28,13 @@ function getDurationMs({ tone, action }: Notice, hasBacklog: boolean): number {
 
 /** Shows the queued notices one at a time. */
 export function ToastHost({ position }: { position: ToastPosition }): ReactElement | null {
-  const { notices } = useWorkflows();
+  const { notices, recorder } = useWorkflows();
   const notice = useStore(notices.state, ({ queue }) => queue[0]);
   const hasBacklog = useStore(notices.state, ({ queue }) => queue.length > 1);
   const insets = useSafeAreaInsets();
-  const topOffset = useIsLandscape() ? spacing.sm : PORTRAIT_TOP_OFFSET;
+  const isRecording = useStore(recorder.state, ({ phase }) => phase === 'recording');
+  const topOffsets = isRecording ? RECORDING_TOP_OFFSETS : TOP_OFFSETS;
+  const topOffset = topOffsets[useIsLandscape() ? 'landscape' : 'portrait'];
 
   useEffect(() => {
     if (!notice) return;
