@@ -12,6 +12,8 @@ export const colors = {
   scrim: 'rgba(10,10,12,0.68)',
   /** Behind a dialog or sheet. */
   backdrop: 'rgba(0,0,0,0.72)',
+  /** Invisible. On Android, a view with no background lets a gesture under it take its touches. */
+  touchTarget: '#00000001',
   text: '#F5F5F7',
   textSecondary: '#9B9CA4',
   /** Secondary text on `scrim`, where `textSecondary` lacks contrast over a white picture. */

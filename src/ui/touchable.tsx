@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { TOUCH_TARGET_SIZE } from './theme';
+import { colors, TOUCH_TARGET_SIZE } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -26,6 +26,10 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE },
+  target: {
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    backgroundColor: colors.touchTarget,
+  },
   pressed: { opacity: 0.6 },
 });

@@ -15,6 +15,7 @@ import { WhileDialClosed } from './controls/while-dial-closed';
 import { WhileIdle } from './controls/while-idle';
 import { LastTakeButton } from './last-take/last-take-button';
 import { CameraRegion } from './layout/camera-region';
+import { RecordingBackGuard } from './recording-back-guard';
 import { CameraStatusMessage } from './status/camera-status-message';
 import { FreeFollowPill } from './status/free-follow-pill';
 import { PhotosHint } from './status/photos-hint';
@@ -68,6 +69,7 @@ export function CameraScreen({
   return (
     <View style={styles.screen}>
       {isVisible && <StatusBar hidden style="light" />}
+      <RecordingBackGuard />
       <FlipArea />
       <Viewfinder>
         <TrackingOverlay />

@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useLayoutEffect } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DialKind } from '@/domain/exposure/manual-values';
 import { useIsPro } from '@/store/entitlement';
+import { DismissArea } from '@/ui/dismiss-area';
 
 import { DialPanel } from './dial-panel';
 import { useDialRestriction } from './use-dial-restriction';
@@ -48,12 +49,7 @@ export function DialScreen({
 
   return (
     <View onAccessibilityEscape={onClose} style={styles.screen}>
-      <Pressable
-        accessible={false}
-        focusable={false}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
+      <DismissArea accessible={false} focusable={false} onPress={onClose} />
       <CameraRegion name="dial" align="fill">
         {format && <DialPanel kind={kind} format={format} onClose={onClose} />}
       </CameraRegion>

@@ -6,6 +6,7 @@ import { formatCount } from '@/domain/text/format-count';
 import { formatSize } from '@/domain/text/format-size';
 import { PhotosDeniedBanner } from '@/features/onboarding/photos-denied-banner';
 import { StoreFailureBanner } from '@/features/root/store-failure-banner';
+import { useBackHandler } from '@/features/root/use-back-handler';
 import { useDatedTakeIds, useLibrarySizeBytes } from '@/store/library-summary';
 import { useIsLibraryLoaded } from '@/store/takes';
 import { Button } from '@/ui/button';
@@ -38,6 +39,7 @@ export function LibraryScreen({
   const insets = useSafeAreaInsets();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const hasTakes = takes.length > 0;
+  useBackHandler(selectedIds ? () => setSelectedIds(null) : null);
 
   function toggleSelection(takeId: string): void {
     const nextIds = new Set(selectedIds);

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
 import { useCameraState } from '@/features/camera/use-camera-state';
+import { useBackHandler } from '@/features/root/use-back-handler';
 import { AppText } from '@/ui/app-text';
+import { DismissArea } from '@/ui/dismiss-area';
 import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
 
 import { ScopeRow } from './scope-row';
@@ -16,15 +18,11 @@ export function ScopesMenu({ onClose }: { onClose: () => void }): ReactElement {
   );
   const bounds = { ...content, left: monitor.left, width: monitor.width };
   const isButtonOnRight = scopesButton.left > bounds.left + bounds.width / 2;
+  useBackHandler(onClose);
 
   return (
     <>
-      <Pressable
-        accessibilityRole="button"
-        aria-label="Close scopes"
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
+      <DismissArea accessibilityRole="button" aria-label="Close scopes" onPress={onClose} />
       <View style={[styles.bounds, bounds, isButtonOnRight && styles.rightAligned]}>
         <View onAccessibilityEscape={onClose} style={styles.menu}>
           <ScopeRow label="Focus peaking" settingKey="isPeakingEnabled" isDisabled={!isSupported} />
