@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native';
-import { VideoView } from 'expo-video';
+import { type TimeUpdateEventPayload, VideoView } from 'expo-video';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { VideoPlayer } from './video-player';
@@ -41,3 +41,20 @@ it('resumes on return from the background', async () => {
 
   expect(getPlayer().playing).toBe(true);
 });
+
+it.each([
+  { isPlaying: true, expectedCalls: [[1500]] },
+  { isPlaying: false, expectedCalls: [] },
+])(
+  'reports the time only while playing: isPlaying=$isPlaying',
+  async ({ isPlaying, expectedCalls }) => {
+    const onTimeUpdate = jest.fn();
+    await render(
+      <VideoPlayer uri="file:///a.mov" isPlaying={isPlaying} onTimeUpdate={onTimeUpdate} />,
+    );
+
+    getPlayer().emit('timeUpdate', { currentTime: 1.5 } as TimeUpdateEventPayload);
+
+    expect(onTimeUpdate.mock.calls).toEqual(expectedCalls);
+  },
+);

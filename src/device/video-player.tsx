@@ -34,7 +34,10 @@ function SingleSourcePlayer({
   });
 
   useImperativeHandle(ref, () => ({ seekTo: (tMs) => seekPlayer(player, tMs) }), [player]);
-  useEventListener(player, 'timeUpdate', ({ currentTime }) => onTimeUpdate?.(currentTime * 1000));
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    // On Android this event also fires while the player is paused.
+    if (isPlaying) onTimeUpdate?.(currentTime * 1000);
+  });
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError?.();
   });
