@@ -7,7 +7,7 @@ import {
   RUN_MATCH_COST,
   SUBSTITUTION_COST,
 } from './costs';
-import { findJumps } from './find-jumps';
+import { findJumps, NEARBY_SEARCH, WHOLE_SCRIPT_SEARCH } from './find-jumps';
 import { getBoundary, type ScriptIndex } from './index-script';
 import { getLetterWeight } from './letters';
 
@@ -73,7 +73,12 @@ function confirmPosition(previous: Alignment, best: Hypothesis): number {
   return isConfirmed ? best.position : previous.confirmedPosition;
 }
 
-function alignLetter(script: ScriptIndex, previous: Alignment, letter: string): Alignment {
+function alignLetter(
+  script: ScriptIndex,
+  previous: Alignment,
+  letter: string,
+  isWordEnd: boolean,
+): Alignment {
   const maxCost = previous.best.cost + BEAM_WIDTH;
   const costByPosition = advanceHypotheses(script, previous, letter, maxCost);
   const adLib = advanceAdLib(script, previous);
@@ -88,19 +93,20 @@ function alignLetter(script: ScriptIndex, previous: Alignment, letter: string): 
   };
   // These are added after `best` is chosen, so the next letter has to support them.
   const resumption = { position: adLib.position, cost: adLib.cost + AD_LIB_END_COST };
-  for (const { position, cost } of [resumption, ...findJumps(script, alignment)]) {
+  const jumps = findJumps(script, alignment, NEARBY_SEARCH);
+  // This is the only step whose time grows with the script, so it runs once a word.
+  if (isWordEnd) jumps.push(...findJumps(script, alignment, WHOLE_SCRIPT_SEARCH));
+  for (const { position, cost } of [resumption, ...jumps]) {
     if (cost < (costByPosition.get(position) ?? maxCost)) costByPosition.set(position, cost);
   }
   return alignment;
 }
 
-/** Returns the state of the Viterbi beam search after `spokenLetters` follow `previous`. */
-export function alignLetters(
-  script: ScriptIndex,
-  previous: Alignment,
-  spokenLetters: string,
-): Alignment {
-  return spokenLetters
-    .split('')
-    .reduce((alignment, letter) => alignLetter(script, alignment, letter), previous);
+/** Returns the state of the Viterbi beam search after the letters of one more spoken word. */
+export function alignLetters(script: ScriptIndex, previous: Alignment, letters: string): Alignment {
+  let alignment = previous;
+  for (let index = 0; index < letters.length; index++) {
+    alignment = alignLetter(script, alignment, letters.charAt(index), index === letters.length - 1);
+  }
+  return alignment;
 }

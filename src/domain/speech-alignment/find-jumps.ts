@@ -3,14 +3,15 @@ import { computeJumpCost, FIRST_MATCH_COST, RUN_MATCH_COST } from './costs';
 import { getBoundary, type ScriptIndex } from './index-script';
 import { getLetterWeight } from './letters';
 
-/**
- * A seed is the end of the speech, searched for verbatim; both values are in letters. A short seed
- * survives recognition errors but occurs everywhere, so it serves only the adjacent paragraphs.
- */
-const SEARCHES = [
-  { seedWeight: 4, radius: 500 },
-  { seedWeight: 8, radius: Infinity },
-];
+/** A seed is the end of the speech, searched for verbatim. Both values are in letters. */
+interface SeedSearch {
+  seedWeight: number;
+  radius: number;
+}
+
+/** A short seed survives errors but occurs everywhere, so it serves only the adjacent paragraphs. */
+export const NEARBY_SEARCH: SeedSearch = { seedWeight: 4, radius: 500 };
+export const WHOLE_SCRIPT_SEARCH: SeedSearch = { seedWeight: 8, radius: Infinity };
 /** In each direction. Bounds the work in a script that repeats itself. */
 const MAX_OCCURRENCE_COUNT = 4;
 
@@ -62,16 +63,17 @@ function computeSeedCost(script: ScriptIndex, alignment: Alignment, seedEnd: num
 }
 
 /** Returns the skips and retakes that would explain the last letters of speech. */
-export function findJumps(script: ScriptIndex, alignment: Alignment): Hypothesis[] {
+export function findJumps(
+  script: ScriptIndex,
+  alignment: Alignment,
+  { seedWeight, radius }: SeedSearch,
+): Hypothesis[] {
   const { position } = alignment.best;
-  const jumps: Hypothesis[] = [];
-  for (const { seedWeight, radius } of SEARCHES) {
-    const seed = getSeed(alignment.recentLetters, seedWeight);
-    // Speech that matches the current position needs no other explanation.
-    if (seed === null || script.letters.endsWith(seed, position)) break;
-    for (const seedEnd of findSeedEnds(script.letters, seed, position, radius)) {
-      jumps.push({ position: seedEnd, cost: computeSeedCost(script, alignment, seedEnd) });
-    }
-  }
-  return jumps;
+  const seed = getSeed(alignment.recentLetters, seedWeight);
+  // Speech that matches the current position needs no other explanation.
+  if (seed === null || script.letters.endsWith(seed, position)) return [];
+  return findSeedEnds(script.letters, seed, position, radius).map((seedEnd) => ({
+    position: seedEnd,
+    cost: computeSeedCost(script, alignment, seedEnd),
+  }));
 }

@@ -12,7 +12,7 @@ const FILLER = 'Nothing in this paragraph is ever read aloud.\n'.repeat(1000);
 /** `recognize` returns the part of `script` that the matcher reports as spoken. */
 function setUpMatcher(script = SCRIPT, locale = 'en-US') {
   const matcher = createScriptMatcher(script, locale);
-  const recognize = (transcript, utteranceId = 0) =>
+  const recognize = (transcript: string, utteranceId = 0) =>
     script.slice(0, matcher.processTranscript({ utteranceId, transcript, isFinal: false }));
   return { matcher, recognize };
 }

@@ -1,14 +1,14 @@
-import { createAlignment } from './alignment';
+import { createAlignment, type Alignment } from './alignment';
 import { createUtterance, reviseUtterance } from './utterance';
 
 const LONG_TRANSCRIPT = Array.from({ length: 100 }, (_, index) => `word${index}`).join(' ');
 
-function createAlignedUtterance(transcript) {
+function createAlignedUtterance(transcript: string) {
   return reviseUtterance(createUtterance(createAlignment(0)), transcript, (alignment) => alignment);
 }
 
-function listAlignedWords(transcript, revisedTranscript) {
-  const alignWord = jest.fn((alignment, _text) => alignment);
+function listAlignedWords(transcript: string, revisedTranscript: string) {
+  const alignWord = jest.fn((alignment: Alignment, _text: string) => alignment);
   reviseUtterance(createAlignedUtterance(transcript), revisedTranscript, alignWord);
   return alignWord.mock.calls.map(([, text]) => text);
 }
