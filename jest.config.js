@@ -2,6 +2,7 @@ const preset = require('jest-expo/ios/jest-preset');
 
 const ES_MODULE_PACKAGES = 'tinybase|@formatjs|@shopify/flash-list|fast-check|pure-rand';
 const DOMAIN_DIRECTORY = '<rootDir>/src/domain/';
+const FAULTS_DIRECTORY = '<rootDir>/test/faults/';
 
 const sharedConfig = {
   setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console-error.ts'],
@@ -18,6 +19,18 @@ const sharedConfig = {
   ),
 };
 
+const appConfig = {
+  ...sharedConfig,
+  preset: 'jest-expo/ios',
+  // Without this resolver, expo-router's testing library replaces Reanimated with an empty object.
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+    '<rootDir>/test/support/mock-shared-value-listeners.ts',
+  ],
+};
+
 module.exports = {
   // With a cold cache, the first renderRouter call transforms every route import.
   testTimeout: 300_000,
@@ -30,18 +43,17 @@ module.exports = {
       transform: preset.transform,
     },
     {
-      ...sharedConfig,
+      ...appConfig,
       displayName: 'app',
-      preset: 'jest-expo/ios',
-      // Without this resolver, expo-router's testing library replaces Reanimated with an empty object.
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup.js',
-        '@shopify/flash-list/jestSetup.js',
-        '<rootDir>/test/support/mock-shared-value-listeners.ts',
-      ],
       testMatch: ['**/*.test.ts?(x)'],
-      testPathIgnorePatterns: ['/node_modules/', DOMAIN_DIRECTORY],
+      testPathIgnorePatterns: ['/node_modules/', DOMAIN_DIRECTORY, FAULTS_DIRECTORY],
+    },
+    {
+      // These tests launch the app thousands of times, and each global lookup is slow in a sandbox.
+      ...appConfig,
+      displayName: 'faults',
+      testMatch: [`${FAULTS_DIRECTORY}*.test.ts`],
+      sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Number', 'String', 'JSON', 'Infinity'],
     },
   ],
 };
