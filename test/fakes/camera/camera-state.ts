@@ -8,6 +8,7 @@ import type {
 
 import type { CaptureSession, ResolvedSource } from './validate-configuration';
 import type { CameraView } from '../media/media-backend';
+import type { FakePhone } from '../phones/fake-phone';
 
 const BUILT_IN_MICROPHONE: AudioInput = {
   id: 'built-in',
@@ -19,6 +20,7 @@ const HIGH_RESOLUTION_PHOTO_SIZE = { width: 8064, height: 6048 };
 
 /** The mutable state that the parts of the fake camera share. */
 export interface CameraState {
+  platform: FakePhone['platform'];
   session: CaptureSession | null;
   controls: CameraControls;
   interruption: InterruptionState;
@@ -27,8 +29,9 @@ export interface CameraState {
   isTrackingObject: boolean;
 }
 
-export function createCameraState(): CameraState {
+export function createCameraState({ platform }: FakePhone): CameraState {
   return {
+    platform,
     session: null,
     controls: {
       orientation: 'portrait',
@@ -63,10 +66,25 @@ export function getCameraView(state: CameraState, { lens, format }: ResolvedSour
   };
 }
 
-export function getAudioRoute({ session, interruption, audioInputs }: CameraState): AudioRoute {
+/** Android records one external microphone, a wired one before a USB one. */
+function listSelectableInputs({ platform, audioInputs }: CameraState): AudioInput[] {
+  if (platform === 'ios') return audioInputs;
+  const externalInput =
+    audioInputs.find(({ kind }) => kind === 'wired') ??
+    audioInputs.find(({ kind }) => kind === 'usb');
+  return externalInput ? [BUILT_IN_MICROPHONE, externalInput] : [BUILT_IN_MICROPHONE];
+}
+
+export function getAudioRoute(state: CameraState): AudioRoute {
+  const { platform, session, interruption } = state;
+  const inputs = listSelectableInputs(state);
   if (!session?.configuration.isAudioEnabled || interruption.isAudioInterrupted) {
-    return { inputs: audioInputs, activeInputId: null };
+    return { inputs, activeInputId: null };
   }
-  const selectedInput = audioInputs.find(({ id }) => id === session.configuration.audioInputId);
-  return { inputs: audioInputs, activeInputId: (selectedInput ?? BUILT_IN_MICROPHONE).id };
+  const selectedId = session.configuration.audioInputId ?? BUILT_IN_MICROPHONE.id;
+  const usesAnyExternalInput = platform === 'android' && selectedId !== BUILT_IN_MICROPHONE.id;
+  const activeInput = usesAnyExternalInput
+    ? inputs.find(({ kind }) => kind !== 'built_in')
+    : inputs.find(({ id }) => id === selectedId);
+  return { inputs, activeInputId: (activeInput ?? BUILT_IN_MICROPHONE).id };
 }

@@ -125,3 +125,37 @@ it.each([
     expect(results).toMatchObject([{ areDetectionsComplete }]);
   },
 );
+
+it.each([
+  { connectedKinds: ['usb'], expectedKinds: ['built_in', 'usb'] },
+  { connectedKinds: ['usb', 'wired'], expectedKinds: ['built_in', 'wired'] },
+  { connectedKinds: ['wireless'], expectedKinds: ['built_in'] },
+] as const)(
+  'lists the microphones $expectedKinds on Android with $connectedKinds connected',
+  async ({ connectedKinds, expectedKinds }) => {
+    const { camera } = createFakeServices({ phone: PHONES.android });
+
+    for (const kind of connectedKinds) camera.connectAudioInput({ id: kind, name: kind, kind });
+
+    expect((await camera.listAudioInputs()).map(({ kind }) => kind)).toEqual(expectedKinds);
+  },
+);
+
+it.each([
+  { audioInputId: null, expectedInputId: 'built-in' },
+  { audioInputId: 'usb', expectedInputId: 'usb' },
+  { audioInputId: 'disconnected-usb', expectedInputId: 'usb' },
+])(
+  'records from $expectedInputId on Android with audioInputId=$audioInputId',
+  async ({ audioInputId, expectedInputId }) => {
+    jest.useFakeTimers();
+    const { camera } = createFakeServices({ phone: PHONES.android });
+    const activeInputIds: (string | null)[] = [];
+    camera.connectAudioInput({ id: 'usb', name: 'USB microphone', kind: 'usb' });
+    camera.addListener('onAudioRouteChange', (route) => activeInputIds.push(route.activeInputId));
+
+    await camera.applyConfiguration({ ...CONFIGURATION, audioInputId });
+
+    expect(activeInputIds).toEqual([expectedInputId]);
+  },
+);

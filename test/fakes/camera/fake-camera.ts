@@ -46,7 +46,7 @@ export interface FakeCamera extends CameraModule, CameraHardware {
 export function createFakeCamera(dependencies: CameraDependencies): FakeCamera {
   const { process, phone, media, appState, permissions } = dependencies;
   const { addListener, emit } = createEventEmitter<CameraEvents>(process);
-  const state = createCameraState();
+  const state = createCameraState(phone);
   let recording: FakeRecording | null = null;
   let lastResult: RecordingResult | null = null;
   let sampleInterval: Subscription | null = null;
@@ -191,7 +191,7 @@ export function createFakeCamera(dependencies: CameraDependencies): FakeCamera {
       state.isTrackingObject = false;
       return Promise.resolve();
     },
-    listAudioInputs: () => Promise.resolve(state.audioInputs),
+    listAudioInputs: () => Promise.resolve(getAudioRoute(state).inputs),
     getThermalState: () => Promise.resolve(state.thermalState),
     getDiagnostics() {
       const { model, osVersion } = phone;
