@@ -28,8 +28,9 @@ export function Scrim({ style, ...viewProps }: ViewProps): ReactElement {
   return (
     <BlurView
       {...viewProps}
-      tint="dark"
-      intensity={80}
+      // Lighter tints leave text under a contrast of 4.5 over a white picture.
+      tint="systemChromeMaterialDark"
+      intensity={90}
       style={[styles.shape, styles.clipped, style]}
     />
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/ui/theme';
 
 import { ControlsBackdrop } from './controls/controls-backdrop';
+import { EdgeFades } from './controls/edge-fades';
 import { FlipButton } from './controls/flip-button';
 import { LibraryButton } from './controls/library-button';
 import { ModeChips } from './controls/mode-chips';
@@ -15,6 +16,7 @@ import { WhileDialClosed } from './controls/while-dial-closed';
 import { WhileIdle } from './controls/while-idle';
 import { LastTakeButton } from './last-take/last-take-button';
 import { CameraRegion } from './layout/camera-region';
+import { useCameraLayout } from './layout/use-camera-layout';
 import { RecordingBackGuard } from './recording-back-guard';
 import { CameraStatusMessage } from './status/camera-status-message';
 import { FreeFollowPill } from './status/free-follow-pill';
@@ -60,6 +62,7 @@ export function CameraScreen({
   onOpenTake,
 }: CameraScreenProps): ReactElement {
   const { cameraSession } = useWorkflows();
+  const { isMirrored } = useCameraLayout();
 
   useEffect(() => {
     cameraSession.setVisible(isVisible);
@@ -84,7 +87,7 @@ export function CameraScreen({
       </Viewfinder>
 
       <WhileAvailable>
-        <CameraRegion name="content" align="topLeft">
+        <CameraRegion name="content" align={isMirrored ? 'topRight' : 'topLeft'}>
           <Histogram />
           <WhileIdle>
             <FreeFollowPill />
@@ -107,13 +110,14 @@ export function CameraScreen({
       <WhileIdle>
         <ControlsBackdrop />
         <ModeChips />
+        <EdgeFades />
         <TeleprompterButton onOpenScripts={onOpenScripts} />
         <SelfTimerButton />
         <SettingsButton onPress={onOpenSettings} />
         <LibraryButton onPress={onOpenLibrary} />
         <LastTakeButton onPress={onOpenTake} />
       </WhileIdle>
-      <CameraRegion name="centeredContent" align="top">
+      <CameraRegion name="recordingTimer">
         <RecordingTimer />
       </CameraRegion>
       <TeleprompterOverlay onOpenScripts={onOpenScripts} />

@@ -2,8 +2,9 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
-import { ToastHost, type ToastPosition } from './toast-host';
+import { ToastHost } from './toast-host';
 import { useIsInForeground } from './use-is-in-foreground';
+import type { ToastPosition } from './use-toast-bounds';
 
 interface RouteOverlaysProps {
   toastPosition: ToastPosition;

@@ -10,7 +10,9 @@ import { CameraRegion } from '../camera/layout/camera-region';
 import { useCameraLayout } from '../camera/layout/use-camera-layout';
 
 export function NoScriptPanel({ onOpenScripts }: { onOpenScripts: () => void }): ReactElement {
-  const isFullColumn = useCameraLayout().regions.teleprompter.height >= MIN_FULL_COLUMN_HEIGHT;
+  const { isLandscape, regions } = useCameraLayout();
+  const isFullColumn = regions.teleprompter.height >= MIN_FULL_COLUMN_HEIGHT;
+  const isShortened = isLandscape && !isFullColumn;
 
   return (
     <CameraRegion name="teleprompter" align="fill">
@@ -18,7 +20,9 @@ export function NoScriptPanel({ onOpenScripts }: { onOpenScripts: () => void }):
         <StateMessage
           icon={isFullColumn ? ScrollText : undefined}
           title="Nothing to read yet"
-          text="Your script scrolls here, so your eyes stay on the lens."
+          text={
+            isShortened ? undefined : 'Your script scrolls here, so your eyes stay on the lens.'
+          }
           textColor="textOnScrim"
           action={{ label: 'Open Scripts', onPress: onOpenScripts }}
           style={styles.message}

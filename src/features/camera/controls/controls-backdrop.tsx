@@ -9,5 +9,5 @@ export function ControlsBackdrop(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', backgroundColor: 'rgba(0,0,0,0.6)' },
+  backdrop: { position: 'absolute', backgroundColor: 'rgba(0,0,0,0.78)' },
 });

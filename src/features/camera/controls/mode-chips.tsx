@@ -8,7 +8,6 @@ import type { CaptureMode } from '@/domain/take/take';
 import { Scrim } from '@/ui/scrim';
 import { TOUCH_TARGET_SIZE } from '@/ui/theme';
 
-import { EdgeFades } from './edge-fades';
 import { ModeChip } from './mode-chip';
 import { CameraRegion } from '../layout/camera-region';
 import { useCameraLayout } from '../layout/use-camera-layout';
@@ -73,7 +72,6 @@ export function ModeChips(): ReactElement | null {
           </View>
         </ScrollView>
       </Surface>
-      {!isLandscape && <EdgeFades />}
     </CameraRegion>
   );
 }

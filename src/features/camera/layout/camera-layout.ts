@@ -41,13 +41,17 @@ export interface CameraRegions {
   teleprompter: Rect;
   /** Replaces the controls nearest to the bottom of the picture. */
   dial: Rect;
-  /** The area that no fixed control covers. Badges stack from its top-left corner. */
+  /** Above the picture's middle, or beside the record button while the teleprompter needs the room. */
+  recordingTimer: Rect;
+  /** The area that no fixed control covers. Badges stack from its top corner on the lens side. */
   content: Rect;
-  /** The part of `content` that is centered on the mode chips, for the timer and hints. */
+  /** The part of `content` that is centered on the mode chips, for hints and countdowns. */
   centeredContent: Rect;
 }
 
 export interface CameraLayout {
   isLandscape: boolean;
+  /** Whether the lens side is the right edge of a landscape screen. */
+  isMirrored: boolean;
   regions: CameraRegions;
 }

@@ -43,7 +43,7 @@ export function CameraRegion({
 const alignments = StyleSheet.create({
   center: { alignItems: 'center', justifyContent: 'center' },
   topLeft: { alignItems: 'flex-start' },
-  top: { alignItems: 'center' },
+  topRight: { alignItems: 'flex-end' },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
   fill: { alignItems: 'stretch' },
 });

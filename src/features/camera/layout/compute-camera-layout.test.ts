@@ -80,6 +80,15 @@ describe.each(INPUTS)(
       ).toEqual([]);
     });
 
+    it('keeps the recording timer clear of the controls of a take', () => {
+      const dialRegions = computeCameraLayout({ ...input, isDialOpen: true }).regions;
+      const takeNames: RegionName[] = ['recordButton', 'flipButton', 'monitor', 'dial'];
+
+      expect(
+        takeNames.filter((name) => doRectsOverlap(dialRegions[name], dialRegions.recordingTimer)),
+      ).toEqual([]);
+    });
+
     it('shows the whole frame across the short edge of the screen', () => {
       const { width, height } = regions.preview;
       const shortEdge = Math.min(input.screen.width, input.screen.height);

@@ -15,11 +15,12 @@ function mirrorRegions(regions: CameraRegions, screenWidth: number): CameraRegio
 export function computeCameraLayout(input: CameraLayoutInput): CameraLayout {
   const { screen, lensSide } = input;
   if (screen.width <= screen.height) {
-    return { isLandscape: false, regions: computePortraitRegions(input) };
+    return { isLandscape: false, isMirrored: false, regions: computePortraitRegions(input) };
   }
   const regions = computeLandscapeRegions(input);
   return {
     isLandscape: true,
+    isMirrored: lensSide === 'right',
     regions: lensSide === 'left' ? regions : mirrorRegions(regions, screen.width),
   };
 }

@@ -8,6 +8,7 @@ import {
   LAST_TAKE_BUTTON_SIZE,
   MONITOR_ROW_HEIGHT,
   RECORD_BUTTON_SIZE,
+  TIMER_HEIGHT,
 } from './layout-metrics';
 import { createCenteredSquare, createRect, fitSize } from './rect';
 
@@ -88,6 +89,17 @@ export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions
   const lensSwitcherReach = Math.min(middleY - contentTop, contentBottom - middleY);
   const dialMargin = Math.max(right - left - MAX_DIAL_WIDTH, 0) / 2;
   const contentEdges = { right: lensSwitcherLeft - GAP, top: contentTop, bottom: contentBottom };
+  const centeredContent = createRect({
+    ...contentEdges,
+    left: Math.max(contentLeft, left + BUTTON_SIZE + GAP),
+  });
+  const timerOrigin = isTeleprompterVisible
+    ? {
+        left: recordLeft,
+        top: middleY + RECORD_BUTTON_SIZE / 2 + 2 * GAP,
+        width: recordRight - recordLeft,
+      }
+    : centeredContent;
 
   return {
     preview,
@@ -120,10 +132,8 @@ export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions
       top: dialTop,
       bottom,
     }),
+    recordingTimer: { ...timerOrigin, height: TIMER_HEIGHT },
     content: createRect({ ...contentEdges, left: contentLeft }),
-    centeredContent: createRect({
-      ...contentEdges,
-      left: Math.max(contentLeft, left + BUTTON_SIZE + GAP),
-    }),
+    centeredContent,
   };
 }

@@ -8,6 +8,7 @@ import {
   LAST_TAKE_BUTTON_SIZE,
   MONITOR_ROW_HEIGHT,
   RECORD_BUTTON_SIZE,
+  TIMER_HEIGHT,
 } from './layout-metrics';
 import { createCenteredSquare, createRect, fitSize } from './rect';
 
@@ -87,6 +88,7 @@ export function computePortraitRegions(input: CameraLayoutInput): CameraRegions 
     monitor: createRow(monitorTop, monitorHeight),
     teleprompter: createRow(top, TELEPROMPTER_HEIGHT),
     dial: createRow(dialTop, DIAL_HEIGHT),
+    recordingTimer: isTeleprompterVisible ? modeChips : { ...content, height: TIMER_HEIGHT },
     content,
     centeredContent: content,
   };

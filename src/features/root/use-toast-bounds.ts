@@ -1,0 +1,37 @@
+import type { ViewStyle } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/ui/theme';
+
+import { useCameraLayout } from '../camera/layout/use-camera-layout';
+import { useCameraState, useIsCameraAvailable } from '../camera/use-camera-state';
+import { useTeleprompterState } from '../teleprompter/use-teleprompter-state';
+
+/** Clears the header and the control under it. In landscape a toast fits between the buttons. */
+const TOP_OFFSETS = { portrait: 112, landscape: spacing.sm };
+/** Clears the timer, which shows that the take continues despite a warning, or the first badge. */
+const CAMERA_CONTENT_OFFSET = 36;
+
+export type ToastPosition = 'top' | 'bottom';
+
+/** Returns edges between which a toast covers neither the monitor nor the lines being read. */
+export function useToastBounds(position: ToastPosition): ViewStyle {
+  const insets = useSafeAreaInsets();
+  const screen = useSafeAreaFrame();
+  const { isLandscape, regions } = useCameraLayout();
+  const isTeleprompterOnScreen = useTeleprompterState(({ isOnScreen }) => isOnScreen);
+  const isCameraVisible = useCameraState(({ isVisible }) => isVisible);
+  const isCameraAvailable = useIsCameraAvailable();
+  const sideMargins = { left: spacing.lg, right: spacing.lg };
+
+  if (position === 'bottom') return { ...sideMargins, bottom: insets.bottom + spacing.md };
+  if (isTeleprompterOnScreen) {
+    const { left, top, width, height } = isLandscape ? regions.modeChips : regions.content;
+    return { left, width, bottom: screen.height - top - height };
+  }
+  if (isCameraVisible && isCameraAvailable) {
+    const { left, top, width } = regions.centeredContent;
+    return { left, width, top: top + CAMERA_CONTENT_OFFSET };
+  }
+  return { ...sideMargins, top: insets.top + TOP_OFFSETS[isLandscape ? 'landscape' : 'portrait'] };
+}
