@@ -39,6 +39,8 @@ export default function RootLayout(): ReactElement {
         {/* A back swipe from anywhere would compete with scrubbing on these two screens. */}
         <Stack.Screen name="takes/[takeId]" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="retarget/[takeId]" options={{ gestureEnabled: false }} />
+        {/* Each press of New creates an id, so a double tap would stack two editors. */}
+        <Stack.Screen name="scripts/[scriptId]" dangerouslySingular={(name) => name} />
         <Stack.Screen
           name="pro"
           options={{ presentation: 'transparentModal', animation: 'fade' }}

@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ProSheet } from '@/features/pro/pro-sheet';
+import { useCloseRoute } from '@/features/root/use-close-route';
 
 export default function ProRoute(): ReactElement {
-  return <ProSheet onClose={() => router.back()} />;
+  const closeRoute = useCloseRoute();
+  return <ProSheet onClose={closeRoute} />;
 }

@@ -25,6 +25,8 @@ import { createSettingsEditor, type SettingsEditor } from './settings/settings-e
 import { createStorageMonitor, type StorageMonitor } from './storage/storage-monitor';
 import { startAutoSave } from './takes/auto-save';
 import { createPhotoLibrarySaver } from './takes/photo-library-saver';
+import { createSerialQueue } from './takes/serial-queue';
+import { createSingleFlight } from './takes/single-flight';
 import { createTakeActions, type TakeActions } from './takes/take-actions';
 import { createTakeRepository } from './takes/take-repository';
 import { createTeleprompter, type Teleprompter } from './teleprompter/teleprompter';
@@ -93,6 +95,8 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     storageMonitor,
     photoLibrarySaver,
   });
+  // Imports share one staging directory.
+  const enqueueImport = createSerialQueue();
 
   reportStoreFailures(common);
   reportMicrophoneChanges({ ...common, cameraSession });
@@ -118,9 +122,9 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     captureHardwareButtons: () => captureHardwareButtons({ ...common, cameraSession, recorder }),
     processing,
     takeActions,
-    importVideo: () => importVideo({ ...common, processing }),
+    importVideo: () => enqueueImport(() => importVideo({ ...common, processing })),
     settingsEditor,
-    shareDiagnostics: () => shareDiagnostics({ ...common, cameraSession }),
+    shareDiagnostics: createSingleFlight(() => shareDiagnostics({ ...common, cameraSession })),
     scriptDeleter,
     teleprompter,
   };

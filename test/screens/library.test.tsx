@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createVideoFile } from '../fakes/media/media-descriptor';
 import { advanceTime } from '../support/advance-time';
 import { pressButton } from '../support/press-button';
 import { FULL_PROCESSING_MS, HALF_RENDER_MS, recordTake } from '../support/record-take';
@@ -66,4 +67,37 @@ it('deletes only the selected takes', async () => {
   await pressButton('Delete takes');
 
   expect(screen.getByText(/^1 take ·/)).toBeOnTheScreen();
+});
+
+describe('after a slow import', () => {
+  const IMPORT_DURATION_MS = 2000;
+
+  async function startImport() {
+    const { services } = await renderApp({ initialUrl: '/library' });
+    services.videoPicker.setNextVideo(createVideoFile());
+    const pickedVideo = await services.videoPicker.pickVideo();
+    jest
+      .spyOn(services.videoPicker, 'pickVideo')
+      .mockReturnValue(
+        new Promise((resolve) => setTimeout(() => resolve(pickedVideo), IMPORT_DURATION_MS)),
+      );
+    await pressButton('Import video');
+  }
+
+  it('opens the video', async () => {
+    await startImport();
+
+    await advanceTime(IMPORT_DURATION_MS + FULL_PROCESSING_MS);
+
+    expect(screen.getByRole('button', { name: 'Make vertical' })).toBeOnTheScreen();
+  });
+
+  it('stays on the camera when the user has returned to it', async () => {
+    await startImport();
+
+    await pressButton('Back');
+    await advanceTime(IMPORT_DURATION_MS + FULL_PROCESSING_MS);
+
+    expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,11 @@
 import { describeDeletion } from './describe-deletion';
 
-const savedTake = { photoLibraryId: 'asset-1', verticalPath: null, verticalPhotoLibraryId: null };
+const savedTake = {
+  mode: 'follow' as const,
+  photoLibraryId: 'asset-1',
+  verticalPath: null,
+  verticalPhotoLibraryId: null,
+};
 const unsavedTake = { ...savedTake, photoLibraryId: null };
 
 it('warns when the original is not in Photos', () => {
@@ -19,4 +24,10 @@ it('gives no warning when everything is in Photos', () => {
 
 it('counts the unsaved takes of a selection', () => {
   expect(describeDeletion([savedTake, unsavedTake, unsavedTake])).toContain('For 2 of them');
+});
+
+it('does not call an imported video the only copy', () => {
+  expect(describeDeletion([{ ...unsavedTake, mode: 'imported' }])).toBe(
+    'Copies in Photos are kept.',
+  );
 });

@@ -1,13 +1,21 @@
 import type { Take } from '@/domain/take/take';
 
-type SavedCopies = Pick<Take, 'photoLibraryId' | 'verticalPath' | 'verticalPhotoLibraryId'>;
+type SavedCopies = Pick<
+  Take,
+  'mode' | 'photoLibraryId' | 'verticalPath' | 'verticalPhotoLibraryId'
+>;
+
+/** An imported video is a copy of one in Photos. */
+function hasUnsavedOriginal(take: SavedCopies): boolean {
+  return take.mode !== 'imported' && take.photoLibraryId === null;
+}
 
 function hasUnsavedVertical(take: SavedCopies): boolean {
   return take.verticalPath !== null && take.verticalPhotoLibraryId === null;
 }
 
 function describeSingleDeletion(take: SavedCopies): string {
-  if (take.photoLibraryId === null) {
+  if (hasUnsavedOriginal(take)) {
     return 'This is the only copy of the original. It can’t be recovered.';
   }
   return hasUnsavedVertical(take)
@@ -21,7 +29,7 @@ export function describeDeletion(takes: SavedCopies[]): string {
   if (firstTake && takes.length === 1) return describeSingleDeletion(firstTake);
 
   const unsavedCount = takes.filter(
-    (take) => take.photoLibraryId === null || hasUnsavedVertical(take),
+    (take) => hasUnsavedOriginal(take) || hasUnsavedVertical(take),
   ).length;
   return unsavedCount === 0
     ? 'Copies in Photos are kept.'

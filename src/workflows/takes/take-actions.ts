@@ -5,6 +5,7 @@ import type { AppStore } from '@/store/app-store';
 import { getTake } from '@/store/takes';
 
 import type { PhotoLibrarySaver } from './photo-library-saver';
+import { createSingleFlight } from './single-flight';
 import { resolveTakeUri } from './take-media';
 import type { TakeRepository } from './take-repository';
 import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
@@ -77,7 +78,8 @@ export function createTakeActions(dependencies: TakeActionsDependencies): TakeAc
       }
     },
 
-    async shareTake(takeId, version) {
+    // The system refuses a second share sheet, which a double tap would request.
+    shareTake: createSingleFlight(async (takeId, version) => {
       const take = getTake(store, takeId);
       if (!take) return;
       try {
@@ -85,7 +87,7 @@ export function createTakeActions(dependencies: TakeActionsDependencies): TakeAc
       } catch (error) {
         reportFailure('shareFile', error, 'Couldn’t share this take. Try again.');
       }
-    },
+    }),
 
     async deleteTakes(takeIds) {
       const takes = takeIds

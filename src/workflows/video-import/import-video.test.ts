@@ -100,3 +100,22 @@ it('shows no message when the picker is cancelled', async () => {
 
   expect(app.getMessages()).toEqual([]);
 });
+
+it('keeps both videos when an import starts during another', async () => {
+  const app = await launchRecorder();
+  const { videoPicker, files } = app.services;
+  const importFile = files.importFile.bind(files);
+  jest.spyOn(files, 'importFile').mockImplementationOnce(async (uri, path) => {
+    await importFile(uri, path);
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+  });
+
+  for (const durationMs of [3000, 4000]) {
+    videoPicker.setNextVideo(encodeVideo({ durationMs }));
+    void app.importVideo();
+    await jest.advanceTimersByTimeAsync(100);
+  }
+  await finishProcessing();
+
+  expect(app.getTakeIds().map((id) => app.getTake(id)?.durationSec)).toEqual([3, 4]);
+});
