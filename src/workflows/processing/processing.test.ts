@@ -92,6 +92,22 @@ it('states the space that a render needs', async () => {
   expect(app.getTake(takeId)?.errorMessage).toBe('Not enough storage. Free up 72 MB, then retry.');
 });
 
+it('counts the retimed video in the space that slow motion needs', async () => {
+  const app = await launchRecorder({ settings: { mode: 'slowmo' } });
+  const { mediaProcessor } = app.services;
+  const inspectMedia = mediaProcessor.inspectMedia.bind(mediaProcessor);
+  mediaProcessor.inspectMedia = async (uri) => ({
+    ...(await inspectMedia(uri)),
+    sizeBytes: 100_000_000,
+  });
+  const takeId = await app.startRecording(10_000);
+
+  app.services.storage.setFreeBytes(10_000_000);
+  await app.stopRecording();
+
+  expect(app.getTake(takeId)?.errorMessage).toBe('Not enough storage. Free up 240 MB, then retry.');
+});
+
 it('keeps the old vertical when the new one is truncated', async () => {
   const app = await launchRecorder();
   const { mediaProcessor, disk, files } = app.services;

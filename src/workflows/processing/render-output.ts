@@ -26,8 +26,8 @@ function getOutputPaths(
 
 function estimateRequiredBytes(plan: RenderPlan): number {
   const outputBytes = (plan.bitRate / 8) * (getPlanOutputDurationMs(plan) / 1000);
-  // Encoded segments and the file that joins them exist at the same time.
-  const copyCount = plan.isVideoPassthrough ? 1 : 2;
+  // Encoded segments or a retimed video exist at the same time as the finished file.
+  const copyCount = plan.isVideoPassthrough && plan.speed === 1 ? 1 : 2;
   return Math.ceil(outputBytes * copyCount + SPACE_MARGIN_BYTES);
 }
 
