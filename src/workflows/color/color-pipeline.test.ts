@@ -46,6 +46,15 @@ describe('the preview', () => {
     expect(services.camera.getConfiguration()?.previewColorTableUri).toEqual(expectedUri);
   });
 
+  it.each<Partial<Settings>>([{ mode: 'vlog' }, { mode: 'cinematic' }, { fps: 120 }])(
+    'has the HDR table with %j',
+    async (settings) => {
+      const { services } = await launchWithFormat({ ...settings, colorProfile: 'hdr10bit' });
+
+      expect(services.camera.getConfiguration()?.previewColorTableUri).toContain('hlg-v1.bin');
+    },
+  );
+
   it('keeps HDR on a camera that refuses a table', async () => {
     const { services, store } = await launchWithFormat({});
     services.camera.isConfigurationSupported = ({ previewColorTableUri }) =>
