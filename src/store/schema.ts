@@ -81,6 +81,7 @@ const TAKE_CELLS: RowSchema<Take> = {
   status: STRING,
   isOriginalReady: BOOLEAN,
   verticalStatus: STRING,
+  renderedSelectionCount: NULLABLE_NUMBER,
   isWaitingForDrive: BOOLEAN,
   areDetectionsComplete: BOOLEAN,
   crashCount: NUMBER,

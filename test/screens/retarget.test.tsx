@@ -91,6 +91,34 @@ it('changes nothing on Cancel', async () => {
   expect(getCenterX(6000)).toBeCloseTo(0.25, 1);
 });
 
+it('forgets the choice of a cancelled render', async () => {
+  const { services } = await openRetarget();
+  await selectSecondPerson();
+  await pressButton('Done');
+  await pressButton('Cancel vertical');
+  await advanceTime(FULL_PROCESSING_MS);
+
+  await pressButton('Retarget');
+  await scrubToMiddle();
+  await selectScope('From here');
+  await selectSecondPerson();
+
+  const getCenterX = await closeRetarget(services);
+  expect(getCenterX(1000)).toBeCloseTo(0.25, 1);
+});
+
+it('offers the earlier vertical after a failed render', async () => {
+  const { services } = await openRetarget();
+  services.mediaProcessor.failNextRender('ERR_PROCESSING_FAILED');
+
+  await selectSecondPerson();
+  await pressButton('Done');
+  await advanceTime(FULL_PROCESSING_MS);
+
+  const getCenterX = await closeRetarget(services, 'Keep the earlier vertical');
+  expect(getCenterX(1000)).toBeCloseTo(0.25, 1);
+});
+
 describe('holding an object', () => {
   const getBallCenter = (tMs: number) => {
     const { box } = movingObjectScene(tMs)[0]!;

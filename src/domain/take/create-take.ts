@@ -20,6 +20,7 @@ const INITIAL_FIELDS = {
   status: 'recording',
   isOriginalReady: false,
   verticalStatus: 'none',
+  renderedSelectionCount: null,
   isWaitingForDrive: false,
   areDetectionsComplete: false,
   crashCount: 0,

@@ -69,6 +69,8 @@ export interface Take {
   /** True once the original is verified, so that it can be played, shared and saved. */
   isOriginalReady: boolean;
   verticalStatus: VerticalStatus;
+  /** How many entries of the selections log `verticalPath` was rendered from. */
+  renderedSelectionCount: number | null;
   /** True while processing waits for the take's drive; `status` is then `ready`. */
   isWaitingForDrive: boolean;
   /** Whether the detections file covers the whole take. */

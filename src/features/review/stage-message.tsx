@@ -5,6 +5,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { Take } from '@/domain/take/take';
+import { useWorkflows } from '@/features/root/workflows-context';
+import { Button } from '@/ui/button';
 import { StateMessage } from '@/ui/state-message';
 
 import type { ReviewStage } from './review-stage';
@@ -42,5 +44,19 @@ function getMessage(stage: MessageStage, take: Take): ComponentProps<typeof Stat
 }
 
 export function StageMessage({ stage, take }: { stage: MessageStage; take: Take }): ReactElement {
-  return <StateMessage {...getMessage(stage, take)} textColor="textOnScrim" />;
+  const { processing } = useWorkflows();
+  const hasEarlierVertical = stage !== 'drive_absent' && take.verticalPath !== null;
+
+  return (
+    <StateMessage {...getMessage(stage, take)} textColor="textOnScrim">
+      {hasEarlierVertical && (
+        <Button
+          label="Keep the earlier vertical"
+          variant="secondary"
+          size="compact"
+          onPress={() => void processing.cancelVertical(take.id)}
+        />
+      )}
+    </StateMessage>
+  );
 }

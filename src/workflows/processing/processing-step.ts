@@ -7,7 +7,7 @@ import type { RenderPlan } from '@capture-engine/contract';
 
 /** What a step leaves for later steps. It is not stored: a relaunch starts from the first step. */
 export interface StepResults {
-  follow?: { cropPath: CropPath; hasTarget: boolean };
+  follow?: { cropPath: CropPath; hasTarget: boolean; selectionCount: number };
   verticalPlan?: RenderPlan;
 }
 

@@ -15,7 +15,7 @@ import {
 } from './processing-state';
 import { watchPowerLimit } from './watch-power-limit';
 import { createSerialQueue } from '../takes/serial-queue';
-import { readTakeLog } from '../takes/take-logs';
+import { readTakeLog, truncateSelections } from '../takes/take-logs';
 
 /** Turns recorded takes into finished ones. A command resolves when it is saved, and never rejects. */
 export interface Processing {
@@ -24,7 +24,7 @@ export interface Processing {
   requestVertical: (takeId: string) => Promise<void>;
   /** Restarts a take that has failed or that waits for its drive. */
   retryTake: (takeId: string) => Promise<void>;
-  /** Stops the render and refunds it. An earlier vertical is kept. */
+  /** Abandons and refunds an unfinished vertical. An earlier one returns, with its selections. */
   cancelVertical: (takeId: string) => Promise<void>;
   /** Available before the render ends. Null when the take has no vertical, or a blocked one. */
   loadCropPath: (takeId: string) => Promise<CropPath | null>;
@@ -64,12 +64,16 @@ export function createProcessing(dependencies: ProcessingDependencies): Processi
 
   async function discardRender(take: Take): Promise<void> {
     refundFollowQuota(store, take.id);
-    await takeRepository.saveTake(
-      take.id,
-      take.verticalPath === null
-        ? { verticalStatus: 'none', thumbnailCropCenterX: null }
-        : { verticalStatus: 'ready' },
-    );
+    if (take.renderedSelectionCount !== null) {
+      await truncateSelections(services.files, take.id, take.renderedSelectionCount).catch(
+        (error: unknown) => diagnosticsLog.logError('truncateSelections', error),
+      );
+    }
+    await takeRepository.saveTake(take.id, {
+      status: 'processing',
+      verticalStatus: take.verticalPath === null ? 'none' : 'ready',
+      errorMessage: null,
+    });
     if (take.isOriginalReady) await completeProcessing(dependencies, take.id);
   }
 
@@ -98,7 +102,11 @@ export function createProcessing(dependencies: ProcessingDependencies): Processi
     retryTake: (takeId) =>
       runCommand(takeId, (take) => take.status === 'failed' || take.isWaitingForDrive, restartTake),
     cancelVertical: (takeId) =>
-      runCommand(takeId, (take) => take.verticalStatus === 'processing', discardRender),
+      runCommand(
+        takeId,
+        ({ verticalStatus }) => verticalStatus !== 'none' && verticalStatus !== 'ready',
+        discardRender,
+      ),
     loadCropPath,
     enqueueTake: queue.addJob,
     removeTake: queue.removeJob,

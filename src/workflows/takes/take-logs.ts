@@ -80,3 +80,13 @@ export function readTakeLog<Name extends TakeLogName>(
     hasEntryShape(logName, record as Record<string, unknown>);
   return readJsonLines(files, getTakeLogPath(takeId, logName), isEntry, signal);
 }
+
+/** Removes every selection after the first `count`. */
+export async function truncateSelections(
+  files: Files,
+  takeId: string,
+  count: number,
+): Promise<void> {
+  const selections = await readTakeLog(files, takeId, 'selections');
+  await writeJsonLines(files, getTakeLogPath(takeId, 'selections'), selections.slice(0, count));
+}

@@ -1,4 +1,3 @@
-import { sampleCropPath } from '@/domain/crop/crop-path';
 import { checkFollowQuota } from '@/store/follow-quota';
 
 import { analyzeTake } from '../../takes/analyze-take';
@@ -6,7 +5,6 @@ import { trackSelectedObjects } from '../../takes/object-tracks';
 import { getTakeLogPath, readTakeLog, replaceTakeLog } from '../../takes/take-logs';
 import { loadTakeTracks, planTakeFollow } from '../../takes/take-tracks';
 import type { ProcessingStep } from '../processing-step';
-import { getThumbnailTimeMs } from './original-steps';
 
 /** Skipped when people were detected while recording, so that an ordinary take is decoded once. */
 export const analyzeStep: ProcessingStep = {
@@ -39,7 +37,7 @@ export const planStep: ProcessingStep = {
     await replaceTakeLog(files, take.id, 'crop-path', cropPath, signal);
     publishCropPath();
     await replaceTakeLog(files, take.id, 'track-samples', trackSamples, signal);
-    results.follow = { cropPath, hasTarget };
-    return { thumbnailCropCenterX: sampleCropPath(cropPath, getThumbnailTimeMs(take)) };
+    results.follow = { cropPath, hasTarget, selectionCount: selections.length };
+    return null;
   },
 };

@@ -1,3 +1,4 @@
+import { sampleCropPath } from '@/domain/crop/crop-path';
 import { buildFollowPlan } from '@/domain/render-plan/build-follow-plan';
 import type { Take } from '@/domain/take/take';
 import { chargeFollowQuota } from '@/store/follow-quota';
@@ -7,6 +8,7 @@ import { resolveTakeUri } from '../../takes/take-media';
 import { runTimeSliced } from '../../takes/time-slicing';
 import { getStepResult, type ProcessingStep } from '../processing-step';
 import { commitOutput, renderOutput } from '../render-output';
+import { getThumbnailTimeMs } from './original-steps';
 
 function isVerticalDue(take: Take): boolean {
   return take.verticalStatus === 'processing';
@@ -52,6 +54,7 @@ export const verifyVerticalStep: ProcessingStep = {
   isNeeded: isVerticalDue,
   async run(context) {
     const { services, take, results } = context;
+    const { cropPath, hasTarget, selectionCount } = getStepResult(results, 'follow');
     const replacedBytes =
       take.verticalPath === null ? null : await services.files.getSizeBytes(take.verticalPath);
     const output = await commitOutput(context, 'vertical', getStepResult(results, 'verticalPlan'));
@@ -59,7 +62,9 @@ export const verifyVerticalStep: ProcessingStep = {
       verticalPath: output.path,
       verticalStatus: 'ready',
       verticalPhotoLibraryId: null,
-      hasFollowedVertical: take.hasFollowedVertical || getStepResult(results, 'follow').hasTarget,
+      renderedSelectionCount: selectionCount,
+      thumbnailCropCenterX: sampleCropPath(cropPath, getThumbnailTimeMs(take)),
+      hasFollowedVertical: take.hasFollowedVertical || hasTarget,
       sizeBytes: take.sizeBytes - (replacedBytes ?? 0) + output.sizeBytes,
     };
   },
