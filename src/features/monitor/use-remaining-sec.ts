@@ -2,9 +2,9 @@ import { useStore } from 'zustand';
 
 import { estimateFormatBitRate } from '@/domain/monitor/estimate-format-bit-rate';
 import { computeRemainingSec } from '@/domain/take/recording-limits';
-import { useSetting } from '@/store/settings';
 
 import { useCameraState } from '../camera/use-camera-state';
+import { useTimelapseSchedule } from '../modes/use-timelapse-schedule';
 import { useWorkflows } from '../root/workflows-context';
 
 /**
@@ -14,12 +14,12 @@ import { useWorkflows } from '../root/workflows-context';
 export function useRemainingSec(): number | null {
   const { monitor, storageMonitor } = useWorkflows();
   const format = useCameraState((state) => state.format);
-  const timelapseIntervalMs = useSetting('timelapseIntervalMs');
+  const { chosenIntervalMs } = useTimelapseSchedule();
   const freeBytes = useStore(storageMonitor.state, (state) => state.freeBytes);
 
   return useStore(monitor.state, ({ measuredBitRate }) => {
     if (!format || freeBytes === null) return null;
-    const bitRate = measuredBitRate ?? estimateFormatBitRate(format, timelapseIntervalMs);
+    const bitRate = measuredBitRate ?? estimateFormatBitRate(format, chosenIntervalMs);
     const remainingSec = Math.floor(computeRemainingSec(freeBytes, bitRate));
     return remainingSec < 60 ? remainingSec : remainingSec - (remainingSec % 60);
   });

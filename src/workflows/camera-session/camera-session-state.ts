@@ -30,6 +30,8 @@ export interface CameraSessionState {
   interruption: InterruptionState;
   /** True from the start of a countdown until its take has finished. */
   isFormatLocked: boolean;
+  /** True from the end of a countdown, during which the user may still be placing the phone. */
+  isOrientationLocked: boolean;
   /** True between the first frame of a take and its end. */
   isRecording: boolean;
 }
@@ -67,6 +69,7 @@ export function createCameraSessionStore(): CameraSessionStore {
     },
     interruption: NO_INTERRUPTION,
     isFormatLocked: false,
+    isOrientationLocked: false,
     isRecording: false,
   }));
 }

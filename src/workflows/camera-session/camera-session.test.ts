@@ -193,10 +193,10 @@ describe('orientation', () => {
     expect(services.display.getOrientation()).toBe('landscape_right');
   });
 
-  it('is frozen while the format is locked', async () => {
+  it('is frozen while it is locked', async () => {
     const { services, cameraSession } = await launchCamera({ orientation: 'landscape_left' });
 
-    cameraSession.lockFormat();
+    cameraSession.lockOrientation();
     services.motion.setOrientation('portrait');
     await flushCommands();
 

@@ -13,6 +13,7 @@ import {
   updateControls,
 } from './camera-session-state';
 import { createConfigurator } from './configurator';
+import { createSharedLock } from './create-shared-lock';
 import { forwardControls } from './forward-controls';
 import { createLensSelector, type LensSelector } from './lens-selector';
 import { trackOrientation } from './track-orientation';
@@ -25,8 +26,10 @@ export interface CameraSession extends LensSelector {
   state: CameraSessionStore;
   /** The camera runs only while the viewfinder is visible or the format is locked. */
   setVisible: (isVisible: boolean) => void;
-  /** Freezes the configuration and the orientation until the subscription is removed. */
+  /** Freezes the configuration until the subscription is removed. */
   lockFormat: () => Subscription;
+  /** Freezes the orientation until the subscription is removed. */
+  lockOrientation: () => Subscription;
   updateControls: (changes: Partial<CameraControls>) => void;
   /** Clamps `zoomFactor` to the range of the active format. */
   setZoomFactor: (zoomFactor: number) => void;
@@ -75,7 +78,6 @@ export function createCameraSession(dependencies: CameraSessionDependencies): Ca
   const { services, store, permissions } = dependencies;
   const state = createCameraSessionStore();
   const configureCamera = createConfigurator(state, dependencies);
-  const formatLocks = new Set<Subscription>();
 
   forwardControls(state, dependencies);
   holdDisplayWhileInUse(state, dependencies);
@@ -107,16 +109,9 @@ export function createCameraSession(dependencies: CameraSessionDependencies): Ca
       const maxZoomFactor = Math.min(formatLimit, MAX_ZOOM_FACTOR);
       updateControls(state, { zoomFactor: clampNumber(zoomFactor, 1, maxZoomFactor) });
     },
-    lockFormat() {
-      const lock: Subscription = {
-        remove() {
-          formatLocks.delete(lock);
-          state.setState({ isFormatLocked: formatLocks.size > 0 });
-        },
-      };
-      formatLocks.add(lock);
-      state.setState({ isFormatLocked: true });
-      return lock;
-    },
+    lockFormat: createSharedLock((isFormatLocked) => state.setState({ isFormatLocked })),
+    lockOrientation: createSharedLock((isOrientationLocked) =>
+      state.setState({ isOrientationLocked }),
+    ),
   };
 }

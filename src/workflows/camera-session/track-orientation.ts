@@ -6,7 +6,7 @@ import { type CameraSessionStore, updateControls } from './camera-session-state'
 
 /**
  * Turns the interface and the camera with the phone, also under the system's rotation lock, until
- * the subscription is removed. The orientation is frozen while the format is locked.
+ * the subscription is removed.
  */
 export function trackOrientation(
   state: CameraSessionStore,
@@ -23,8 +23,8 @@ export function trackOrientation(
   }
 
   const gravitySubscription = services.motion.addGravityListener((gravity) => {
-    const { controls, isFormatLocked } = state.getState();
-    const orientation = isFormatLocked
+    const { controls, isOrientationLocked } = state.getState();
+    const orientation = isOrientationLocked
       ? controls.orientation
       : resolveOrientation(gravity, controls.orientation);
     lockInterface(orientation);

@@ -1,7 +1,8 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import type { Take } from '@/domain/take/take';
 
 /** What the recorder runs after any countdown. It returns the recorder to idle, and never rejects. */
 export interface Capture {
-  startCapture: (take: Take) => Promise<void>;
+  startCapture: (take: Take, format: CaptureFormat) => Promise<void>;
   stopCapture: () => Promise<void>;
 }

@@ -142,3 +142,25 @@ describe('selections', () => {
     ]);
   });
 });
+
+describe('orientation', () => {
+  it('follows the phone until the countdown ends', async () => {
+    const app = await launchRecorder({ orientation: 'portrait', settings: { selfTimerSec: 3 } });
+
+    app.recorder.pressShutter();
+    app.services.motion.setOrientation('landscape_left');
+    await jest.advanceTimersByTimeAsync(4000);
+
+    expect(app.getTake(app.getTakeIds()[0]!)).toMatchObject({ width: 3840, height: 2160 });
+  });
+
+  it('stays fixed during the take', async () => {
+    const app = await launchRecorder({ orientation: 'landscape_left' });
+    await app.startRecording(1000);
+
+    app.services.motion.setOrientation('portrait');
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(app.services.camera.getControls().orientation).toBe('landscape_left');
+  });
+});

@@ -71,8 +71,9 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   }
 
   function startCapture(format: CaptureFormat): void {
+    holdResources(cameraSession.lockOrientation());
     activeCapture = MODES[format.mode].output === 'photo' ? photoCapture : videoCapture;
-    void activeCapture.startCapture(buildTake(dependencies, format));
+    void activeCapture.startCapture(buildTake(dependencies, format), format);
   }
 
   services.appState.addForegroundListener((isInForeground) => {

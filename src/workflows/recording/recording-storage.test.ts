@@ -27,6 +27,15 @@ it('warns once when a minute of storage is left', async () => {
   ]);
 });
 
+it('does not warn in a timelapse, for which the same space lasts much longer', async () => {
+  const app = await launchRecorder({ settings: { mode: 'timelapse' } });
+  app.services.storage.setFreeBytes(300_000_000);
+
+  await app.startRecording(15_000);
+
+  expect(app.getMessages()).toEqual([]);
+});
+
 describe('with a drive as the destination', () => {
   const settings = { destination: 'external', driveBookmark: FAKE_DRIVE.bookmark } as const;
 

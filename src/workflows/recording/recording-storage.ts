@@ -1,18 +1,19 @@
-import { estimateBitRate } from '@/domain/capture-format/estimate-bit-rate';
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import { estimateFormatBitRate } from '@/domain/monitor/estimate-format-bit-rate';
 import { computeRemainingSec } from '@/domain/take/recording-limits';
-import type { Take } from '@/domain/take/take';
 import type { Subscription } from '@capture-engine/contract';
 
+import { getTimelapseIntervalMs } from './get-timelapse-interval-ms';
 import type { RecorderDependencies } from './recorder-dependencies';
 
 const WARNING_REMAINING_SEC = 60;
 
-/** Warns once when the destination has room for one more minute of `take`. */
+/** Warns once when the destination has room for one more minute in `format`. */
 export function watchRemainingStorage(
-  { storageMonitor, notices }: RecorderDependencies,
-  take: Take,
+  { store, storageMonitor, notices }: RecorderDependencies,
+  format: CaptureFormat,
 ): Subscription {
-  const bitRate = estimateBitRate(take);
+  const bitRate = estimateFormatBitRate(format, getTimelapseIntervalMs(store));
   const unsubscribe = storageMonitor.state.subscribe(({ freeBytes }) => {
     const remainingSec = computeRemainingSec(freeBytes ?? 0, bitRate);
     // With nothing left, the recording stops and shows its own message.

@@ -6,10 +6,9 @@ import { computeMinFreeBytes, MIN_BATTERY_LEVEL } from '@/domain/take/recording-
 import type { Take } from '@/domain/take/take';
 import { getImageSequenceDirectory, getInsetSourcePath } from '@/domain/take/take-paths';
 import { getVerticalPolicy } from '@/domain/take/vertical-policy';
-import { getEntitlement } from '@/store/entitlement';
-import { getSettings } from '@/store/settings';
 import type { TimelapseOptions } from '@capture-engine/contract';
 
+import { getTimelapseIntervalMs } from './get-timelapse-interval-ms';
 import type { RecorderDependencies } from './recorder-dependencies';
 import { appendTakeLog, getTakeLogPath } from '../takes/take-logs';
 
@@ -23,10 +22,7 @@ async function prepareTimelapse(
   take: Take,
 ): Promise<TimelapseOptions> {
   const { longShutterSec } = cameraSession.state.getState();
-  const chosenIntervalMs = getEntitlement(store).isPro
-    ? getSettings(store).timelapseIntervalMs
-    : null;
-  const intervals = planTimelapseIntervals(chosenIntervalMs, longShutterSec);
+  const intervals = planTimelapseIntervals(getTimelapseIntervalMs(store), longShutterSec);
   for (const { fromMs, intervalMs } of intervals) {
     await appendTakeLog(files, take.id, 'timelapse-intervals', { tMs: fromMs, intervalMs });
   }

@@ -55,7 +55,11 @@ export async function takePhoto(
 ): Promise<void> {
   const { cameraSession, processing, notices, diagnosticsLog } = dependencies;
   // The pause also lets the photo be processed ahead of a long render.
-  const locks = [cameraSession.lockFormat(), processing.pauseProcessing()];
+  const locks = [
+    cameraSession.lockFormat(),
+    cameraSession.lockOrientation(),
+    processing.pauseProcessing(),
+  ];
   try {
     await capturePhoto(dependencies, take, longShutterSec);
     processing.enqueueTake(take.id);

@@ -1,3 +1,4 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import type { Take } from '@/domain/take/take';
 import type { RecordingResult, RecordingStart } from '@capture-engine/contract';
 
@@ -20,9 +21,9 @@ export function createVideoCapture(
   /** The take whose result is awaited. It is cleared by the first result, so only one counts. */
   let activeTake: Take | null = null;
 
-  async function startRecording(take: Take): Promise<void> {
+  async function startRecording(take: Take, format: CaptureFormat): Promise<void> {
     activeTake = take;
-    holdResources(processing.pauseProcessing(), watchRemainingStorage(dependencies, take));
+    holdResources(processing.pauseProcessing(), watchRemainingStorage(dependencies, format));
     state.setState({ phase: 'starting', takeId: take.id, countdownRemainingSec: 0 });
     try {
       await startTake(dependencies, take);

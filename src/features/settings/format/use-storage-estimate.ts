@@ -3,6 +3,7 @@ import { estimateFormatBitRate } from '@/domain/monitor/estimate-format-bit-rate
 import { computeRemainingSec } from '@/domain/take/recording-limits';
 import { describeRemainingTime } from '@/domain/text/format-remaining-time';
 import { formatSize } from '@/domain/text/format-size';
+import { useTimelapseSchedule } from '@/features/modes/use-timelapse-schedule';
 import { useSettings } from '@/store/settings';
 import { getDestinationBookmark } from '@/workflows/storage/storage-monitor';
 
@@ -12,7 +13,7 @@ import { useVolumeStatus } from '../use-volume-status';
 export function useStorageEstimate(format: CaptureFormat): string {
   const settings = useSettings();
   const volume = useVolumeStatus(getDestinationBookmark({ ...settings, mode: format.mode }));
-  const bitRate = estimateFormatBitRate(format, settings.timelapseIntervalMs);
+  const bitRate = estimateFormatBitRate(format, useTimelapseSchedule().chosenIntervalMs);
   const sizeText = `About ${formatSize((bitRate / 8) * 60)} a minute.`;
 
   if (!volume) return sizeText;
