@@ -6,6 +6,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii } from './theme';
 
 const GLASS_TINT = 'rgba(10,10,12,0.45)';
+const GLASS_EDGE_COLOR = 'rgba(255,255,255,0.22)';
 
 /** Whether the user has turned on the glass look. */
 export const GlassContext = createContext(false);
@@ -31,7 +32,7 @@ export function Scrim({ style, ...viewProps }: ViewProps): ReactElement {
       // Lighter tints leave text under a contrast of 4.5 over a white picture.
       tint="systemChromeMaterialDark"
       intensity={90}
-      style={[styles.shape, styles.clipped, style]}
+      style={[styles.shape, styles.blurred, style]}
     />
   );
 }
@@ -39,5 +40,12 @@ export function Scrim({ style, ...viewProps }: ViewProps): ReactElement {
 const styles = StyleSheet.create({
   shape: { borderRadius: radii.overlay },
   fill: { backgroundColor: colors.scrim },
-  clipped: { overflow: 'hidden' },
+  // The bright edge marks the glass look where nothing is blurred. An outline takes no space.
+  blurred: {
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineOffset: -1,
+    outlineColor: GLASS_EDGE_COLOR,
+  },
 });

@@ -20,7 +20,7 @@ export const NEXT_INSET_SHAPES: Record<InsetShape, InsetShape> = {
   circle: 'rect',
 };
 
-export const DEFAULT_INSET_LAYOUT: InsetLayout = { x: 0.16, y: 0.36, shape: 'circle' };
+export const DEFAULT_INSET_LAYOUT: InsetLayout = { x: 0.2, y: 0.36, shape: 'circle' };
 
 function createCenteredRect(width: number, height: number): NormalizedRect {
   'worklet';

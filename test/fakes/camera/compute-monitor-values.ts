@@ -23,6 +23,7 @@ export function computeMonitorValues(
 ): MonitorValues {
   const { exposure, whiteBalanceKelvin, focusPosition, isHistogramEnabled } = state.controls;
   const { shutterSecRange, isoRange } = primary.format;
+  const hasAutofocus = primary.lens.supportsManualFocus || configuration.pipeline === 'cinematic';
   const frameSec = 1 / configuration.fps;
   const shutterSec = clampNumber(
     exposure?.shutterSec ?? frameSec / 2,
@@ -41,7 +42,10 @@ export function computeMonitorValues(
     shutterSec,
     iso,
     whiteBalanceKelvin: whiteBalanceKelvin ?? 5200,
-    focusPosition: primary.lens.supportsManualFocus ? (focusPosition ?? 0.6) : null,
+    focusPosition:
+      primary.lens.supportsManualFocus || primary.lens.apertureRange
+        ? (focusPosition ?? 0.6)
+        : null,
     exposureOffsetEv,
     audioLevelsDb: hasAudio ? [audioLevelDb, audioLevelDb - 2] : [],
     histogram: isHistogramEnabled ? computeHistogram(exposureOffsetEv) : [],
