@@ -110,6 +110,14 @@ describe('inset', () => {
     }
   });
 
+  it('moves to the other side when the teleprompter would cover it', async () => {
+    const { workflows } = await renderApp(options);
+
+    await pressButton('Teleprompter');
+
+    expect(workflows.inset.state.getState().x).toBeGreaterThan(0.7);
+  });
+
   it('moves with an accessibility action', async () => {
     const { workflows } = await renderApp(options);
 

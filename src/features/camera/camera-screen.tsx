@@ -120,7 +120,9 @@ export function CameraScreen({
       <CameraRegion name="recordingTimer">
         <RecordingTimer />
       </CameraRegion>
-      <TeleprompterOverlay onOpenScripts={onOpenScripts} />
+      <WhileAvailable>
+        <TeleprompterOverlay onOpenScripts={onOpenScripts} />
+      </WhileAvailable>
       <RecorderCountdown />
       <FlipButton />
       <WhileDialClosed>

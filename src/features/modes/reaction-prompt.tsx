@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { StateMessage } from '@/ui/state-message';
 import { colors, spacing } from '@/ui/theme';
 
+import { useCameraLayout } from '../camera/layout/use-camera-layout';
 import { useCameraMode } from '../camera/use-camera-mode';
 import { useWorkflows } from '../root/workflows-context';
 
@@ -16,6 +17,9 @@ export function ReactionPrompt(): ReactElement | null {
   const { reactionClips } = useWorkflows();
   const { clip, isLoading } = useStore(reactionClips.state);
   const isReaction = MODES[useCameraMode()].output === 'reaction';
+  const { preview, centeredContent } = useCameraLayout().regions;
+  // Keeps the message beside the teleprompter's column.
+  const bounds = { marginLeft: centeredContent.left - preview.left, width: centeredContent.width };
 
   if (!isReaction || clip) return null;
   return (
@@ -25,6 +29,7 @@ export function ReactionPrompt(): ReactElement | null {
         title="React to a video"
         text="It plays behind you while you record."
         textColor="textOnScrim"
+        style={bounds}
       >
         <Button
           label="Choose video"

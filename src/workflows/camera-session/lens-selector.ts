@@ -12,6 +12,8 @@ interface SourceSwitch {
 export interface LensSelector {
   /** While recording, has no effect during another switch or if the file cannot continue on `lens`. */
   selectLens: (lens: Lens) => void;
+  /** Selects the main lens at `position`. It has no effect while the format is locked. */
+  selectPosition: (position: CameraPosition) => void;
   /** Selects the main lens on the other side of the phone. While recording, only Vlog can. */
   flipCamera: () => void;
   /** Reports each change of lens during a recording. */
@@ -50,18 +52,20 @@ export function createLensSelector(
     else if (isRecording && lens.id !== format?.lens.id) void switchWhileRecording(lens);
   }
 
+  function selectPosition(position: CameraPosition): void {
+    if (state.getState().isFormatLocked) return;
+    state.setState({ lensPreference: { position, magnification: 1 } });
+  }
+
   function flipCamera(): void {
-    const { format, isFormatLocked } = state.getState();
-    if (format?.secondary) {
-      selectLens(format.secondary.lens);
-    } else if (!isFormatLocked) {
-      const position = format?.lens.position === 'front' ? 'back' : 'front';
-      state.setState({ lensPreference: { position, magnification: 1 } });
-    }
+    const { format } = state.getState();
+    if (format?.secondary) selectLens(format.secondary.lens);
+    else selectPosition(format?.lens.position === 'front' ? 'back' : 'front');
   }
 
   return {
     selectLens,
+    selectPosition,
     flipCamera,
     addSwitchListener(listener) {
       switchListeners.add(listener);

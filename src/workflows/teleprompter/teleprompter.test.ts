@@ -176,3 +176,12 @@ describe('scripts', () => {
     expect(getSettings(app.store).mode).toBe('follow');
   });
 });
+
+it('turns the camera to the reader when a script is chosen', async () => {
+  const app = await launchTeleprompter();
+
+  app.teleprompter.showScript('Sample');
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(app.cameraSession.state.getState().format?.lens.position).toBe('front');
+});

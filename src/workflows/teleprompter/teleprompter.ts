@@ -16,7 +16,7 @@ import {
 
 export interface Teleprompter {
   state: TeleprompterStore;
-  /** Chooses the script and turns the overlay on, in a capture mode that has it. */
+  /** Chooses the script and turns the overlay on, with the front camera and a mode that has it. */
   showScript: (scriptId: string) => void;
   selectMode: (mode: PaceMode) => void;
   /** The speed is remembered for the current script. */
@@ -31,7 +31,7 @@ export interface Teleprompter {
 }
 
 export function createTeleprompter(dependencies: TeleprompterDependencies): Teleprompter {
-  const { store } = dependencies;
+  const { store, cameraSession } = dependencies;
   const state = createTeleprompterStore();
   runPaceModes(dependencies, state);
   const { startRehearsal, endRun } = createRunLifecycle(dependencies, state);
@@ -46,6 +46,7 @@ export function createTeleprompter(dependencies: TeleprompterDependencies): Tele
         isTeleprompterVisible: true,
         mode: MODES[mode].recordsAudio ? mode : DEFAULT_SETTINGS.mode,
       });
+      cameraSession.selectPosition('front');
     },
     selectMode(teleprompterMode) {
       state.setState({ fallbackReason: null });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -8,10 +8,12 @@ import { computeInsetGeometry } from '@/domain/modes/inset-geometry';
 import type { InsetShape } from '@/domain/take/take-events';
 import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
 import { useWorkflows } from '@/features/root/workflows-context';
+import { useTeleprompterState } from '@/features/teleprompter/use-teleprompter-state';
 import { useServices } from '@/services/services-context';
 import { colors } from '@/ui/theme';
 import type { PreviewSource } from '@capture-engine/contract';
 
+import { findUncoveredCenter } from './find-uncovered-center';
 import { useInsetGesture } from './use-inset-gesture';
 
 const SHAPE_LABELS: Record<InsetShape, string> = {
@@ -34,9 +36,18 @@ const ACCESSIBILITY_ACTIONS = [
 export function InsetWindow({ source }: { source: PreviewSource }): ReactElement {
   const { CameraPreview } = useServices();
   const { inset } = useWorkflows();
-  const { preview } = useCameraLayout().regions;
+  const cameraLayout = useCameraLayout();
+  const { preview } = cameraLayout.regions;
+  const hasTeleprompter = useTeleprompterState(({ isEnabled }) => isEnabled);
   const shape = useStore(inset.state, (layout) => layout.shape);
   const { gesture, center } = useInsetGesture(shape, preview);
+
+  // Under the teleprompter, the inset could be neither seen nor dragged.
+  useEffect(() => {
+    const uncoveredCenter =
+      hasTeleprompter && findUncoveredCenter(inset.state.getState(), cameraLayout);
+    if (uncoveredCenter) inset.moveInset(uncoveredCenter);
+  }, [cameraLayout, hasTeleprompter, inset]);
 
   const geometry = computeInsetGeometry({ x: 0, y: 0, shape }, preview);
   const width = geometry.destinationRect.width * preview.width;
