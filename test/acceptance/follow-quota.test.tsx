@@ -48,6 +48,16 @@ it('acceptance 2: the vertical of a second 15 s take is blocked behind the Pro p
   expect(services.mediaProcessor.renderPlans).toHaveLength(1);
 });
 
+it('acceptance 2: the Pro prompt shows on the camera right after the blocked take', async () => {
+  await renderApp();
+  await recordTake(15_000);
+  await recordTake(15_000);
+
+  await pressButton(/^Follow used today: Pro or tomorrow/);
+
+  expect(screen.getByRole('button', { name: /^Buy Pro/ })).toBeOnTheScreen();
+});
+
 it('acceptance 3: a 7 s take gets a vertical after the quota is used, and leaves it unchanged', async () => {
   const { services, workflows } = await renderApp();
   await recordTake(15_000);

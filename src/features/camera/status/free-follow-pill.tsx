@@ -1,27 +1,45 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MODES } from '@/domain/modes/modes';
+import { useRequirePro } from '@/features/pro/use-require-pro';
 import { useIsPro } from '@/store/entitlement';
 import { useIsFreeFollowAvailable } from '@/store/follow-quota';
-import { useIsLibraryLoaded } from '@/store/takes';
+import { useIsLibraryLoaded, useLatestTakeId, useTake } from '@/store/takes';
+import { Touchable } from '@/ui/touchable';
 
 import { StatusPill } from './status-pill';
 import { useCameraMode } from '../use-camera-mode';
 
-/** Tells the free tier, before recording, whether today's Follow is still available. */
+const DETAIL = 'Under 10 s is still free';
+
+/** Tells the free tier, before recording, whether today's Follow is left. Once used, it offers Pro. */
 export function FreeFollowPill(): ReactElement | null {
   const usesQuota = MODES[useCameraMode()].vertical === 'automatic';
   const isPro = useIsPro();
   const isQuotaKnown = useIsLibraryLoaded();
   const isAvailable = useIsFreeFollowAvailable();
+  const isLatestTakeBlocked = useTake(useLatestTakeId())?.verticalStatus === 'blocked';
+  const requirePro = useRequirePro();
 
   if (!usesQuota || isPro || !isQuotaKnown) return null;
   if (isAvailable) return <StatusPill markColor="accent" message="1 free Follow left today" />;
+
+  const message = isLatestTakeBlocked
+    ? 'Follow used today: Pro or tomorrow'
+    : 'No free Follow left today';
   return (
-    <StatusPill
-      markColor="warning"
-      message="No free Follow left today"
-      detail="Under 10 s is still free"
-    />
+    <Touchable
+      aria-label={`${message}. ${DETAIL}`}
+      accessibilityHint="Opens Pro"
+      onPress={() => requirePro()}
+      style={styles.target}
+    >
+      <StatusPill markColor="warning" message={message} detail={DETAIL} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
+});
