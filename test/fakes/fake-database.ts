@@ -5,6 +5,7 @@ import type { Database, SqlRow, SqlValue } from '@/services/database';
 import type { FakeDisk } from './fake-disk';
 import { getAppUri } from './fake-files';
 import type { FakeProcess } from './fake-process';
+import { runAsync } from './run-async';
 
 // This build embeds its WebAssembly, so it loads the same way in Jest and in a browser.
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- The build has no type declarations.
@@ -58,7 +59,7 @@ export function createFakeDatabase(process: FakeProcess, disk: FakeDisk): FakeDa
           }
           return rows;
         },
-        close: () => Promise.resolve(database.close()),
+        close: () => runAsync(() => database.close()),
       };
     },
   };

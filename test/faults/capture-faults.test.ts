@@ -1,9 +1,10 @@
+import { getTake } from '@/store/takes';
+
 import { FAULTS } from './support/faults';
 import { listTakes } from './support/invariants';
 import { createFakeServices } from '../fakes/create-fake-services';
-import { finishProcessing, launchRecorder } from '../support/launch-recorder';
 import { launchCamera } from '../support/launch-camera';
-import { getTake } from '@/store/takes';
+import { finishProcessing, launchRecorder } from '../support/launch-recorder';
 
 describe.each([
   ['battery', 'Battery is almost empty. Plug in to record.'],
@@ -44,7 +45,7 @@ it('keeps the main recording of a Dual take whose inset is unreadable', async ()
 
 it('keeps a photo whose RAW file cannot be written', async () => {
   const app = await launchRecorder({ isPro: true, settings: { mode: 'photo', isRawPhoto: true } });
-  const { capturePhoto } = app.services.camera;
+  const capturePhoto = app.services.camera.capturePhoto.bind(app.services.camera);
   jest.spyOn(app.services.camera, 'capturePhoto').mockImplementation(async (options) => {
     await capturePhoto({ ...options, rawOutputUri: null });
     throw new Error(`No space is left for rawOutputUri=${options.rawOutputUri}`);

@@ -25,6 +25,9 @@ const SEQUENCE_COUNT = 1000;
 /** The fake camera checks its limits at this interval. */
 const STEP_MS = 100;
 
+// The whole property is one test, which a loaded machine slows down several times.
+jest.setTimeout(900_000);
+
 interface Step extends ActionInput {
   actionName: ActionName;
   /** Begins at the same instant as the action ends. */

@@ -1,7 +1,7 @@
 import { launchRecorder } from '../../../test/support/launch-recorder';
 
 const USB_MICROPHONE = { id: 'usb', name: 'USB microphone', kind: 'usb' } as const;
-const FALLBACK_MESSAGE = 'USB microphone disconnected; using the built-in microphone';
+const FALLBACK_MESSAGE = 'Mic disconnected; using the built-in one';
 
 async function launchWithMicrophone(audioInputId: string | null = USB_MICROPHONE.id) {
   const app = await launchRecorder({ settings: { audioInputId } });

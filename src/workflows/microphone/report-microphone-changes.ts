@@ -40,8 +40,7 @@ export function reportMicrophoneChanges(dependencies: MicrophoneDependencies): v
       !hasInput(current, previous.activeInput);
 
     if (hasFallenBack) {
-      const message = `${previous.activeInput.name} disconnected; using the built-in microphone`;
-      notices.showNotice({ tone: 'warning', message });
+      notices.showNotice({ tone: 'warning', message: 'Mic disconnected; using the built-in one' });
     } else if (addedInput?.id === current.activeInput.id) {
       notices.showNotice({ tone: 'success', message: `Using ${current.activeInput.name}` });
     } else if (addedInput && !cameraSession.state.getState().isFormatLocked) {

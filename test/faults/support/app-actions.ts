@@ -20,10 +20,18 @@ export async function chooseReactionClip(app: RecorderApp): Promise<void> {
 
 /** Follows the person of `oneStandingScene` through the whole take. */
 export async function retargetTake(app: RecorderApp, takeId: string): Promise<void> {
-  const { box } = oneStandingScene(0)[0]!;
-  const session = createRetargetSession(app, app.getTake(takeId)!);
-  await session.previewSelections([
-    { kind: 'person', tMs: 300, startMs: 0, box, appearance: null, point: null },
-  ]);
+  const take = app.getTake(takeId);
+  if (!take) throw new Error(`takeId=${takeId} has no row`);
+  const session = createRetargetSession(app, take);
+  await session.previewSelections(
+    oneStandingScene(0).map(({ box }) => ({
+      kind: 'person',
+      tMs: 300,
+      startMs: 0,
+      box,
+      appearance: null,
+      point: null,
+    })),
+  );
   await session.saveSelections();
 }

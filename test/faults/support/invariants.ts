@@ -8,7 +8,7 @@ export function listTakes(app: RecorderApp): Take[] {
   return app
     .getTakeIds()
     .sort()
-    .map((takeId) => app.getTake(takeId)!);
+    .flatMap((takeId) => app.getTake(takeId) ?? []);
 }
 
 /** A take is charged to one date when it has `followCounted`, and otherwise to none. */

@@ -44,12 +44,13 @@ export function createMemoryDatabases(): MemoryDatabases {
   const databasesByPath = new Map<string, MemoryDatabase>();
 
   async function openDatabase(path: string): Promise<MemoryDatabase> {
-    if (!databasesByPath.has(path)) {
+    let memory = databasesByPath.get(path);
+    if (!memory) {
       const database = new (await initSqlJs()).Database();
       database.run('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
-      databasesByPath.set(path, { database, statementsBySql: new Map(), isInTransaction: false });
+      memory = { database, statementsBySql: new Map(), isInTransaction: false };
+      databasesByPath.set(path, memory);
     }
-    const memory = databasesByPath.get(path)!;
     if (memory.isInTransaction) memory.database.run('ROLLBACK');
     memory.isInTransaction = false;
     return memory;

@@ -70,7 +70,8 @@ async function extendTake(simulation: Simulation): Promise<void> {
 function createTakeAction(runAction: (simulation: Simulation, takeId: string) => unknown): Action {
   return (simulation, { takeIndex }) => {
     const takeIds = simulation.app.getTakeIds().sort().reverse();
-    if (takeIds.length > 0) void runAction(simulation, takeIds[takeIndex % takeIds.length]!);
+    const takeId = takeIds[takeIndex % takeIds.length];
+    if (takeId) void runAction(simulation, takeId);
   };
 }
 
@@ -99,7 +100,7 @@ export const ACTIONS = {
     model.isRecording = false;
     app.services.camera.failWriter();
   },
-  failRender: ({ app }) => void app.services.mediaProcessor.failNextRender('ERR_PROCESSING_FAILED'),
+  failRender: ({ app }) => app.services.mediaProcessor.failNextRender('ERR_PROCESSING_FAILED'),
   passMidnight({ app }) {
     const { clock } = app.services;
     clock.setTimeMs(new Date(clock.getTimeMs()).setHours(24, 0, 0, 0));
@@ -113,7 +114,7 @@ export const ACTIONS = {
   cancelVertical: createTakeAction(({ app }, takeId) => app.processing.cancelVertical(takeId)),
   retryTake: createTakeAction(({ app }, takeId) => app.processing.retryTake(takeId)),
   retargetTake: createTakeAction(
-    ({ app }, takeId) => app.getTake(takeId)!.hasFollowedVertical && retargetTake(app, takeId),
+    ({ app }, takeId) => app.getTake(takeId)?.hasFollowedVertical && retargetTake(app, takeId),
   ),
   saveVertical: createTakeAction(({ app }, takeId) =>
     app.takeActions.saveToPhotoLibrary(takeId, 'vertical'),

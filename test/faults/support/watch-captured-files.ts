@@ -16,7 +16,7 @@ export function watchCapturedFiles(disk: FakeDisk): () => CapturedFile[] {
   disk.addChangeListener((uri) => {
     const sizeBytes = CAPTURED_URI_PATTERN.test(uri) ? (disk.getSizeBytes(uri) ?? 0) : 0;
     if (sizeBytes <= (filesByUri.get(uri)?.sizeBytes ?? 0)) return;
-    filesByUri.set(uri, { uri, takeId: TAKE_ID_PATTERN.exec(uri)![0], sizeBytes });
+    filesByUri.set(uri, { uri, takeId: TAKE_ID_PATTERN.exec(uri)?.[0] ?? '', sizeBytes });
   });
   return () => [...filesByUri.values()];
 }
