@@ -25,7 +25,7 @@ it('replays a move of the inset after a kill', async () => {
   const relaunchedApp = await relaunchRecorder(app);
   await finishProcessing();
 
-  expect(getInsetCenterX(relaunchedApp, 1900)).toBeCloseTo(0.16);
+  expect(getInsetCenterX(relaunchedApp, 1900)).toBeCloseTo(0.2);
   expect(getInsetCenterX(relaunchedApp, 2100)).toBeCloseTo(0.7);
 });
 

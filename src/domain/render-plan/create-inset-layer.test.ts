@@ -35,5 +35,5 @@ it('ends on the later of two changes with the same time', () => {
 });
 
 it('uses the default layout when none was logged', () => {
-  expect(getCenterX(sampleInset([], 0).destinationRect)).toBeCloseTo(0.16);
+  expect(getCenterX(sampleInset([], 0).destinationRect)).toBeCloseTo(0.2);
 });

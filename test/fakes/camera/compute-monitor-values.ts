@@ -23,7 +23,6 @@ export function computeMonitorValues(
 ): MonitorValues {
   const { exposure, whiteBalanceKelvin, focusPosition, isHistogramEnabled } = state.controls;
   const { shutterSecRange, isoRange } = primary.format;
-  const hasAutofocus = primary.lens.supportsManualFocus || configuration.pipeline === 'cinematic';
   const frameSec = 1 / configuration.fps;
   const shutterSec = clampNumber(
     exposure?.shutterSec ?? frameSec / 2,
