@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/ui/theme';
 
 import { ControlsBackdrop } from './controls/controls-backdrop';
-import { EdgeFades } from './controls/edge-fades';
 import { FlipButton } from './controls/flip-button';
 import { LibraryButton } from './controls/library-button';
 import { ModeChips } from './controls/mode-chips';
@@ -18,19 +17,16 @@ import { LastTakeButton } from './last-take/last-take-button';
 import { CameraRegion } from './layout/camera-region';
 import { useCameraLayout } from './layout/use-camera-layout';
 import { RecordingBackGuard } from './recording-back-guard';
+import { CameraHints } from './status/camera-hints';
 import { CameraStatusMessage } from './status/camera-status-message';
 import { FreeFollowPill } from './status/free-follow-pill';
-import { PhotosHint } from './status/photos-hint';
 import { RecordingTimer } from './status/recording-timer';
 import { SoundBadge } from './status/sound-badge';
 import { StartingCover } from './status/starting-cover';
-import { StorageHint } from './status/storage-hint';
-import { UprightHint } from './status/upright-hint';
 import { FocusReticle } from './viewfinder/focus-reticle';
 import { Viewfinder } from './viewfinder/viewfinder';
 import { FlipArea } from '../modes/flip-area';
 import { ModeInset } from '../modes/inset/mode-inset';
-import { ModeControls } from '../modes/mode-controls';
 import { PhotoFlash } from '../modes/photo-flash';
 import { ReactionPrompt } from '../modes/reaction-prompt';
 import { RecorderCountdown } from '../modes/recorder-countdown';
@@ -42,7 +38,6 @@ import { Histogram } from '../monitor/scopes/histogram';
 import { useWorkflows } from '../root/workflows-context';
 import { TeleprompterButton } from '../teleprompter/teleprompter-button';
 import { TeleprompterOverlay } from '../teleprompter/teleprompter-overlay';
-import { TrackingHint } from '../tracking/tracking-hint';
 import { TrackingOverlay } from '../tracking/tracking-overlay';
 
 interface CameraScreenProps extends MonitorStripProps {
@@ -94,23 +89,12 @@ export function CameraScreen({
           </WhileIdle>
           <SoundBadge />
         </CameraRegion>
-        <CameraRegion name="centeredContent" align="bottom">
-          <TrackingHint />
-          <WhileIdle>
-            <UprightHint />
-            <StorageHint />
-            <PhotosHint />
-          </WhileIdle>
-          <WhileDialClosed>
-            <ModeControls />
-          </WhileDialClosed>
-        </CameraRegion>
+        <CameraHints />
       </WhileAvailable>
 
       <WhileIdle>
         <ControlsBackdrop />
         <ModeChips />
-        <EdgeFades />
         <TeleprompterButton onOpenScripts={onOpenScripts} />
         <SelfTimerButton />
         <SettingsButton onPress={onOpenSettings} />

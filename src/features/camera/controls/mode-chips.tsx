@@ -8,11 +8,16 @@ import type { CaptureMode } from '@/domain/take/take';
 import { Scrim } from '@/ui/scrim';
 import { TOUCH_TARGET_SIZE } from '@/ui/theme';
 
+import { EdgeFades } from './edge-fades';
 import { ModeChip } from './mode-chip';
 import { CameraRegion } from '../layout/camera-region';
 import { useCameraLayout } from '../layout/use-camera-layout';
 import { useCameraMode } from '../use-camera-mode';
 import { useCameraState } from '../use-camera-state';
+
+const CAPSULE_PADDING = 5;
+const CAPSULE_FADE_WIDTH = 24;
+const PORTRAIT_FADE_WIDTH = 56;
 
 function useAvailableModes(): CaptureMode[] {
   const capabilities = useCameraState((state) => state.capabilities);
@@ -33,9 +38,12 @@ export function ModeChips(): ReactElement | null {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const centeredModeRef = useRef(selectedMode);
   const [centerXByMode, setCenterXByMode] = useState<Partial<Record<CaptureMode, number>>>({});
+  const [rowWidth, setRowWidth] = useState(0);
+  const isCapsuleScrollable = isLandscape && rowWidth + 2 * CAPSULE_PADDING > width;
+  const capsulePadding = isCapsuleScrollable ? CAPSULE_FADE_WIDTH : CAPSULE_PADDING;
   const selectedCenterX = centerXByMode[selectedMode];
   // In portrait, padding lets the first and last chips reach the center, above the record button.
-  const sidePadding = isLandscape ? 5 : width / 2;
+  const sidePadding = isLandscape ? capsulePadding : width / 2;
 
   useEffect(() => {
     if (selectedCenterX === undefined) return;
@@ -51,28 +59,44 @@ export function ModeChips(): ReactElement | null {
   if (modes.length === 0) return null;
   const Surface = isLandscape ? Scrim : View;
   return (
-    <CameraRegion name="modeChips">
-      <Surface style={[styles.surface, isLandscape && styles.capsule]}>
-        <ScrollView
-          ref={scrollViewRef}
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ paddingHorizontal: sidePadding }}
-        >
-          <View role="tablist" style={styles.row}>
-            {modes.map((mode) => (
-              <ModeChip
-                key={mode}
-                mode={mode}
-                isSelected={mode === selectedMode}
-                onLayout={({ nativeEvent }) => storeCenterX(mode, nativeEvent.layout)}
-              />
-            ))}
-          </View>
-        </ScrollView>
-      </Surface>
-    </CameraRegion>
+    <>
+      <CameraRegion name="modeChips">
+        <Surface style={[styles.surface, isLandscape && styles.capsule]}>
+          <ScrollView
+            ref={scrollViewRef}
+            horizontal
+            alwaysBounceHorizontal={false}
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={{ paddingHorizontal: sidePadding }}
+          >
+            <View
+              role="tablist"
+              onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
+              style={styles.row}
+            >
+              {modes.map((mode) => (
+                <ModeChip
+                  key={mode}
+                  mode={mode}
+                  isSelected={mode === selectedMode}
+                  onLayout={({ nativeEvent }) => storeCenterX(mode, nativeEvent.layout)}
+                />
+              ))}
+            </View>
+          </ScrollView>
+          {isCapsuleScrollable && (
+            <EdgeFades
+              rect={{ ...regions.modeChips, left: 0, top: 0 }}
+              fadeWidth={CAPSULE_FADE_WIDTH}
+            />
+          )}
+        </Surface>
+      </CameraRegion>
+      {/* As tall as the backdrop, so that they leave no edge over a bright picture. */}
+      {!isLandscape && (
+        <EdgeFades rect={regions.controlsBackdrop} fadeWidth={PORTRAIT_FADE_WIDTH} />
+      )}
+    </>
   );
 }
 

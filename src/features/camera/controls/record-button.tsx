@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.text,
     backgroundColor: colors.scrim,
+    // Keeps the ring visible on a white sky.
+    boxShadow: '0 0 2px rgba(0,0,0,0.6)',
   },
   disabledRing: { borderColor: colors.textDisabled },
   shape: { backgroundColor: colors.danger },

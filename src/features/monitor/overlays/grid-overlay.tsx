@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   line: {
     position: 'absolute',
     backgroundColor: 'rgba(255,255,255,0.32)',
-    boxShadow: '0 0 1px rgba(0,0,0,0.55)',
+    boxShadow: '0 0 0 0.5px rgba(0,0,0,0.3)',
   },
   vertical: { top: 0, bottom: 0, width: 1 },
   horizontal: { left: 0, right: 0, height: 1 },

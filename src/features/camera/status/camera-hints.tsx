@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { PhotosHint } from './photos-hint';
+import { StorageHint } from './storage-hint';
+import { UprightHint } from './upright-hint';
+import { ModeControls } from '../../modes/mode-controls';
+import { useTeleprompterState } from '../../teleprompter/use-teleprompter-state';
+import { TrackingHint } from '../../tracking/tracking-hint';
+import { WhileDialClosed } from '../controls/while-dial-closed';
+import { WhileIdle } from '../controls/while-idle';
+import { CameraRegion } from '../layout/camera-region';
+
+/**
+ * The hints and mode options at the bottom of the picture. Advice that can wait gives way to a dial
+ * and to the teleprompter, which leave a small phone no room for it.
+ */
+export function CameraHints(): ReactElement | null {
+  const isTeleprompterEnabled = useTeleprompterState(({ isEnabled }) => isEnabled);
+  const teleprompterPhase = useTeleprompterState(({ phase }) => phase);
+
+  if (teleprompterPhase === 'countdown') return null;
+  return (
+    <CameraRegion name="centeredContent" align="bottom">
+      <TrackingHint />
+      <WhileDialClosed>
+        <WhileIdle>
+          {teleprompterPhase === 'ready' && <UprightHint />}
+          <StorageHint />
+          {!isTeleprompterEnabled && <PhotosHint />}
+        </WhileIdle>
+        <ModeControls />
+      </WhileDialClosed>
+    </CameraRegion>
+  );
+}
