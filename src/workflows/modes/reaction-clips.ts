@@ -80,12 +80,17 @@ export function createReactionClips(dependencies: ReactionClipsDependencies): Re
   async function chooseClip(): Promise<void> {
     if (state.getState().isLoading) return;
     state.setState({ isLoading: true });
+    notices.dismissTopic('import');
     try {
       const video = await services.videoPicker.pickVideo();
       if (video) await enqueueFileTask(() => importClip(video));
     } catch (error) {
       diagnosticsLog.logError('chooseClip', error);
-      notices.showNotice({ tone: 'warning', message: 'Couldn’t open that video. Try another.' });
+      notices.showNotice({
+        tone: 'warning',
+        topic: 'import',
+        message: 'Couldn’t open that video. Try another.',
+      });
     }
     state.setState({ isLoading: false });
     await deleteUnusedClips();

@@ -20,3 +20,12 @@ describe('createNotices', () => {
     expect(notices.state.getState().queue).toMatchObject([{ message: 'Deleted' }]);
   });
 });
+
+it('replaces a queued notice of the same topic', () => {
+  const notices = createNotices();
+
+  notices.showNotice({ tone: 'info', topic: 'dial', message: 'First' });
+  notices.showNotice({ tone: 'info', topic: 'dial', message: 'Second' });
+
+  expect(notices.state.getState().queue).toMatchObject([{ message: 'Second' }]);
+});

@@ -36,9 +36,10 @@ export function checkCanCapture(
   dependencies: RecorderDependencies,
   format: CaptureFormat,
 ): boolean {
+  dependencies.notices.dismissTopic('capture');
   const refusal = findRefusal(dependencies, format);
   if (!refusal) return true;
-  dependencies.notices.showNotice({ ...refusal, tone: 'warning' });
+  dependencies.notices.showNotice({ ...refusal, tone: 'warning', topic: 'capture' });
   dependencies.services.haptics.playHaptic('warning');
   return false;
 }

@@ -58,6 +58,17 @@ describe('with a drive as the destination', () => {
     expect(getSettings(store).destination).toBe('internal');
   });
 
+  it('withdraws "Not recording" when a take starts after the drive is connected', async () => {
+    const app = await launchRecorder({ settings });
+    app.recorder.pressShutter();
+
+    app.services.storage.connectDrive();
+    await jest.advanceTimersByTimeAsync(0);
+    await app.startRecording(1000);
+
+    expect(app.getMessages()).toEqual([]);
+  });
+
   it('reports the last flushed time when the drive is removed', async () => {
     const { app } = await removeDriveWhileRecording();
 

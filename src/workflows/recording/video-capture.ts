@@ -32,7 +32,11 @@ export function createVideoCapture(
       diagnosticsLog.logError('startRecording', error);
       if (activeTake !== take) return;
       activeTake = null;
-      notices.showNotice({ tone: 'warning', message: getStartFailureMessage(error) });
+      notices.showNotice({
+        tone: 'warning',
+        topic: 'capture',
+        message: getStartFailureMessage(error),
+      });
       await dependencies.takeRepository.deleteTake(take);
       returnToIdle();
       await dependencies.storageMonitor.refreshStatus();

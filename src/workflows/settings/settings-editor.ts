@@ -49,23 +49,12 @@ function describeDriveLimit(editable: EditableFormat, choice: FormatChoice): str
 
 export function createSettingsEditor(dependencies: SettingsEditorDependencies): SettingsEditor {
   const { services, store, cameraSession, notices, diagnosticsLog } = dependencies;
-  let latestMessage = '';
 
   function readEditableFormat(): EditableFormat | null {
     const state = cameraSession.state.getState();
     if (!state.capabilities) return null;
     const request = buildCaptureRequest(state.capabilities, state, dependencies);
     return resolveEditableFormat(request, state.rejectedFormatKeys);
-  }
-
-  /** Removes the notice of the previous edit, which may no longer be true. */
-  function replaceNotice(message: string): void {
-    const staleNotice = notices.state
-      .getState()
-      .queue.find((notice) => notice.message === latestMessage);
-    if (staleNotice) notices.dismissNotice(staleNotice.id);
-    latestMessage = message;
-    if (message) notices.showNotice({ tone: 'info', message });
   }
 
   function applyChanges(
@@ -85,7 +74,9 @@ export function createSettingsEditor(dependencies: SettingsEditorDependencies): 
       describeSideEffects(previous.values, current.values, editedRow),
       describeDriveLimit(previous, choice),
     ];
-    replaceNotice(sentences.filter((sentence) => sentence !== null).join(' '));
+    const message = sentences.filter((sentence) => sentence !== null).join(' ');
+    if (message) notices.showNotice({ tone: 'info', topic: 'format', message });
+    else notices.dismissTopic('format');
   }
 
   return {

@@ -119,3 +119,12 @@ it('keeps both videos when an import starts during another', async () => {
 
   expect(app.getTakeIds().map((id) => app.getTake(id)?.durationSec)).toEqual([3, 4]);
 });
+
+it('withdraws the warning about a refused video when another is imported', async () => {
+  const { app } = await importBytes(encodeVideo({ width: 1080, height: 1920 }));
+
+  app.services.videoPicker.setNextVideo(encodeVideo());
+  await app.importVideo();
+
+  expect(app.getMessages()).toEqual([]);
+});

@@ -41,6 +41,7 @@ async function addImportedTake(
 export async function importVideo(dependencies: ImportDependencies): Promise<string | null> {
   const { services, notices, diagnosticsLog } = dependencies;
   const { files } = services;
+  notices.dismissTopic('import');
   try {
     const pickedVideo = await services.videoPicker.pickVideo();
     if (!pickedVideo) return null;
@@ -49,12 +50,13 @@ export async function importVideo(dependencies: ImportDependencies): Promise<str
     await files.importFile(pickedVideo.uri, stagedPath);
     const media = await services.mediaProcessor.inspectMedia(files.getUri(stagedPath));
     if (media.width >= media.height) return await addImportedTake(dependencies, fileName, media);
-    notices.showNotice({ tone: 'warning', message: PORTRAIT_MESSAGE });
+    notices.showNotice({ tone: 'warning', topic: 'import', message: PORTRAIT_MESSAGE });
   } catch (error) {
     diagnosticsLog.logError('importVideo', error);
     const isUnreadable = getErrorCode(error) === 'ERR_MEDIA_UNREADABLE';
     notices.showNotice({
       tone: 'warning',
+      topic: 'import',
       message: isUnreadable ? UNREADABLE_MESSAGE : COPY_FAILED_MESSAGE,
     });
   } finally {

@@ -49,7 +49,7 @@ export function DialCell({ kind, onOpenDial }: DialCellProps): ReactElement {
   const isOpen = useStore(manualControls.state, ({ openDial }) => openDial === kind);
 
   function openDial(): void {
-    if (restriction) notices.showNotice({ tone: 'info', message: restriction });
+    if (restriction) notices.showNotice({ tone: 'info', topic: 'dial', message: restriction });
     else requirePro(() => onOpenDial(kind));
   }
 
