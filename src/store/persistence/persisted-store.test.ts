@@ -146,3 +146,18 @@ it('leaves a corrupt file in place when its replacement cannot be written', asyn
   expect(store.state.getState().loadStatus).toBe('failed');
   expect(await services.files.readText(SCHEMA.path)).toBe('No SQLite header');
 });
+
+it('keeps the rows of a corrupt file when its repair stops before the last write', async () => {
+  const store = await openStore();
+  store.executeSql.mockRejectedValue(new Error('Error code 11: database disk image is malformed'));
+  const moveFile = services.files.moveFile.bind(services.files);
+  services.files.moveFile = (sourcePath, destinationPath) =>
+    destinationPath === SCHEMA.path
+      ? Promise.reject(new Error('The process was killed'))
+      : moveFile(sourcePath, destinationPath);
+
+  store.tables.setCell('items', 'b', 'name', 'second');
+  await store.flushChanges();
+
+  expect(await readTables()).toEqual({ items: { a: { name: 'first' } } });
+});

@@ -41,9 +41,15 @@ async function findUnusedArchivePath(files: Files, path: string): Promise<string
   return `${path}.corrupt-${index}`;
 }
 
+/** A copy, because a crash after a rename would leave no file at `path`, and so an empty store. */
+async function archiveFile(files: Files, path: string): Promise<void> {
+  const bytes = await files.readBytes(path, 0, (await files.getSizeBytes(path)) ?? 0);
+  await files.writeFile(await findUnusedArchivePath(files, path), bytes);
+}
+
 /**
  * Replaces a corrupt file with one that holds `tables`, and resolves with its connection. The
- * corrupt file is kept as `<path>.corrupt-<n>`, and is renamed only once the new one is complete.
+ * corrupt file is kept as `<path>.corrupt-<n>`, and is replaced only once the new one is complete.
  */
 export async function repairDatabase(
   file: DatabaseFile,
@@ -54,7 +60,7 @@ export async function repairDatabase(
   const replacementPath = `${schema.path}.replacement`;
   await writeDatabase(file, replacementPath, tables);
   await corruptConnection.close();
-  await files.moveFile(schema.path, await findUnusedArchivePath(files, schema.path));
+  await archiveFile(files, schema.path);
   await files.moveFile(replacementPath, schema.path);
   return file.openConnection(schema.path);
 }
