@@ -25,12 +25,11 @@ import { createSettingsEditor, type SettingsEditor } from './settings/settings-e
 import { createStorageMonitor, type StorageMonitor } from './storage/storage-monitor';
 import { startAutoSave } from './takes/auto-save';
 import { createPhotoLibrarySaver } from './takes/photo-library-saver';
-import { createSerialQueue } from './takes/serial-queue';
 import { createSingleFlight } from './takes/single-flight';
 import { createTakeActions, type TakeActions } from './takes/take-actions';
 import { createTakeRepository } from './takes/take-repository';
 import { createTeleprompter, type Teleprompter } from './teleprompter/teleprompter';
-import { importVideo } from './video-import/import-video';
+import { createVideoImporter } from './video-import/video-importer';
 
 /** The app's long-running logic. It lives as long as the process, whatever screen is shown. */
 export interface Workflows {
@@ -95,14 +94,14 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     storageMonitor,
     photoLibrarySaver,
   });
-  // Imports share one staging directory.
-  const enqueueImport = createSerialQueue();
+  const videoImporter = createVideoImporter({ ...common, processing });
 
   reportStoreFailures(common);
   reportMicrophoneChanges({ ...common, cameraSession });
   void recoverLibrary({ ...common, processing })
     .then(() => resumeDeferredWork({ ...common, processing }))
-    .then(reactionClips.deleteUnusedClips);
+    .then(reactionClips.deleteUnusedClips)
+    .then(videoImporter.deleteStagedVideo);
   void startAutoSave({ ...common, photoLibrarySaver });
 
   return {
@@ -122,7 +121,7 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     captureHardwareButtons: () => captureHardwareButtons({ ...common, cameraSession, recorder }),
     processing,
     takeActions,
-    importVideo: () => enqueueImport(() => importVideo({ ...common, processing })),
+    importVideo: videoImporter.importVideo,
     settingsEditor,
     shareDiagnostics: createSingleFlight(() => shareDiagnostics({ ...common, cameraSession })),
     scriptDeleter,

@@ -2,8 +2,12 @@ import { getErrorCode } from '@/domain/get-error-code';
 import { createImportedTake } from '@/domain/take/create-imported-take';
 import { getProcessingFields } from '@/domain/take/get-processing-fields';
 import { getTakeFilePath, TAKES_DIRECTORY } from '@/domain/take/take-paths';
+import type { Services } from '@/services/services';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
 import type { Processing } from '@/workflows/processing/processing';
-import type { ProcessingDependencies } from '@/workflows/processing/processing-state';
+import { createSerialQueue } from '@/workflows/takes/serial-queue';
+import type { TakeRepository } from '@/workflows/takes/take-repository';
 import type { MediaInfo } from '@capture-engine/contract';
 
 /** Holds the picked video until it is accepted. The dot distinguishes it from a take's directory. */
@@ -14,10 +18,24 @@ const UNREADABLE_MESSAGE =
   'This video can’t be read. It may be damaged, or in a format this phone can’t play.';
 const COPY_FAILED_MESSAGE = 'Couldn’t copy this video. Check your storage and try again.';
 
-type ImportDependencies = ProcessingDependencies & { processing: Processing };
+/** Neither function rejects. */
+interface VideoImporter {
+  /** Adds a video from the system picker as a take. Resolves with its id, or else with null. */
+  importVideo: () => Promise<string | null>;
+  /** Deletes the copy that a process left when it ended during an import. */
+  deleteStagedVideo: () => Promise<void>;
+}
+
+interface VideoImporterDependencies {
+  services: Pick<Services, 'files' | 'videoPicker' | 'mediaProcessor' | 'clock' | 'system'>;
+  takeRepository: TakeRepository;
+  processing: Processing;
+  notices: Notices;
+  diagnosticsLog: DiagnosticsLog;
+}
 
 async function addImportedTake(
-  { services, takeRepository, processing }: ImportDependencies,
+  { services, takeRepository, processing }: VideoImporterDependencies,
   fileName: string,
   media: MediaInfo,
 ): Promise<string> {
@@ -37,8 +55,16 @@ async function addImportedTake(
   return id;
 }
 
-/** Adds a video from the system picker as a take. Resolves with its id, or else with null. */
-export async function importVideo(dependencies: ImportDependencies): Promise<string | null> {
+async function deleteStagedVideo({
+  services,
+  diagnosticsLog,
+}: VideoImporterDependencies): Promise<void> {
+  await services.files
+    .deletePath(STAGING_DIRECTORY)
+    .catch((error: unknown) => diagnosticsLog.logError('deleteStagedVideo', error));
+}
+
+async function importVideo(dependencies: VideoImporterDependencies): Promise<string | null> {
   const { services, notices, diagnosticsLog } = dependencies;
   const { files } = services;
   notices.dismissTopic('import');
@@ -60,9 +86,16 @@ export async function importVideo(dependencies: ImportDependencies): Promise<str
       message: isUnreadable ? UNREADABLE_MESSAGE : COPY_FAILED_MESSAGE,
     });
   } finally {
-    await files
-      .deletePath(STAGING_DIRECTORY)
-      .catch((error: unknown) => diagnosticsLog.logError('deleteStagingDirectory', error));
+    await deleteStagedVideo(dependencies);
   }
   return null;
+}
+
+export function createVideoImporter(dependencies: VideoImporterDependencies): VideoImporter {
+  // Imports share `STAGING_DIRECTORY`, so they run one at a time.
+  const enqueueTask = createSerialQueue();
+  return {
+    importVideo: () => enqueueTask(() => importVideo(dependencies)),
+    deleteStagedVideo: () => enqueueTask(() => deleteStagedVideo(dependencies)),
+  };
 }

@@ -4,7 +4,11 @@ import {
   type VideoDescriptor,
 } from '../../../test/fakes/media/media-descriptor';
 import { oneWalkerScene } from '../../../test/fakes/scenes';
-import { finishProcessing, launchRecorder } from '../../../test/support/launch-recorder';
+import {
+  finishProcessing,
+  launchRecorder,
+  relaunchRecorder,
+} from '../../../test/support/launch-recorder';
 
 function encodeVideo(overrides: Partial<VideoDescriptor> = {}) {
   return encodeDescriptor({
@@ -127,4 +131,18 @@ it('withdraws the warning about a refused video when another is imported', async
   await app.importVideo();
 
   expect(app.getMessages()).toEqual([]);
+});
+
+it('deletes the copy of an interrupted import at the next launch', async () => {
+  const firstApp = await launchRecorder();
+  firstApp.services.videoPicker.setNextVideo(encodeVideo());
+  jest
+    .spyOn(firstApp.services.mediaProcessor, 'inspectMedia')
+    .mockReturnValue(new Promise(() => undefined));
+  void firstApp.importVideo();
+  await jest.advanceTimersByTimeAsync(100);
+
+  const app = await relaunchRecorder(firstApp);
+
+  expect(await app.services.files.listDirectory('takes')).toEqual(['library.db']);
 });
