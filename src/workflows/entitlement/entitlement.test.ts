@@ -164,6 +164,19 @@ describe('restorePro', () => {
 });
 
 describe('loadPrice', () => {
+  it('keeps the price of a retry when the first query fails later', async () => {
+    const { entitlement, purchases } = await startEntitlement();
+    purchases.getPrice = () => resolveAfter(60_000, null);
+    void entitlement.loadPrice();
+    await jest.advanceTimersByTimeAsync(15_000);
+    purchases.getPrice = () => Promise.resolve('$19.99');
+    await entitlement.loadPrice();
+
+    await jest.advanceTimersByTimeAsync(45_000);
+
+    expect(entitlement.state.getState()).toMatchObject({ price: '$19.99', result: null });
+  });
+
   it('reports an unreachable store after 15 seconds', async () => {
     const { entitlement, purchases } = await startEntitlement();
     purchases.getPrice = () => resolveAfter(60_000, '$19.99');

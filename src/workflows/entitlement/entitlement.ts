@@ -66,6 +66,9 @@ export function createEntitlement(dependencies: OwnershipCacheDependencies): Ent
     }, SLOW_STORE_THRESHOLD_MS);
     const price = await services.purchases.getPrice();
     clearTimeout(timeout);
+    // After a timeout, a later query may have loaded the price first.
+    if (state.getState().price !== null) return;
+
     state.setState({ price, isPriceLoading: false, result: price === null ? 'unreachable' : null });
   }
 
