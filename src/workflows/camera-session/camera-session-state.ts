@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import type { LensPreference } from '@/domain/capture-format/select-nearest-candidate';
@@ -74,13 +75,28 @@ export function createCameraSessionStore(): CameraSessionStore {
   }));
 }
 
+/** Keeps `controls` identical when no value differs, so that the camera gets no command. */
 export function updateControls(state: CameraSessionStore, changes: Partial<CameraControls>): void {
-  state.setState(({ controls }) => ({ controls: { ...controls, ...changes } }));
+  const controls = { ...state.getState().controls, ...changes };
+  if (!shallow(controls, state.getState().controls)) state.setState({ controls });
 }
 
-/** Clears the controls that describe the view through one lens. */
+/**
+ * Clears the controls that describe the view through one lens. It always replaces `controls`,
+ * because a new lens must be sent the other values too.
+ */
 export function resetFraming(state: CameraSessionStore): void {
-  updateControls(state, { zoomFactor: 1, focusPoint: null });
+  state.setState(({ controls }) => ({
+    controls: { ...controls, zoomFactor: 1, focusPoint: null },
+  }));
+}
+
+/** Unlocking clears `isRecording`, because `onRecordingFinished` can be lost in the background. */
+export function setFormatLocked(state: CameraSessionStore, isFormatLocked: boolean): void {
+  state.setState(({ isRecording }) => ({
+    isFormatLocked,
+    isRecording: isFormatLocked && isRecording,
+  }));
 }
 
 export function isManualPhoto({ format, controls }: CameraSessionState): boolean {

@@ -169,6 +169,16 @@ describe('controls', () => {
     expect(setCameraControls.mock.calls.map(([{ zoomFactor }]) => zoomFactor)).toEqual([1.5, 3]);
   });
 
+  it('sends no command while a pinch continues past the zoom limit', async () => {
+    const { services, cameraSession } = await launchCamera();
+    const setCameraControls = jest.spyOn(services.camera, 'setCameraControls');
+
+    cameraSession.setZoomFactor(0.5);
+    await flushCommands();
+
+    expect(setCameraControls).not.toHaveBeenCalled();
+  });
+
   it('limits the zoom to the maximum of the format', async () => {
     const { services, cameraSession } = await launchCamera({
       isPro: true,

@@ -10,6 +10,7 @@ import {
   type CameraSessionStore,
   createCameraSessionStore,
   isManualPhoto,
+  setFormatLocked,
   updateControls,
 } from './camera-session-state';
 import { createConfigurator } from './configurator';
@@ -109,7 +110,7 @@ export function createCameraSession(dependencies: CameraSessionDependencies): Ca
       const maxZoomFactor = Math.min(formatLimit, MAX_ZOOM_FACTOR);
       updateControls(state, { zoomFactor: clampNumber(zoomFactor, 1, maxZoomFactor) });
     },
-    lockFormat: createSharedLock((isFormatLocked) => state.setState({ isFormatLocked })),
+    lockFormat: createSharedLock((isLocked) => setFormatLocked(state, isLocked)),
     lockOrientation: createSharedLock((isOrientationLocked) =>
       state.setState({ isOrientationLocked }),
     ),

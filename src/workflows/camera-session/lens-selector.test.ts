@@ -41,6 +41,23 @@ it('ignores a lens choice during a countdown', async () => {
   expect(services.camera.getConfiguration()?.primarySource.lensId).toBe('back-main');
 });
 
+it('ignores a lens choice during the countdown after a lost onRecordingFinished', async () => {
+  const { services, cameraSession } = await launchCamera();
+  const switchCamera = jest.spyOn(services.camera, 'switchCamera');
+  const firstLock = cameraSession.lockFormat();
+  services.camera.emit('onRecordingStarted', {
+    takeId: 'first',
+    firstFrameTimeMs: 0,
+    reactionPlayback: null,
+  });
+  firstLock.remove();
+
+  cameraSession.lockFormat();
+  cameraSession.selectLens(TELEPHOTO_LENS);
+
+  expect(switchCamera).not.toHaveBeenCalled();
+});
+
 describe('while recording', () => {
   it('switches the lens without ending the take', async () => {
     const { services, cameraSession, recorder } = await startRecording();

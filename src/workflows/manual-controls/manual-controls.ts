@@ -68,15 +68,15 @@ export function createManualControls(dependencies: ManualControlsDependencies): 
       format,
     );
     const longShutterSec = longExposure?.shutterSec ?? null;
-    const changes = {
-      exposure: shallow(preview, controls.exposure) ? controls.exposure : preview,
-      whiteBalanceKelvin: values.whiteBalance,
-      focusPosition: values.focus,
-    };
 
     state.setState({ values, longExposureIso: longExposure?.iso ?? null });
     if (longShutterSec !== appliedLongShutterSec) cameraSession.state.setState({ longShutterSec });
-    if (!shallow(controls, { ...controls, ...changes })) cameraSession.updateControls(changes);
+    cameraSession.updateControls({
+      // The meter calls this at 10 Hz, and a new object with equal values would cause a command.
+      exposure: shallow(preview, controls.exposure) ? controls.exposure : preview,
+      whiteBalanceKelvin: values.whiteBalance,
+      focusPosition: values.focus,
+    });
   }
 
   function setValue(kind: DialKind, value: number | null): void {

@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { addSettingsListener, getSettings } from '@/store/settings';
@@ -24,15 +22,14 @@ export function forwardScopeSettings(dependencies: ScopeDependencies): void {
   const { services, store, notices, cameraSession } = dependencies;
 
   function applyScopes(): void {
-    const { format, controls } = cameraSession.state.getState();
+    const { format } = cameraSession.state.getState();
     const isSupported = format?.videoFormat.supportsFrameAnalysis ?? false;
     const settings = getSettings(store);
-    const changes = {
+    cameraSession.updateControls({
       isPeakingEnabled: isSupported && settings.isPeakingEnabled,
       isZebraEnabled: isSupported && settings.isZebraEnabled,
       isHistogramEnabled: isSupported && settings.isHistogramEnabled,
-    };
-    if (!shallow(controls, { ...controls, ...changes })) cameraSession.updateControls(changes);
+    });
   }
 
   addSettingsListener(store, applyScopes);
