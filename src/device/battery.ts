@@ -7,6 +7,8 @@ import {
 
 import type { Battery } from '@/services/system';
 
+import { ignoreRejection } from './ignore-rejection';
+
 export const battery: Battery = {
   async getStatus() {
     const { batteryLevel, batteryState } = await getPowerStateAsync();
@@ -17,7 +19,7 @@ export const battery: Battery = {
     };
   },
   addStatusListener(listener) {
-    const reportStatus = (): void => void battery.getStatus().then(listener);
+    const reportStatus = (): void => ignoreRejection(battery.getStatus().then(listener));
     const levelSubscription = addBatteryLevelListener(reportStatus);
     const stateSubscription = addBatteryStateListener(reportStatus);
     return {
