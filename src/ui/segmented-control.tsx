@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from './app-text';
 import { Icon, type IconComponent } from './icon';
 import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from './theme';
 import { Touchable } from './touchable';
+
+/** Plays the haptic of a selection. */
+export const SelectionHapticContext = createContext<() => void>(() => undefined);
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -31,6 +34,13 @@ export function SegmentedControl<Value>({
   onChange,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
+  const playHaptic = use(SelectionHapticContext);
+
+  function selectValue(selectedValue: Value): void {
+    playHaptic();
+    onChange(selectedValue);
+  }
+
   return (
     <View accessibilityRole="radiogroup" aria-label={label} style={[styles.group, style]}>
       <View style={styles.track} />
@@ -45,7 +55,7 @@ export function SegmentedControl<Value>({
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             disabled={option.isDisabled}
-            onPress={() => onChange(option.value)}
+            onPress={() => selectValue(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>

@@ -79,7 +79,7 @@ export function LibraryScreen({
       )}
       {isLoaded && !hasTakes && (
         <StateMessage
-          illustration={!isLandscape && <Illustration width={168} />}
+          illustration={<Illustration width={isLandscape ? 128 : 168} />}
           title="No takes yet"
           text="Film sideways once, and both the horizontal and the vertical appear here."
           action={{ label: 'Open camera', onPress: onOpenCamera }}

@@ -8,6 +8,7 @@ import { useServices } from '@/services/services-context';
 import { useSetting } from '@/store/settings';
 import { paperTheme } from '@/ui/paper-theme';
 import { GlassContext } from '@/ui/scrim';
+import { SelectionHapticContext } from '@/ui/segmented-control';
 import { colors } from '@/ui/theme';
 
 const navigationTheme: Theme = {
@@ -16,7 +17,7 @@ const navigationTheme: Theme = {
 };
 
 export function UiProviders({ children }: PropsWithChildren): ReactElement {
-  const { SafeAreaProvider } = useServices();
+  const { SafeAreaProvider, haptics } = useServices();
   const isGlassEnabled = useSetting('isGlassEnabled');
 
   return (
@@ -25,7 +26,11 @@ export function UiProviders({ children }: PropsWithChildren): ReactElement {
         <ThemeProvider value={navigationTheme}>
           <PaperProvider theme={paperTheme}>
             <StatusBar style="light" />
-            <GlassContext value={isGlassEnabled}>{children}</GlassContext>
+            <GlassContext value={isGlassEnabled}>
+              <SelectionHapticContext value={() => haptics.playHaptic('tick')}>
+                {children}
+              </SelectionHapticContext>
+            </GlassContext>
           </PaperProvider>
         </ThemeProvider>
       </GestureHandlerRootView>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/services/services-context';
 import { AppText } from '@/ui/app-text';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
@@ -30,13 +29,7 @@ export function SegmentedRow<Value>({
   value,
   onChange,
 }: SegmentedRowProps<Value>): ReactElement {
-  const { haptics } = useServices();
   const noteLines = [...(note ? [note] : []), ...describeDisabledOptions(options)];
-
-  function selectValue(selectedValue: Value): void {
-    haptics.playHaptic('tick');
-    onChange(selectedValue);
-  }
 
   return (
     <RowFrame>
@@ -50,7 +43,7 @@ export function SegmentedRow<Value>({
               isDisabled: Boolean(option.disabledReason),
             }))}
             value={value}
-            onChange={selectValue}
+            onChange={onChange}
             style={options.length > MAX_COMPACT_OPTION_COUNT && styles.wideControl}
           />
         </View>
