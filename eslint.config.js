@@ -5,7 +5,7 @@ const tseslint = require('typescript-eslint');
 const PRODUCTION_FILES = ['index.ts', 'src/**/*.{ts,tsx}', 'modules/**/*.ts'];
 const UNIT_TEST_FILES = ['**/*.test.{ts,tsx}'];
 
-/** The directories of `src/` that each one may import. */
+/** The directories of `src/` that each one may import, besides `lib`. */
 const ALLOWED_IMPORTS = {
   app: ['features', 'ui', 'domain'],
   features: ['workflows', 'store', 'services', 'ui', 'domain'],
@@ -15,12 +15,13 @@ const ALLOWED_IMPORTS = {
   device: ['services', 'domain'],
   ui: [],
   domain: [],
+  lib: [],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
   target: `./src/${layer}`,
   from: './src',
-  except: [layer, ...allowedLayers].map((name) => `./${name}`),
+  except: [layer, 'lib', ...allowedLayers].map((name) => `./${name}`),
 }));
 
 const NETWORK_MESSAGE = 'The app makes no network request.';

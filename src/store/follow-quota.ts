@@ -1,8 +1,8 @@
 import { useCell } from 'tinybase/ui-react';
 
 import { decideFollowCharge, type FollowChargeDecision } from '@/domain/quota/decide-follow-charge';
-import { formatLocalDate } from '@/domain/quota/format-local-date';
 import type { Take } from '@/domain/take/take';
+import { formatLocalDate } from '@/domain/text/format-local-date';
 
 import type { AppStore } from './app-store';
 import { getEntitlement } from './entitlement';

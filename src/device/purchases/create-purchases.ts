@@ -10,13 +10,13 @@ import {
 } from 'expo-iap';
 import { Platform } from 'react-native';
 
+import { ignoreRejection } from '@/device/ignore-rejection';
 import type { Ownership, PurchaseOutcome, Purchases } from '@/services/purchases';
 import type { Subscription } from '@capture-engine/contract';
 
 import { isActiveProPurchase, PRO_PRODUCT_ID, resolveOwnership } from './pro-product';
 import { createStoreConnection } from './store-connection';
 import { classifyPurchaseError, classifyStoreError } from './store-errors';
-import { ignoreRejection } from '../ignore-rejection';
 
 function addPurchaseListener(listener: (purchase: Purchase) => void): Subscription {
   // Buying an owned product repeats its transaction, which the default listener would drop.

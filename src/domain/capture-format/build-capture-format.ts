@@ -1,9 +1,9 @@
+import { MODES } from '@/domain/modes/modes';
 import type { CameraSource, Lens, PhotoConfiguration } from '@capture-engine/contract';
 
 import type { CaptureFormat, LensFormat } from './capture-format';
 import type { CaptureRequest } from './capture-request';
 import type { FormatCandidate } from './select-nearest-candidate';
-import { MODES } from '../modes/modes';
 
 export function getCameraSource({ lens, videoFormat }: LensFormat): CameraSource {
   return { lensId: lens.id, formatId: videoFormat.id };

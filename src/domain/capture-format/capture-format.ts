@@ -1,6 +1,5 @@
+import type { CaptureMode, Resolution } from '@/domain/take/take';
 import type { CameraConfiguration, Lens, LogGamut, VideoFormat } from '@capture-engine/contract';
-
-import type { CaptureMode, Resolution } from '../take/take';
 
 /** A lens in one of its formats. */
 export interface LensFormat {

@@ -1,8 +1,8 @@
+import type { Settings } from '@/domain/settings/settings';
+import type { CaptureMode } from '@/domain/take/take';
 import type { CameraCapabilities } from '@capture-engine/contract';
 
 import type { LensPreference } from './select-nearest-candidate';
-import type { Settings } from '../settings/settings';
-import type { CaptureMode } from '../take/take';
 
 /** The settings that affect a `CaptureFormat`. */
 export const FORMAT_SETTING_KEYS = [

@@ -1,6 +1,5 @@
+import type { Resolution } from '@/domain/take/take';
 import type { ImageSize } from '@capture-engine/contract';
-
-import type { Resolution } from '../take/take';
 
 export const NOMINAL_HEIGHTS = { hd: 1080, '4k': 2160 } as const;
 

@@ -1,3 +1,5 @@
+import { MODES } from '@/domain/modes/modes';
+import type { CaptureMode, Resolution } from '@/domain/take/take';
 import type {
   CameraCapabilities,
   ColorProfile,
@@ -9,8 +11,6 @@ import type {
 import type { LensFormat } from './capture-format';
 import { classifyResolution } from './classify-resolution';
 import { isProResCodec } from './is-prores-codec';
-import { MODES } from '../modes/modes';
-import type { CaptureMode, Resolution } from '../take/take';
 
 /**
  * One sensor mode in one codec. The values of its three lists work in any combination, so each is

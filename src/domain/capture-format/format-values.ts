@@ -1,8 +1,8 @@
+import type { Resolution } from '@/domain/take/take';
 import type { ColorProfile, Stabilization, VideoCodec } from '@capture-engine/contract';
 
 import type { CaptureFormat } from './capture-format';
 import type { FormatGroup } from './format-groups';
-import type { Resolution } from '../take/take';
 
 /** The parts of a video format that the user chooses. */
 export interface FormatValues {

@@ -1,3 +1,5 @@
+import { resolveEditableFormat } from '@/domain/settings/resolve-editable-format';
+
 import { getFormatValues } from './format-values';
 import { planFormatChoice } from './plan-format-choice';
 import { resolveCaptureFormat } from './resolve-capture-format';
@@ -5,7 +7,6 @@ import { PHONES } from '../../../test/fakes/phones/phones';
 import { assertForAnyRequest } from '../../../test/support/assert-for-any-request';
 import { createCaptureRequest } from '../../../test/support/create-capture-request';
 import { FORMAT_CHOICES } from '../../../test/support/format-choices';
-import { resolveEditableFormat } from '../settings/resolve-editable-format';
 
 it('stores only the choice when nothing conflicts', () => {
   expect(planFormatChoice(createCaptureRequest({}), { fps: 24 })).toEqual({ fps: 24 });

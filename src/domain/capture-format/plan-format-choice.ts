@@ -1,3 +1,6 @@
+import type { Settings } from '@/domain/settings/settings';
+import type { CaptureMode } from '@/domain/take/take';
+
 import type { CaptureRequest } from './capture-request';
 import {
   type FormatChoice,
@@ -11,8 +14,6 @@ import {
   resolveCaptureFormat,
 } from './resolve-capture-format';
 import { selectNearestCandidate } from './select-nearest-candidate';
-import type { Settings } from '../settings/settings';
-import type { CaptureMode } from '../take/take';
 
 type FormatOption = keyof FormatValues;
 

@@ -1,8 +1,9 @@
+import type { Settings } from '@/domain/settings/settings';
+
 import type { CaptureRequest } from './capture-request';
 import { resolveCaptureFormat } from './resolve-capture-format';
 import { PHONES } from '../../../test/fakes/phones/phones';
 import { createCaptureRequest } from '../../../test/support/create-capture-request';
-import type { Settings } from '../settings/settings';
 
 function resolveFormat(settings: Partial<Settings>, request?: Partial<CaptureRequest>) {
   return resolveCaptureFormat(createCaptureRequest(settings, request));

@@ -1,3 +1,5 @@
+import { MODES } from '@/domain/modes/modes';
+
 import { buildCaptureFormat } from './build-capture-format';
 import type { CaptureFormat } from './capture-format';
 import { type CaptureRequest, getPreferredResolution } from './capture-request';
@@ -8,7 +10,6 @@ import {
   selectNearestCandidate,
   selectNearestLens,
 } from './select-nearest-candidate';
-import { MODES } from '../modes/modes';
 
 /** Ways to lower the load on the camera, from the least to the most noticeable. */
 const DOWNGRADES: Partial<FormatPreference>[] = [

@@ -1,8 +1,9 @@
+import type { Settings } from '@/domain/settings/settings';
+
 import { resolveCaptureFormat } from './resolve-capture-format';
 import { resolveSwitchedFormat } from './resolve-switched-format';
 import { PHONES } from '../../../test/fakes/phones/phones';
 import { createCaptureRequest } from '../../../test/support/create-capture-request';
-import type { Settings } from '../settings/settings';
 
 function switchLens(settings: Partial<Settings>, lensId: string) {
   const format = resolveCaptureFormat(createCaptureRequest(settings))!;

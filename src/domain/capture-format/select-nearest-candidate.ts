@@ -1,3 +1,4 @@
+import type { Resolution } from '@/domain/take/take';
 import type { ColorProfile, Lens, Stabilization } from '@capture-engine/contract';
 
 import type { LensFormat } from './capture-format';
@@ -5,7 +6,6 @@ import type { StreamOptions } from './find-compatible-format';
 import type { FormatGroup } from './format-groups';
 import { getSensorModeCost } from './get-sensor-mode-cost';
 import { isProResCodec } from './is-prores-codec';
-import type { Resolution } from '../take/take';
 
 /** Identifies a lens without its id, which differs in Cinematic. */
 export type LensPreference = Pick<Lens, 'position' | 'magnification'>;

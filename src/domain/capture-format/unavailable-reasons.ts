@@ -1,10 +1,10 @@
+import type { CaptureMode } from '@/domain/take/take';
 import type { Lens, PhotoCapabilities } from '@capture-engine/contract';
 
 import type { CaptureRequest } from './capture-request';
 import { type FormatGroup, listFormatGroups, listModeLenses } from './format-groups';
 import { type FormatChoice, offersChoice } from './format-values';
 import { restrictToRequest, restrictToSharperOpenGate } from './group-restrictions';
-import type { CaptureMode } from '../take/take';
 
 /** What rules an option out. The tier is never the reason, because a purchase removes it. */
 export type UnavailableReason = 'phone' | 'mode' | 'lens' | 'not_sharper' | 'destination';

@@ -1,10 +1,10 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import type { NumberRange } from '@capture-engine/contract';
 
 import { getShutterSecRange } from './exposure-limits';
 import { formatShutter, KELVIN_STEP } from './format-dial-value';
 import type { DialKind } from './manual-values';
 import { convertDegreesToShutter, type ShutterUnit } from './shutter-angle';
-import type { CaptureFormat } from '../capture-format/capture-format';
 
 export interface DialStep {
   /** In the unit of `ManualValues`. */

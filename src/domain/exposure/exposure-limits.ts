@@ -1,6 +1,5 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import type { NumberRange } from '@capture-engine/contract';
-
-import type { CaptureFormat } from '../capture-format/capture-format';
 
 /** A longer exposure would make the preview too slow to frame a photo. */
 const MAX_PHOTO_PREVIEW_SHUTTER_SEC = 1 / 15;

@@ -1,8 +1,8 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import { clampNumber } from '@/domain/clamp-number';
 import type { Lens } from '@capture-engine/contract';
 
 import { getShutterSecRange } from './exposure-limits';
-import type { CaptureFormat } from '../capture-format/capture-format';
-import { clampNumber } from '../clamp-number';
 
 export const DIAL_KINDS = ['shutter', 'iso', 'whiteBalance', 'focus'] as const;
 export type DialKind = (typeof DIAL_KINDS)[number];

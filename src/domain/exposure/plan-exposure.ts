@@ -1,9 +1,9 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import { clampNumber } from '@/domain/clamp-number';
 import type { ManualExposure } from '@capture-engine/contract';
 
 import { getMaxPreviewShutterSec, isShutterStacked } from './exposure-limits';
 import type { ManualValues } from './manual-values';
-import type { CaptureFormat } from '../capture-format/capture-format';
-import { clampNumber } from '../clamp-number';
 
 interface ExposurePlan {
   /** Null leaves exposure to the camera. */

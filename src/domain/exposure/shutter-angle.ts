@@ -1,6 +1,7 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import type { Settings } from '@/domain/settings/settings';
+
 import { supportsLongShutter } from './exposure-limits';
-import type { CaptureFormat } from '../capture-format/capture-format';
-import type { Settings } from '../settings/settings';
 
 export type ShutterUnit = Settings['shutterUnit'];
 

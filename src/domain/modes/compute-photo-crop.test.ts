@@ -1,7 +1,7 @@
+import { getCenterX } from '@/domain/tracking/box-geometry';
 import type { Detection } from '@capture-engine/contract';
 
 import { computePhotoCrop } from './compute-photo-crop';
-import { getCenterX } from '../tracking/box-geometry';
 
 const SMALL_PERSON: Detection = {
   kind: 'body',

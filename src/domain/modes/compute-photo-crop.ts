@@ -1,11 +1,10 @@
+import { computeTargetX } from '@/domain/crop/compute-target-x';
+import { computeCropWidth, computeCropX } from '@/domain/crop/crop-geometry';
+import { FRAME_CENTER_X } from '@/domain/crop/crop-path';
+import { computeOverlapFraction, getArea, getCenterX } from '@/domain/tracking/box-geometry';
+import { observePeople } from '@/domain/tracking/observe-people';
+import type { TargetSelection } from '@/domain/tracking/target-selection';
 import type { Detection, ImageSize, NormalizedRect } from '@capture-engine/contract';
-
-import { computeTargetX } from '../crop/compute-target-x';
-import { computeCropWidth, computeCropX } from '../crop/crop-geometry';
-import { FRAME_CENTER_X } from '../crop/crop-path';
-import { computeOverlapFraction, getArea, getCenterX } from '../tracking/box-geometry';
-import { observePeople } from '../tracking/observe-people';
-import type { TargetSelection } from '../tracking/target-selection';
 
 /** Below this overlap, a person in the photo is not the one who was selected. */
 const MIN_SELECTION_OVERLAP = 0.3;

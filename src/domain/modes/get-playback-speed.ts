@@ -1,5 +1,6 @@
+import type { Take } from '@/domain/take/take';
+
 import { getOutputKind } from './get-output-kind';
-import type { Take } from '../take/take';
 
 const SLOW_MOTION_PLAYBACK_FPS = 60;
 

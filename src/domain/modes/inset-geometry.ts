@@ -1,8 +1,7 @@
+import { clampNumber } from '@/domain/clamp-number';
+import type { LayerGeometry } from '@/domain/render-plan/keyframes';
+import type { InsetLayout, InsetShape } from '@/domain/take/take-events';
 import type { ImageSize, NormalizedPoint, NormalizedRect } from '@capture-engine/contract';
-
-import { clampNumber } from '../clamp-number';
-import type { LayerGeometry } from '../render-plan/keyframes';
-import type { InsetLayout, InsetShape } from '../take/take-events';
 
 /** The inset's shorter side and its distance from the edges, in shorter sides of the frame. */
 const INSET_SIZE = 0.38;

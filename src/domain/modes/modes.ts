@@ -1,11 +1,10 @@
+import type { CaptureMode } from '@/domain/take/take';
 import type {
   CameraPosition,
   CapturePipeline,
   ColorProfile,
   PreviewSource,
 } from '@capture-engine/contract';
-
-import type { CaptureMode } from '../take/take';
 
 /** What processing makes of the captured files. A `video` is finished as it was recorded. */
 export type OutputKind = 'video' | 'photo' | 'slow_motion' | 'timelapse' | 'dual' | 'reaction';

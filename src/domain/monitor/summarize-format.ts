@@ -1,7 +1,6 @@
+import type { CaptureFormat } from '@/domain/capture-format/capture-format';
+import type { Resolution } from '@/domain/take/take';
 import type { ColorProfile, VideoCodec } from '@capture-engine/contract';
-
-import type { CaptureFormat } from '../capture-format/capture-format';
-import type { Resolution } from '../take/take';
 
 const RESOLUTION_ABBREVIATIONS: Record<Resolution, string> = {
   hd: 'HD',

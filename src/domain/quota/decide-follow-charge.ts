@@ -1,4 +1,4 @@
-import type { Take } from '../take/take';
+import type { Take } from '@/domain/take/take';
 
 const MIN_CHARGED_DURATION_MS = 10_000;
 

@@ -1,8 +1,8 @@
+import { estimateBitRate } from '@/domain/capture-format/estimate-bit-rate';
+import type { Take } from '@/domain/take/take';
 import type { RenderPlan } from '@capture-engine/contract';
 
 import { createStaticLayer } from './create-static-layer';
-import { estimateBitRate } from '../capture-format/estimate-bit-rate';
-import type { Take } from '../take/take';
 
 /** A second encoding needs more bits than a first to keep the same quality. */
 export const REENCODING_BIT_RATE_FACTOR = 1.5;

@@ -1,9 +1,9 @@
+import type { Take } from '@/domain/take/take';
+import type { InsetLayoutChange } from '@/domain/take/take-events';
 import type { RenderPlan } from '@capture-engine/contract';
 
 import { buildBasePlan } from './build-base-plan';
 import { createInsetLayer } from './create-inset-layer';
-import type { Take } from '../take/take';
-import type { InsetLayoutChange } from '../take/take-events';
 
 interface DualPlanInput {
   take: Take;

@@ -1,8 +1,9 @@
+import type { Take } from '@/domain/take/take';
+
 import { buildFollowPlan } from './build-follow-plan';
 import { sampleKeyframes } from './keyframes';
 import { buildTestTake } from '../../../test/support/build-test-take';
 import { runGenerator } from '../../../test/support/run-generator';
-import type { Take } from '../take/take';
 
 function buildPlan(overrides: Partial<Take>, cropPath = [{ tMs: 0, centerX: 0.5 }]) {
   const take = buildTestTake(overrides);

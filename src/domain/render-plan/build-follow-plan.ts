@@ -1,11 +1,11 @@
+import { estimateBitRate } from '@/domain/capture-format/estimate-bit-rate';
+import { computeCropWidth, computeCropX } from '@/domain/crop/crop-geometry';
+import type { CropPath } from '@/domain/crop/crop-path';
+import type { Take } from '@/domain/take/take';
 import type { ImageSize, RenderPlan } from '@capture-engine/contract';
 
 import { REENCODING_BIT_RATE_FACTOR } from './build-base-plan';
 import { FULL_FRAME, packKeyframes } from './keyframes';
-import { estimateBitRate } from '../capture-format/estimate-bit-rate';
-import { computeCropWidth, computeCropX } from '../crop/crop-geometry';
-import type { CropPath } from '../crop/crop-path';
-import type { Take } from '../take/take';
 
 const STANDARD_SIZE: ImageSize = { width: 1080, height: 1920 };
 const LARGE_SIZE: ImageSize = { width: 1440, height: 2560 };

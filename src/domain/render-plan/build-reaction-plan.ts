@@ -1,11 +1,11 @@
+import { computeFittedRect } from '@/domain/modes/inset-geometry';
+import type { Take } from '@/domain/take/take';
+import type { InsetLayoutChange } from '@/domain/take/take-events';
 import type { ImageSize, ReactionPlayback, RenderPlan } from '@capture-engine/contract';
 
 import { buildBasePlan } from './build-base-plan';
 import { createInsetLayer } from './create-inset-layer';
 import { createStaticLayer } from './create-static-layer';
-import { computeFittedRect } from '../modes/inset-geometry';
-import type { Take } from '../take/take';
-import type { InsetLayoutChange } from '../take/take-events';
 
 interface ReactionPlanInput {
   take: Take;

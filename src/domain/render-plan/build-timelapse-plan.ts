@@ -1,9 +1,9 @@
+import { computeTimelapseThinning, TIMELAPSE_PLAYBACK_FPS } from '@/domain/modes/timelapse';
+import type { Take } from '@/domain/take/take';
 import type { RenderPlan, TimelapseInterval } from '@capture-engine/contract';
 
 import { buildBasePlan } from './build-base-plan';
 import { createStaticLayer } from './create-static-layer';
-import { computeTimelapseThinning, TIMELAPSE_PLAYBACK_FPS } from '../modes/timelapse';
-import type { Take } from '../take/take';
 
 interface TimelapsePlanInput {
   take: Take;

@@ -1,7 +1,8 @@
+import type { InsetLayoutChange } from '@/domain/take/take-events';
+import { getCenterX } from '@/domain/tracking/box-geometry';
+
 import { createInsetLayer } from './create-inset-layer';
 import { sampleKeyframes } from './keyframes';
-import type { InsetLayoutChange } from '../take/take-events';
-import { getCenterX } from '../tracking/box-geometry';
 
 const START: InsetLayoutChange = { tMs: 0, x: 0.3, y: 0.5, shape: 'circle' };
 

@@ -1,8 +1,8 @@
+import { computeInsetGeometry, DEFAULT_INSET_LAYOUT } from '@/domain/modes/inset-geometry';
+import type { InsetLayoutChange } from '@/domain/take/take-events';
 import type { ImageSize, RenderLayer } from '@capture-engine/contract';
 
 import { packKeyframes } from './keyframes';
-import { computeInsetGeometry, DEFAULT_INSET_LAYOUT } from '../modes/inset-geometry';
-import type { InsetLayoutChange } from '../take/take-events';
 
 /** Samples of one drag are closer than this. After a longer gap, the inset was at rest. */
 const MAX_MOVE_DURATION_MS = 60;

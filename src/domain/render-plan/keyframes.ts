@@ -1,6 +1,5 @@
+import { clampNumber } from '@/domain/clamp-number';
 import type { NormalizedRect } from '@capture-engine/contract';
-
-import { clampNumber } from '../clamp-number';
 
 const VALUES_PER_KEYFRAME = 10;
 

@@ -1,5 +1,6 @@
+import type { FormatValues } from '@/domain/capture-format/format-values';
+
 import { describeSideEffects } from './describe-side-effects';
-import type { FormatValues } from '../capture-format/format-values';
 
 const VALUES: FormatValues = {
   fps: 30,

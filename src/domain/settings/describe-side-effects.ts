@@ -1,6 +1,7 @@
+import type { FormatValues } from '@/domain/capture-format/format-values';
+import { isProResCodec } from '@/domain/capture-format/is-prores-codec';
+
 import { CODEC_LABELS, RESOLUTION_LABELS, STABILIZATION_LABELS } from './format-labels';
-import type { FormatValues } from '../capture-format/format-values';
-import { isProResCodec } from '../capture-format/is-prores-codec';
 
 const FORMAT_ROWS = [
   'openGate',

@@ -1,9 +1,11 @@
+import {
+  type CaptureRequest,
+  getPreferredResolution,
+} from '@/domain/capture-format/capture-request';
+import type { UnavailableReason } from '@/domain/capture-format/unavailable-reasons';
+import { MODES } from '@/domain/modes/modes';
+import type { Resolution } from '@/domain/take/take';
 import type { Lens, Stabilization, VideoCodec } from '@capture-engine/contract';
-
-import { type CaptureRequest, getPreferredResolution } from '../capture-format/capture-request';
-import type { UnavailableReason } from '../capture-format/unavailable-reasons';
-import { MODES } from '../modes/modes';
-import type { Resolution } from '../take/take';
 
 export const RESOLUTION_LABELS: Record<Resolution, string> = {
   hd: 'HD',

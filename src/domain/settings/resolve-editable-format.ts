@@ -1,12 +1,12 @@
-import { type CaptureFormat, getFormatKey } from '../capture-format/capture-format';
-import type { CaptureRequest } from '../capture-format/capture-request';
-import { type FormatValues, getFormatValues } from '../capture-format/format-values';
-import { resolveCaptureFormat } from '../capture-format/resolve-capture-format';
+import { type CaptureFormat, getFormatKey } from '@/domain/capture-format/capture-format';
+import type { CaptureRequest } from '@/domain/capture-format/capture-request';
+import { type FormatValues, getFormatValues } from '@/domain/capture-format/format-values';
+import { resolveCaptureFormat } from '@/domain/capture-format/resolve-capture-format';
 import {
   createReasonFinder,
   type FindUnavailableReason,
-} from '../capture-format/unavailable-reasons';
-import type { CaptureMode } from '../take/take';
+} from '@/domain/capture-format/unavailable-reasons';
+import type { CaptureMode } from '@/domain/take/take';
 
 /** The video format of the next take, as Settings shows and edits it. */
 export interface EditableFormat {

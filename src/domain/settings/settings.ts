@@ -1,11 +1,10 @@
+import type { CaptureMode, StorageDestination } from '@/domain/take/take';
 import type {
   ColorProfile,
   PhotoFileType,
   Stabilization,
   VideoCodec,
 } from '@capture-engine/contract';
-
-import type { CaptureMode, StorageDestination } from '../take/take';
 
 /** The user's choices. `resolveCaptureFormat` reduces them to what the phone and the tier allow. */
 export interface Settings {

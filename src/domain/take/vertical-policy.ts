@@ -1,5 +1,6 @@
+import { MODES } from '@/domain/modes/modes';
+
 import type { Take } from './take';
-import { MODES } from '../modes/modes';
 
 /** Returns when the take gets a person-following vertical video. An upright take needs none. */
 export function getVerticalPolicy(

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { estimateFormatBitRate } from '@/domain/monitor/estimate-format-bit-rate';
+import { estimateFormatBitRate } from '@/domain/capture-format/estimate-format-bit-rate';
 import { computeRemainingSec } from '@/domain/take/recording-limits';
 
 import { useCameraState } from '../camera/use-camera-state';

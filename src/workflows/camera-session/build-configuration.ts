@@ -1,8 +1,7 @@
 import { type CaptureFormat, getLogGamut } from '@/domain/capture-format/capture-format';
 import type { Services } from '@/services/services';
+import { resolveColorTableUri } from '@/workflows/color/resolve-color-table-uri';
 import type { CameraConfiguration } from '@capture-engine/contract';
-
-import { resolveColorTableUri } from '../color/resolve-color-table-uri';
 
 /** Resolves with the configuration of `format`, and the table that previews it in Rec.709. */
 export async function buildConfiguration(

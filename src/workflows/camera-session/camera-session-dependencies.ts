@@ -1,9 +1,8 @@
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
-
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
-import type { Permissions } from '../permissions/permissions';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
+import type { Permissions } from '@/workflows/permissions/permissions';
 
 export interface CameraSessionDependencies {
   services: Pick<Services, 'camera' | 'files' | 'motion' | 'display' | 'appState'>;

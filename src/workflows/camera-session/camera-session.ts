@@ -1,5 +1,6 @@
 import { FORMAT_SETTING_KEYS } from '@/domain/capture-format/capture-request';
 import { clampNumber } from '@/domain/clamp-number';
+import { createSharedLock } from '@/lib/shared-lock';
 import type { AppStore } from '@/store/app-store';
 import { addEntitlementListener } from '@/store/entitlement';
 import { addSettingsListener, getSettings } from '@/store/settings';
@@ -14,7 +15,6 @@ import {
   updateControls,
 } from './camera-session-state';
 import { createConfigurator } from './configurator';
-import { createSharedLock } from './create-shared-lock';
 import { forwardControls } from './forward-controls';
 import { createLensSelector, type LensSelector } from './lens-selector';
 import { trackOrientation } from './track-orientation';

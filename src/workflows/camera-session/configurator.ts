@@ -1,13 +1,13 @@
 import { type CaptureFormat, getFormatKey } from '@/domain/capture-format/capture-format';
 import { resolveCaptureFormat } from '@/domain/capture-format/resolve-capture-format';
 import { getErrorCode } from '@/domain/get-error-code';
+import { createCoalescedTask } from '@/lib/coalesced-task';
 import type { AppliedConfiguration, CameraCapabilities } from '@capture-engine/contract';
 
 import { buildCaptureRequest } from './build-capture-request';
 import { buildConfiguration } from './build-configuration';
 import type { CameraSessionDependencies } from './camera-session-dependencies';
 import { type CameraSessionStore, NO_INTERRUPTION, resetFraming } from './camera-session-state';
-import { createCoalescedTask } from './create-coalesced-task';
 
 /**
  * Returns a function that starts, reconfigures or stops the camera to match the current state. It

@@ -1,6 +1,7 @@
+import { createCoalescedTask } from '@/lib/coalesced-task';
+
 import type { CameraSessionDependencies } from './camera-session-dependencies';
 import type { CameraSessionStore } from './camera-session-state';
-import { createCoalescedTask } from './create-coalesced-task';
 
 /**
  * Sends `controls` to the camera when it starts running and whenever they change. At most one

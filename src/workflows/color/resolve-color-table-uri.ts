@@ -4,9 +4,8 @@ import {
   COLOR_TABLE_SIZE_BYTES,
   COLOR_TABLE_VERSION,
 } from '@/domain/color/build-color-table';
+import { runTimeSliced } from '@/lib/time-slicing';
 import type { Files } from '@/services/files';
-
-import { runTimeSliced } from '../takes/time-slicing';
 
 /**
  * Resolves with the URI of the table from `encoding` to Rec.709, which is built on first use.

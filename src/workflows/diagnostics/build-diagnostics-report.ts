@@ -3,10 +3,10 @@ import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getEntitlement } from '@/store/entitlement';
 import { getSettings } from '@/store/settings';
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
 
 import type { DiagnosticsLog } from './diagnostics-log';
 import { redactMessage } from './redact-message';
-import type { CameraSession } from '../camera-session/camera-session';
 
 export interface DiagnosticsReportDependencies {
   services: Pick<Services, 'camera' | 'clock' | 'system'>;

@@ -1,10 +1,10 @@
 import type { Services } from '@/services/services';
+import type { Notices } from '@/workflows/notices/notices';
 
 import {
   buildDiagnosticsReport,
   type DiagnosticsReportDependencies,
 } from './build-diagnostics-report';
-import type { Notices } from '../notices/notices';
 
 const REPORT_PATH = 'diagnostics.json';
 

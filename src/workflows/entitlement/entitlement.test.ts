@@ -2,10 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { openAppStore } from '@/store/app-store';
 import { getEntitlement, setEntitlement } from '@/store/entitlement';
+import { createNotices } from '@/workflows/notices/notices';
 
 import { createEntitlement } from './entitlement';
 import { createFakeServices } from '../../../test/fakes/create-fake-services';
-import { createNotices } from '../notices/notices';
 
 jest.useFakeTimers();
 

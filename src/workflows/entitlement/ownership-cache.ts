@@ -4,8 +4,7 @@ import type { Ownership } from '@/services/purchases';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getEntitlement, setEntitlement } from '@/store/entitlement';
-
-import type { Notices } from '../notices/notices';
+import type { Notices } from '@/workflows/notices/notices';
 
 export interface OwnershipCacheDependencies {
   services: Pick<Services, 'purchases' | 'appState' | 'clock'>;

@@ -1,11 +1,11 @@
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getSettings } from '@/store/settings';
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
+import type { Recorder } from '@/workflows/recording/recorder';
 import type { HardwareButton, HardwareButtonEvent, Subscription } from '@capture-engine/contract';
 
 import { startZoomRamp } from './start-zoom-ramp';
-import type { CameraSession } from '../camera-session/camera-session';
-import type { Recorder } from '../recording/recorder';
 
 interface HardwareButtonDependencies {
   services: Pick<Services, 'camera' | 'appState'>;

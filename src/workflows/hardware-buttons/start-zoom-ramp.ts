@@ -1,6 +1,5 @@
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
 import type { Subscription } from '@capture-engine/contract';
-
-import type { CameraSession } from '../camera-session/camera-session';
 
 const UPDATE_INTERVAL_MS = 20;
 const DOUBLING_TIME_MS = 1000;

@@ -8,12 +8,11 @@ import {
 } from '@/domain/tracking/live-tracker';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
 import type { Services } from '@/services/services';
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
+import type { CameraSessionState } from '@/workflows/camera-session/camera-session-state';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
 import type { NormalizedPoint, Subscription } from '@capture-engine/contract';
-
-import type { CameraSession } from '../camera-session/camera-session';
-import type { CameraSessionState } from '../camera-session/camera-session-state';
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
 
 const EMPTY_FRAME: LiveTrackingFrame = {
   people: [],

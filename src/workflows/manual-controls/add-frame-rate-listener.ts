@@ -1,6 +1,5 @@
 import { supportsLongShutter } from '@/domain/exposure/exposure-limits';
-
-import type { CameraSessionStore } from '../camera-session/camera-session-state';
+import type { CameraSessionStore } from '@/workflows/camera-session/camera-session-state';
 
 /** Reports each change of the video frame rate. The preview rate of Photo and Timelapse is ignored. */
 export function addFrameRateListener(

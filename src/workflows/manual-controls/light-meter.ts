@@ -2,9 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { supportsLongShutter } from '@/domain/exposure/exposure-limits';
 import { meterExposure } from '@/domain/exposure/meter-exposure';
+import type { CameraSessionStore } from '@/workflows/camera-session/camera-session-state';
 import type { CameraModule } from '@capture-engine/contract';
-
-import type { CameraSessionStore } from '../camera-session/camera-session-state';
 
 /** A lit room; it applies only until the first reading. */
 const INITIAL_ISO_SECONDS = 200 / 60;

@@ -13,12 +13,12 @@ import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { addEntitlementListener, getEntitlement } from '@/store/entitlement';
 import { getSettings } from '@/store/settings';
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
+import type { Notices } from '@/workflows/notices/notices';
 
 import { addFrameRateListener } from './add-frame-rate-listener';
 import { startLightMeter } from './light-meter';
 import { reportResolutionLimit } from './report-resolution-limit';
-import type { CameraSession } from '../camera-session/camera-session';
-import type { Notices } from '../notices/notices';
 
 interface ManualControlsState {
   /** The user's choices, reduced to what the lens, the format and the tier allow. */

@@ -1,8 +1,10 @@
 import type { AppStore } from '@/store/app-store';
 import { addSettingsListener, getSettings } from '@/store/settings';
-
-import { type CameraSessionStore, isManualPhoto } from '../camera-session/camera-session-state';
-import type { Notices } from '../notices/notices';
+import {
+  type CameraSessionStore,
+  isManualPhoto,
+} from '@/workflows/camera-session/camera-session-state';
+import type { Notices } from '@/workflows/notices/notices';
 
 /** Tells the user when a manual exposure starts to override the choice of 48 MP. */
 export function reportResolutionLimit(

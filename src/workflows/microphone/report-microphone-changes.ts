@@ -1,10 +1,9 @@
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { updateSettings } from '@/store/settings';
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
+import type { Notices } from '@/workflows/notices/notices';
 import type { AudioInput } from '@capture-engine/contract';
-
-import type { CameraSession } from '../camera-session/camera-session';
-import type { Notices } from '../notices/notices';
 
 interface MicrophoneDependencies {
   services: Pick<Services, 'camera'>;

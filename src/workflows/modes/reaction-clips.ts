@@ -1,16 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { TAKES_DIRECTORY } from '@/domain/take/take-paths';
+import { createSerialQueue } from '@/lib/serial-queue';
 import type { PickedVideo } from '@/services/media-exchange';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { findTakeIds, getTake } from '@/store/takes';
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
 import type { ImageSize } from '@capture-engine/contract';
-
-import type { CameraSession } from '../camera-session/camera-session';
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
-import { createSerialQueue } from '../takes/serial-queue';
 
 /** Outside any take's directory, because several takes can react to one clip. */
 const CLIPS_DIRECTORY = `${TAKES_DIRECTORY}/reaction-clips`;

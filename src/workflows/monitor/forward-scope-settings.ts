@@ -1,10 +1,9 @@
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { addSettingsListener, getSettings } from '@/store/settings';
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
+import type { Notices } from '@/workflows/notices/notices';
 import type { CameraControls } from '@capture-engine/contract';
-
-import type { CameraSession } from '../camera-session/camera-session';
-import type { Notices } from '../notices/notices';
 
 export interface ScopeDependencies {
   services: Pick<Services, 'camera'>;

@@ -1,6 +1,7 @@
+import { createDiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+
 import { createPermissions } from './permissions';
 import { createFakeServices, type FakeServices } from '../../../test/fakes/create-fake-services';
-import { createDiagnosticsLog } from '../diagnostics/diagnostics-log';
 
 jest.useFakeTimers();
 

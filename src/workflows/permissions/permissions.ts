@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 import type { PermissionStatus } from '@capture-engine/contract';
-
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
 
 /** In the order in which the first launch requests them. */
 const PERMISSION_NAMES = ['camera', 'microphone', 'photoLibrary'] as const;

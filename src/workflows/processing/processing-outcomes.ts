@@ -1,10 +1,10 @@
 import { getWorkDirectory } from '@/domain/take/take-paths';
 import { refundFollowQuota } from '@/store/follow-quota';
 import { getTake } from '@/store/takes';
+import { isDriveAbsent } from '@/workflows/takes/take-media';
 
 import { getFailureMessage } from './failure-messages';
 import type { ProcessingDependencies } from './processing-state';
-import { isDriveAbsent } from '../takes/take-media';
 
 async function deleteWorkDirectory(
   { services, diagnosticsLog }: ProcessingDependencies,

@@ -2,10 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
-
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
-import type { TakeRepository } from '../takes/take-repository';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
+import type { TakeRepository } from '@/workflows/takes/take-repository';
 
 interface ProcessingState {
   /** 0 to 1, for each take in the queue. */

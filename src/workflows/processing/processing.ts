@@ -2,8 +2,10 @@ import type { CropPath } from '@/domain/crop/crop-path';
 import { getProcessingFields } from '@/domain/take/get-processing-fields';
 import type { Take } from '@/domain/take/take';
 import { getVerticalPolicy } from '@/domain/take/vertical-policy';
+import { createSerialQueue } from '@/lib/serial-queue';
 import { refundFollowQuota } from '@/store/follow-quota';
 import { getTake, type TakeChanges } from '@/store/takes';
+import { readTakeLog, truncateSelections } from '@/workflows/takes/take-logs';
 import type { Subscription } from '@capture-engine/contract';
 
 import { completeProcessing } from './processing-outcomes';
@@ -14,8 +16,6 @@ import {
   type ProcessingStore,
 } from './processing-state';
 import { watchPowerLimit } from './watch-power-limit';
-import { createSerialQueue } from '../takes/serial-queue';
-import { readTakeLog, truncateSelections } from '../takes/take-logs';
 
 /** Turns recorded takes into finished ones. A command resolves when it is saved, and never rejects. */
 export interface Processing {

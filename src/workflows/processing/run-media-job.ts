@@ -1,4 +1,4 @@
-import { throwIfAborted } from '@/workflows/takes/time-slicing';
+import { throwIfAborted } from '@/lib/time-slicing';
 
 import type { ProcessingDependencies } from './processing-state';
 

@@ -1,11 +1,11 @@
 import type { Take } from '@/domain/take/take';
+import { throwIfAborted } from '@/lib/time-slicing';
 import { type TakeChanges, updateTake } from '@/store/takes';
 import type { Subscription } from '@capture-engine/contract';
 
 import type { ProcessingDependencies } from './processing-state';
 import type { ProcessingStep, StepContext } from './processing-step';
 import { runMediaJob } from './run-media-job';
-import { throwIfAborted } from '../takes/time-slicing';
 
 interface StepRun extends Pick<StepContext, 'take' | 'results' | 'signal' | 'publishCropPath'> {
   /** Receives the completed fraction of the step's media job. */

@@ -1,15 +1,15 @@
 import { type CaptureFormat, getLogGamut } from '@/domain/capture-format/capture-format';
 import { getFrameSize } from '@/domain/capture-format/get-frame-size';
 import { isProResCodec } from '@/domain/capture-format/is-prores-codec';
-import { formatLocalDate } from '@/domain/quota/format-local-date';
 import { createTake } from '@/domain/take/create-take';
 import type { Take } from '@/domain/take/take';
 import { getTakeFilePath } from '@/domain/take/take-paths';
+import { formatLocalDate } from '@/domain/text/format-local-date';
 import { getSettings } from '@/store/settings';
+import { getDestinationBookmark } from '@/workflows/storage/storage-monitor';
 import type { PhotoFileType } from '@capture-engine/contract';
 
 import type { RecorderDependencies } from './recorder-dependencies';
-import { getDestinationBookmark } from '../storage/storage-monitor';
 
 const PHOTO_EXTENSIONS: Record<PhotoFileType, string> = { heif: 'heic', jpeg: 'jpg' };
 

@@ -1,9 +1,9 @@
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import { MODES } from '@/domain/modes/modes';
+import type { NoticeContent } from '@/workflows/notices/notices';
+import { isStorageNearlyFull } from '@/workflows/storage/storage-monitor';
 
 import type { RecorderDependencies } from './recorder-dependencies';
-import type { NoticeContent } from '../notices/notices';
-import { isStorageNearlyFull } from '../storage/storage-monitor';
 
 const POWER_LIMIT_MESSAGES = {
   low_battery: 'Battery is almost empty. Plug in to record.',

@@ -1,10 +1,10 @@
 import { getProcessingFields } from '@/domain/take/get-processing-fields';
 import type { Take } from '@/domain/take/take';
+import { hasRecordedMedia } from '@/workflows/takes/take-media';
 import type { RecordingResult } from '@capture-engine/contract';
 
 import type { RecorderDependencies } from './recorder-dependencies';
 import { getStopMessage } from './recording-messages';
-import { hasRecordedMedia } from '../takes/take-media';
 
 /** Says why the recording ended, and queues its take unless nothing was recorded. Never rejects. */
 export async function finishTake(

@@ -1,11 +1,11 @@
 import { getPlaybackSpeed } from '@/domain/modes/get-playback-speed';
 import { MODES } from '@/domain/modes/modes';
 import type { Take } from '@/domain/take/take';
+import { appendTakeLog, type TakeLogEntry, type TakeLogName } from '@/workflows/takes/take-logs';
 import type { RecordingStart, Subscription } from '@capture-engine/contract';
 
 import type { RecorderDependencies } from './recorder-dependencies';
 import { sampleInsetLayouts } from './sample-inset-layouts';
-import { appendTakeLog, type TakeLogEntry, type TakeLogName } from '../takes/take-logs';
 
 /** Appends the user's actions to the take's directory as they happen, timed from its first frame. */
 export function logTakeEvents(

@@ -1,7 +1,8 @@
+import { startSecondsTimer } from '@/lib/timers';
+
 import type { Capture } from './capture';
 import type { RecorderDependencies } from './recorder-dependencies';
 import type { RecorderLifecycle } from './recorder-state';
-import { startSecondsTimer } from './start-seconds-timer';
 import { takePhoto } from './take-photo';
 
 export function createPhotoCapture(

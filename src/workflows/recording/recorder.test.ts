@@ -1,3 +1,5 @@
+import { readTakeLog } from '@/workflows/takes/take-logs';
+
 import { createEngineError } from '../../../test/fakes/engine-error';
 import { twoStandingScene } from '../../../test/fakes/scenes';
 import {
@@ -5,7 +7,6 @@ import {
   launchRecorder,
   type RecorderApp,
 } from '../../../test/support/launch-recorder';
-import { readTakeLog } from '../takes/take-logs';
 
 it('saves the row and the manifest before the camera starts writing', async () => {
   const app = await launchRecorder();

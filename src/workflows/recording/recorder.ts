@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import { MODES } from '@/domain/modes/modes';
+import { startSecondsTimer } from '@/lib/timers';
 import { getSettings } from '@/store/settings';
 import type { Subscription } from '@capture-engine/contract';
 
@@ -10,7 +11,6 @@ import { checkCanCapture } from './check-can-capture';
 import { createPhotoCapture } from './photo-capture';
 import type { RecorderDependencies } from './recorder-dependencies';
 import { createRecorderLifecycle, type RecorderState } from './recorder-state';
-import { startSecondsTimer } from './start-seconds-timer';
 import { createVideoCapture } from './video-capture';
 
 export interface Recorder {

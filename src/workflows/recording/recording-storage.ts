@@ -1,5 +1,5 @@
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
-import { estimateFormatBitRate } from '@/domain/monitor/estimate-format-bit-rate';
+import { estimateFormatBitRate } from '@/domain/capture-format/estimate-format-bit-rate';
 import { computeRemainingSec } from '@/domain/take/recording-limits';
 import type { Subscription } from '@capture-engine/contract';
 

@@ -6,11 +6,11 @@ import { computeMinFreeBytes, MIN_BATTERY_LEVEL } from '@/domain/take/recording-
 import type { Take } from '@/domain/take/take';
 import { getImageSequenceDirectory, getInsetSourcePath } from '@/domain/take/take-paths';
 import { getVerticalPolicy } from '@/domain/take/vertical-policy';
+import { appendTakeLog, getTakeLogPath } from '@/workflows/takes/take-logs';
 import type { TimelapseOptions } from '@capture-engine/contract';
 
 import { getTimelapseIntervalMs } from './get-timelapse-interval-ms';
 import type { RecorderDependencies } from './recorder-dependencies';
-import { appendTakeLog, getTakeLogPath } from '../takes/take-logs';
 
 const FRAGMENT_INTERVAL_SEC = 2;
 /** Frequent flushes would keep a drive from sustaining the data rate of ProRes. */

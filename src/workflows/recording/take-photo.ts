@@ -1,11 +1,11 @@
 import { getErrorCode } from '@/domain/get-error-code';
 import { getProcessingFields } from '@/domain/take/get-processing-fields';
 import type { Take } from '@/domain/take/take';
+import { appendTakeLog } from '@/workflows/takes/take-logs';
+import { hasRecordedMedia } from '@/workflows/takes/take-media';
 
 import type { RecorderDependencies } from './recorder-dependencies';
 import { getPhotoFailureMessage } from './recording-messages';
-import { appendTakeLog } from '../takes/take-logs';
-import { hasRecordedMedia } from '../takes/take-media';
 
 async function capturePhoto(
   { services, liveTracking, takeRepository, diagnosticsLog }: RecorderDependencies,

@@ -1,5 +1,6 @@
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import type { Take } from '@/domain/take/take';
+import { startSecondsTimer } from '@/lib/timers';
 import type { RecordingResult, RecordingStart } from '@capture-engine/contract';
 
 import type { Capture } from './capture';
@@ -10,7 +11,6 @@ import type { RecorderDependencies } from './recorder-dependencies';
 import type { RecorderLifecycle } from './recorder-state';
 import { getStartFailureMessage } from './recording-messages';
 import { watchRemainingStorage } from './recording-storage';
-import { startSecondsTimer } from './start-seconds-timer';
 import { startTake } from './start-take';
 
 export function createVideoCapture(

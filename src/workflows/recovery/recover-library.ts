@@ -1,19 +1,18 @@
 import { getProcessingFields } from '@/domain/take/get-processing-fields';
 import type { Take } from '@/domain/take/take';
 import { TAKES_DIRECTORY } from '@/domain/take/take-paths';
+import { createTimeSlicer } from '@/lib/time-slicing';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { restoreFollowCharge } from '@/store/follow-quota';
 import { getPendingDeletions } from '@/store/pending-deletions';
 import { findTakeIds, getTake, getTakeIds, insertTake } from '@/store/takes';
-
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
-import type { Processing } from '../processing/processing';
-import { readManifest } from '../takes/take-manifest';
-import { hasRecordedMedia } from '../takes/take-media';
-import type { TakeRepository } from '../takes/take-repository';
-import { createTimeSlicer } from '../takes/time-slicing';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
+import type { Processing } from '@/workflows/processing/processing';
+import { readManifest } from '@/workflows/takes/take-manifest';
+import { hasRecordedMedia } from '@/workflows/takes/take-media';
+import type { TakeRepository } from '@/workflows/takes/take-repository';
 
 interface RecoveryDependencies {
   services: Pick<Services, 'files' | 'storage'>;

@@ -3,10 +3,9 @@ import type { AppStore } from '@/store/app-store';
 import { addEntitlementListener, getEntitlement } from '@/store/entitlement';
 import { getPendingDeletions } from '@/store/pending-deletions';
 import { findTakeIds, getTake } from '@/store/takes';
-
-import type { Processing } from '../processing/processing';
-import { isDriveAbsent } from '../takes/take-media';
-import type { TakeRepository } from '../takes/take-repository';
+import type { Processing } from '@/workflows/processing/processing';
+import { isDriveAbsent } from '@/workflows/takes/take-media';
+import type { TakeRepository } from '@/workflows/takes/take-repository';
 
 interface DeferredWorkDependencies {
   services: Pick<Services, 'files' | 'storage' | 'appState'>;

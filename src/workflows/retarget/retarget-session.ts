@@ -5,13 +5,13 @@ import type { Take } from '@/domain/take/take';
 import type { TakeTracks } from '@/domain/tracking/associate-detections';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
 import type { Services } from '@/services/services';
+import { trackSelectedObjects } from '@/workflows/analysis/object-tracks';
+import { loadTakeTracks, planTakeFollow } from '@/workflows/analysis/take-tracks';
 import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 import type { Notices } from '@/workflows/notices/notices';
 import type { Processing } from '@/workflows/processing/processing';
 import { runMediaJob } from '@/workflows/processing/run-media-job';
-import { trackSelectedObjects } from '@/workflows/takes/object-tracks';
 import { appendTakeLog, readTakeLog } from '@/workflows/takes/take-logs';
-import { loadTakeTracks, planTakeFollow } from '@/workflows/takes/take-tracks';
 
 export interface RetargetPreview {
   tracks: TakeTracks;

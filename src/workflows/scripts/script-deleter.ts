@@ -1,8 +1,7 @@
 import type { Script } from '@/domain/script-text/script';
 import type { AppStore } from '@/store/app-store';
 import { getScript, removeScript, setScript } from '@/store/scripts';
-
-import type { Notices } from '../notices/notices';
+import type { Notices } from '@/workflows/notices/notices';
 
 export interface ScriptDeleter {
   /** Offers Undo in a notice. Deletions made while that notice is queued are undone together. */

@@ -12,12 +12,11 @@ import type { Settings } from '@/domain/settings/settings';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { updateSettings } from '@/store/settings';
-
-import { buildCaptureRequest } from '../camera-session/build-capture-request';
-import type { CameraSession } from '../camera-session/camera-session';
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
-import type { Permissions } from '../permissions/permissions';
+import { buildCaptureRequest } from '@/workflows/camera-session/build-capture-request';
+import type { CameraSession } from '@/workflows/camera-session/camera-session';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
+import type { Permissions } from '@/workflows/permissions/permissions';
 
 /**
  * Edits the settings that decide the video format, and tells the user what else each edit changed.

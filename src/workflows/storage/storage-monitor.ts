@@ -6,8 +6,7 @@ import { MIN_FREE_BYTES } from '@/domain/take/recording-limits';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { addSettingsListener, getSettings } from '@/store/settings';
-
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 
 const POLL_INTERVAL_MS = 5000;
 

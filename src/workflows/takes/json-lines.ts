@@ -1,6 +1,5 @@
+import { createTimeSlicer } from '@/lib/time-slicing';
 import type { Files } from '@/services/files';
-
-import { createTimeSlicer } from './time-slicing';
 
 const READ_CHUNK_BYTE_COUNT = 32_768;
 const WRITE_CHUNK_RECORD_COUNT = 250;

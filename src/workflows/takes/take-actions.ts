@@ -1,18 +1,18 @@
 import { getErrorCode } from '@/domain/get-error-code';
 import type { Take, TakeVersion } from '@/domain/take/take';
+import { createSingleFlight } from '@/lib/single-flight';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getTake } from '@/store/takes';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
+import type { Permissions } from '@/workflows/permissions/permissions';
+import type { PhotoLibrarySaver } from '@/workflows/photo-library/photo-library-saver';
+import type { Processing } from '@/workflows/processing/processing';
+import type { StorageMonitor } from '@/workflows/storage/storage-monitor';
 
-import type { PhotoLibrarySaver } from './photo-library-saver';
-import { createSingleFlight } from './single-flight';
 import { resolveTakeUri } from './take-media';
 import type { TakeRepository } from './take-repository';
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
-import type { Permissions } from '../permissions/permissions';
-import type { Processing } from '../processing/processing';
-import type { StorageMonitor } from '../storage/storage-monitor';
 
 /** What the user does with a take. Only `getTakeUri` rejects; the others show a notice. */
 export interface TakeActions {

@@ -1,14 +1,14 @@
 import { getErrorCode } from '@/domain/get-error-code';
 import type { Take } from '@/domain/take/take';
 import { getInsetSourcePath, getTakeDirectory } from '@/domain/take/take-paths';
+import { createSerialQueue } from '@/lib/serial-queue';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { finishDeletion, type PendingDeletion, startDeletion } from '@/store/pending-deletions';
 import { getTake, insertTake, type TakeChanges, updateTake } from '@/store/takes';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 
-import { createSerialQueue } from './serial-queue';
 import { writeManifest } from './take-manifest';
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
 
 /** Unless it is `deleted`, the deletion stays pending and recovery repeats it. */
 type DeletionOutcome = 'deleted' | 'drive_unavailable' | 'failed';

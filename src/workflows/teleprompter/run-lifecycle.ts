@@ -1,9 +1,9 @@
+import { startSecondsTimer } from '@/lib/timers';
 import { getSettings } from '@/store/settings';
 import type { Subscription } from '@capture-engine/contract';
 
 import type { TeleprompterDependencies } from './teleprompter-dependencies';
 import { isAtScriptEnd, isScriptOnScreen, type TeleprompterStore } from './teleprompter-state';
-import { startSecondsTimer } from '../recording/start-seconds-timer';
 
 interface RunLifecycle {
   startRehearsal: () => void;

@@ -4,8 +4,8 @@ import { listContextualStrings } from '@/domain/script-text/list-contextual-stri
 import type { ParsedScript } from '@/domain/script-text/parse-script';
 import { findRangeIndex } from '@/domain/script-text/text-range';
 import { createScriptMatcher, type ScriptMatcher } from '@/domain/speech-alignment/script-matcher';
+import { runTimeSliced } from '@/lib/time-slicing';
 import { getSettings, updateSettings } from '@/store/settings';
-import { runTimeSliced } from '@/workflows/takes/time-slicing';
 import type { RecognitionOptions, Subscription } from '@capture-engine/contract';
 
 import type { TeleprompterDependencies } from './teleprompter-dependencies';

@@ -2,11 +2,11 @@ import { getErrorCode } from '@/domain/get-error-code';
 import { createImportedTake } from '@/domain/take/create-imported-take';
 import { getProcessingFields } from '@/domain/take/get-processing-fields';
 import { getTakeFilePath, TAKES_DIRECTORY } from '@/domain/take/take-paths';
+import { createSerialQueue } from '@/lib/serial-queue';
 import type { Services } from '@/services/services';
 import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 import type { Notices } from '@/workflows/notices/notices';
 import type { Processing } from '@/workflows/processing/processing';
-import { createSerialQueue } from '@/workflows/takes/serial-queue';
 import type { TakeRepository } from '@/workflows/takes/take-repository';
 import type { MediaInfo } from '@capture-engine/contract';
 

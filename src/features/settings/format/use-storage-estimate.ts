@@ -1,5 +1,5 @@
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
-import { estimateFormatBitRate } from '@/domain/monitor/estimate-format-bit-rate';
+import { estimateFormatBitRate } from '@/domain/capture-format/estimate-format-bit-rate';
 import { computeRemainingSec } from '@/domain/take/recording-limits';
 import { describeRemainingTime } from '@/domain/text/format-remaining-time';
 import { formatSize } from '@/domain/text/format-size';

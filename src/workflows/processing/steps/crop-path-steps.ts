@@ -1,10 +1,9 @@
 import { checkFollowQuota } from '@/store/follow-quota';
-
-import { analyzeTake } from '../../takes/analyze-take';
-import { trackSelectedObjects } from '../../takes/object-tracks';
-import { getTakeLogPath, readTakeLog, replaceTakeLog } from '../../takes/take-logs';
-import { loadTakeTracks, planTakeFollow } from '../../takes/take-tracks';
-import type { ProcessingStep } from '../processing-step';
+import { analyzeTake } from '@/workflows/analysis/analyze-take';
+import { trackSelectedObjects } from '@/workflows/analysis/object-tracks';
+import { loadTakeTracks, planTakeFollow } from '@/workflows/analysis/take-tracks';
+import type { ProcessingStep } from '@/workflows/processing/processing-step';
+import { getTakeLogPath, readTakeLog, replaceTakeLog } from '@/workflows/takes/take-logs';
 
 /** Skipped when people were detected while recording, so that an ordinary take is decoded once. */
 export const analyzeStep: ProcessingStep = {

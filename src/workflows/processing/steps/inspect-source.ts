@@ -3,11 +3,11 @@ import { TIMELAPSE_PLAYBACK_FPS } from '@/domain/modes/timelapse';
 import type { Take } from '@/domain/take/take';
 import type { Services } from '@/services/services';
 import type { TakeChanges } from '@/store/takes';
+import { countSequenceFrames } from '@/workflows/takes/count-sequence-frames';
+import { resolveSourceUri } from '@/workflows/takes/take-media';
 import type { MediaInfo } from '@capture-engine/contract';
 
-import { countSequenceFrames } from '../../takes/count-sequence-frames';
-import { inspectInset } from '../../takes/inspect-inset';
-import { resolveSourceUri } from '../../takes/take-media';
+import { inspectInset } from './inspect-inset';
 
 async function inspectPhoto({ files }: Services, take: Take): Promise<TakeChanges> {
   const photoBytes = (await files.getSizeBytes(take.sourcePath)) ?? 0;

@@ -3,13 +3,13 @@ import { buildReactionPlan } from '@/domain/render-plan/build-reaction-plan';
 import { buildSlowMotionPlan } from '@/domain/render-plan/build-slow-motion-plan';
 import { buildTimelapsePlan } from '@/domain/render-plan/build-timelapse-plan';
 import { getImageSequenceDirectory } from '@/domain/take/take-paths';
+import type { StepContext } from '@/workflows/processing/processing-step';
+import { countSequenceFrames } from '@/workflows/takes/count-sequence-frames';
+import { readTakeLog } from '@/workflows/takes/take-logs';
+import { resolveSourceUri } from '@/workflows/takes/take-media';
 import type { RenderPlan } from '@capture-engine/contract';
 
-import { countSequenceFrames } from '../../takes/count-sequence-frames';
-import { inspectInset } from '../../takes/inspect-inset';
-import { readTakeLog } from '../../takes/take-logs';
-import { resolveSourceUri } from '../../takes/take-media';
-import type { StepContext } from '../processing-step';
+import { inspectInset } from './inspect-inset';
 
 export async function loadSlowMotionPlan({ services, take }: StepContext): Promise<RenderPlan> {
   return buildSlowMotionPlan(take, await resolveSourceUri(services, take));

@@ -1,10 +1,10 @@
 import { getOutputKind } from '@/domain/modes/get-output-kind';
 import type { OutputKind } from '@/domain/modes/modes';
 import { getImageSequenceDirectory } from '@/domain/take/take-paths';
+import type { ProcessingStep, StepContext } from '@/workflows/processing/processing-step';
+import { commitOutput, renderOutput } from '@/workflows/processing/render-output';
 import type { RenderPlan } from '@capture-engine/contract';
 
-import type { ProcessingStep, StepContext } from '../processing-step';
-import { commitOutput, renderOutput } from '../render-output';
 import {
   loadDualPlan,
   loadReactionPlan,

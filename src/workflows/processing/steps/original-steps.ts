@@ -1,12 +1,12 @@
 import { getOutputKind } from '@/domain/modes/get-output-kind';
-import { buildRepairPlan } from '@/domain/render-plan/build-repair-plan';
+import { buildPassthroughPlan } from '@/domain/render-plan/build-passthrough-plan';
 import type { Take } from '@/domain/take/take';
 import { getTakeFilePath } from '@/domain/take/take-paths';
+import type { ProcessingStep } from '@/workflows/processing/processing-step';
+import { commitOutput, renderOutput } from '@/workflows/processing/render-output';
+import { resolveSourceUri } from '@/workflows/takes/take-media';
+import { writeThumbnail } from '@/workflows/takes/write-thumbnail';
 
-import { resolveSourceUri } from '../../takes/take-media';
-import { writeThumbnail } from '../../takes/write-thumbnail';
-import type { ProcessingStep } from '../processing-step';
-import { commitOutput, renderOutput } from '../render-output';
 import { inspectSource } from './inspect-source';
 
 const THUMBNAIL_MAX_EDGE_PIXELS = 720;
@@ -36,7 +36,7 @@ export const repairStep: ProcessingStep = {
     take.renderedPath === null,
   async run(context) {
     const { services, take } = context;
-    const plan = buildRepairPlan(take, await resolveSourceUri(services, take));
+    const plan = buildPassthroughPlan(take, await resolveSourceUri(services, take));
     await renderOutput(context, 'rendered', plan);
     const output = await commitOutput(context, 'rendered', plan);
     return { renderedPath: output.path, sizeBytes: take.sizeBytes + output.sizeBytes };

@@ -2,9 +2,8 @@ import { computePhotoCrop } from '@/domain/modes/compute-photo-crop';
 import { getOutputKind } from '@/domain/modes/get-output-kind';
 import { getTakeFilePath } from '@/domain/take/take-paths';
 import { getCenterX } from '@/domain/tracking/box-geometry';
-
-import { readTakeLog } from '../../takes/take-logs';
-import type { ProcessingStep } from '../processing-step';
+import type { ProcessingStep } from '@/workflows/processing/processing-step';
+import { readTakeLog } from '@/workflows/takes/take-logs';
 
 /** The 9:16 copy of a landscape photo. It is never charged to the quota. */
 export const photoCopyStep: ProcessingStep = {

@@ -1,13 +1,13 @@
 import { sampleCropPath } from '@/domain/crop/crop-path';
 import { buildFollowPlan } from '@/domain/render-plan/build-follow-plan';
 import type { Take } from '@/domain/take/take';
+import { runTimeSliced } from '@/lib/time-slicing';
 import { chargeFollowQuota } from '@/store/follow-quota';
+import { resolveColorTableUri } from '@/workflows/color/resolve-color-table-uri';
+import { getStepResult, type ProcessingStep } from '@/workflows/processing/processing-step';
+import { commitOutput, renderOutput } from '@/workflows/processing/render-output';
+import { resolveTakeUri } from '@/workflows/takes/take-media';
 
-import { resolveColorTableUri } from '../../color/resolve-color-table-uri';
-import { resolveTakeUri } from '../../takes/take-media';
-import { runTimeSliced } from '../../takes/time-slicing';
-import { getStepResult, type ProcessingStep } from '../processing-step';
-import { commitOutput, renderOutput } from '../render-output';
 import { getThumbnailTimeMs } from './original-steps';
 
 function isVerticalDue(take: Take): boolean {

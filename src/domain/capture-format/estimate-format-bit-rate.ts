@@ -1,6 +1,7 @@
-import type { CaptureFormat, LensFormat } from '../capture-format/capture-format';
-import { estimateBitRate } from '../capture-format/estimate-bit-rate';
-import { planTimelapseIntervals } from '../modes/timelapse';
+import { planTimelapseIntervals } from '@/domain/modes/timelapse';
+
+import type { CaptureFormat, LensFormat } from './capture-format';
+import { estimateBitRate } from './estimate-bit-rate';
 
 /** Returns the bits that `format` writes in one second of real time. A null interval is Auto. */
 export function estimateFormatBitRate(

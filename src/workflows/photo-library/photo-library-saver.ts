@@ -1,8 +1,7 @@
 import type { Take, TakeVersion } from '@/domain/take/take';
 import type { Services } from '@/services/services';
-
-import { resolveTakeUri } from './take-media';
-import type { TakeRepository } from './take-repository';
+import { resolveTakeUri } from '@/workflows/takes/take-media';
+import type { TakeRepository } from '@/workflows/takes/take-repository';
 
 export interface PhotoLibrarySaver {
   /**

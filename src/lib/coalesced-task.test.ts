@@ -1,4 +1,4 @@
-import { createCoalescedTask } from './create-coalesced-task';
+import { createCoalescedTask } from './coalesced-task';
 
 function startSlowTask() {
   jest.useFakeTimers();

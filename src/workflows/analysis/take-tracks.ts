@@ -2,11 +2,11 @@ import { type FollowPlan, planFollowFromTracks } from '@/domain/crop/plan-follow
 import type { Take } from '@/domain/take/take';
 import { associateDetections, type TakeTracks } from '@/domain/tracking/associate-detections';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
+import { runTimeSliced } from '@/lib/time-slicing';
 import type { Files } from '@/services/files';
+import { readTakeLog } from '@/workflows/takes/take-logs';
 
 import { readObjectObservations } from './object-tracks';
-import { readTakeLog } from './take-logs';
-import { runTimeSliced } from './time-slicing';
 
 interface PlanningContext {
   files: Files;

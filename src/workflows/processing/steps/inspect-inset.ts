@@ -2,9 +2,8 @@ import { getErrorCode } from '@/domain/get-error-code';
 import type { Take } from '@/domain/take/take';
 import { getInsetSourcePath } from '@/domain/take/take-paths';
 import type { Services } from '@/services/services';
+import { isDriveAbsent, resolveSourceUri } from '@/workflows/takes/take-media';
 import type { MediaInfo } from '@capture-engine/contract';
-
-import { isDriveAbsent, resolveSourceUri } from './take-media';
 
 /**
  * Resolves with the recording of a Dual take's second camera, or with null when that file is

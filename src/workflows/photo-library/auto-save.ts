@@ -1,16 +1,16 @@
 import { MIN_FREE_BYTES } from '@/domain/take/recording-limits';
 import type { Take } from '@/domain/take/take';
+import { createSerialQueue } from '@/lib/serial-queue';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getSettings } from '@/store/settings';
 import { addTakeFieldListener, findTakeIds, getTake } from '@/store/takes';
+import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
+import type { Notices } from '@/workflows/notices/notices';
+import type { Permissions } from '@/workflows/permissions/permissions';
+import type { TakeRepository } from '@/workflows/takes/take-repository';
 
 import type { PhotoLibrarySaver } from './photo-library-saver';
-import { createSerialQueue } from './serial-queue';
-import type { TakeRepository } from './take-repository';
-import type { DiagnosticsLog } from '../diagnostics/diagnostics-log';
-import type { Notices } from '../notices/notices';
-import type { Permissions } from '../permissions/permissions';
 
 interface AutoSaveDependencies {
   services: Pick<Services, 'storage' | 'appState'>;

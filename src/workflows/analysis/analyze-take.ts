@@ -2,9 +2,8 @@ import type { Take } from '@/domain/take/take';
 import { DETECTION_INTERVAL_MS } from '@/domain/tracking/observation';
 import type { Services } from '@/services/services';
 import { resolveColorTableUri } from '@/workflows/color/resolve-color-table-uri';
+import { resolveTakeUri } from '@/workflows/takes/take-media';
 import type { ObjectSeed } from '@capture-engine/contract';
-
-import { resolveTakeUri } from './take-media';
 
 export interface AnalysisContext {
   services: Services;

@@ -4,10 +4,10 @@ import { listSelectionRanges } from '@/domain/tracking/selection-ranges';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
 import { sliceTimeRange } from '@/domain/tracking/time-series';
 import type { Files } from '@/services/files';
+import { getTakeLogPath, type ObjectLogName, readTakeLog } from '@/workflows/takes/take-logs';
 import type { ObjectSeed } from '@capture-engine/contract';
 
 import { type AnalysisContext, analyzeTake } from './analyze-take';
-import { getTakeLogPath, type ObjectLogName, readTakeLog } from './take-logs';
 
 function listObjectSeeds(take: Take, selections: readonly TargetSelection[]): ObjectSeed[] {
   return listSelectionRanges(selections, Math.round(take.durationSec * 1000)).flatMap(
