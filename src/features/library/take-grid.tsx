@@ -9,6 +9,7 @@ import { useTodayStartMs } from '@/store/use-today-start-ms';
 import { AppText } from '@/ui/app-text';
 import { spacing } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
+import { useIsTextLarge } from '@/ui/use-is-text-large';
 
 import { buildLibraryRows, type LibraryRow } from './library-rows';
 import { TakeCard } from './take-card';
@@ -47,7 +48,8 @@ export function TakeGrid({
   bottomPadding,
   onPressTake,
 }: TakeGridProps): ReactElement {
-  const columnCount = useIsLandscape() ? 4 : 2;
+  const portraitColumnCount = useIsTextLarge() ? 1 : 2;
+  const columnCount = useIsLandscape() ? 2 * portraitColumnCount : portraitColumnCount;
   const todayStartMs = useTodayStartMs();
 
   function renderRow({ item: row }: { item: LibraryRow }): ReactElement {

@@ -4,6 +4,7 @@ import { CROP_ASPECT_RATIO } from '@/domain/crop/crop-geometry';
 import type { Take, TakeVersion } from '@/domain/take/take';
 import { type Playback, usePlayback } from '@/features/playback/use-playback';
 import { useIsLandscape } from '@/ui/use-is-landscape';
+import { useIsTextLarge } from '@/ui/use-is-text-large';
 
 import { MessageFrame } from './message-frame';
 import type { ReviewStage } from './review-stage';
@@ -35,9 +36,10 @@ export function ReviewPicture({ take, version, stage }: ReviewPictureProps): Rea
   // One playback serves both versions, so that switching between them keeps the position.
   const playback = usePlayback();
   const isLandscape = useIsLandscape();
+  const isTextLarge = useIsTextLarge();
   const aspectRatio = version === 'vertical' ? CROP_ASPECT_RATIO : take.width / take.height;
   // Text does not fit a frame that lies across the screen's orientation.
-  const messageAspectRatio = aspectRatio > 1 === isLandscape ? aspectRatio : null;
+  const messageAspectRatio = aspectRatio > 1 === isLandscape && !isTextLarge ? aspectRatio : null;
 
   switch (stage) {
     case 'ready':

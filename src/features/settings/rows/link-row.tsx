@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/ui/app-text';
 import { Icon, type IconComponent } from '@/ui/icon';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
+import { useIsTextLarge } from '@/ui/use-is-text-large';
 
 import type { RowLabelProps } from './row-label';
 import { SettingsRow } from './settings-row';
@@ -22,7 +23,7 @@ export function LinkRow({
   ...rowProps
 }: LinkRowProps): ReactElement {
   // Large text leaves no room beside the title, so the value moves under it.
-  const isValueInline = useWindowDimensions().fontScale <= MAX_CONTROL_FONT_SCALE;
+  const isValueInline = !useIsTextLarge();
 
   return (
     <SettingsRow
