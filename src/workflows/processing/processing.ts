@@ -5,7 +5,7 @@ import { getVerticalPolicy } from '@/domain/take/vertical-policy';
 import { createSerialQueue } from '@/lib/serial-queue';
 import { refundFollowQuota } from '@/store/follow-quota';
 import { getTake, type TakeChanges } from '@/store/takes';
-import { readTakeLog, truncateSelections } from '@/workflows/takes/take-logs';
+import { readTakeLog } from '@/workflows/takes/take-logs';
 import type { Subscription } from '@capture-engine/contract';
 
 import { completeProcessing } from './processing-outcomes';
@@ -24,7 +24,7 @@ export interface Processing {
   requestVertical: (takeId: string) => Promise<void>;
   /** Restarts a take that has failed or that waits for its drive. */
   retryTake: (takeId: string) => Promise<void>;
-  /** Abandons and refunds an unfinished vertical. An earlier one returns, with its selections. */
+  /** Abandons and refunds an unfinished vertical. An earlier vertical is kept. */
   cancelVertical: (takeId: string) => Promise<void>;
   /** Available before the render ends. Null when the take has no vertical, or a blocked one. */
   loadCropPath: (takeId: string) => Promise<CropPath | null>;
@@ -64,11 +64,6 @@ export function createProcessing(dependencies: ProcessingDependencies): Processi
 
   async function discardRender(take: Take): Promise<void> {
     refundFollowQuota(store, take.id);
-    if (take.renderedSelectionCount !== null) {
-      await truncateSelections(services.files, take.id, take.renderedSelectionCount).catch(
-        (error: unknown) => diagnosticsLog.logError('truncateSelections', error),
-      );
-    }
     await takeRepository.saveTake(take.id, {
       status: 'processing',
       verticalStatus: take.verticalPath === null ? 'none' : 'ready',

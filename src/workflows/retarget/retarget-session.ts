@@ -11,7 +11,7 @@ import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 import type { Notices } from '@/workflows/notices/notices';
 import type { Processing } from '@/workflows/processing/processing';
 import { runMediaJob } from '@/workflows/processing/run-media-job';
-import { appendTakeLog, readTakeLog } from '@/workflows/takes/take-logs';
+import { readTakeLog, replaceTakeLog } from '@/workflows/takes/take-logs';
 
 export interface RetargetPreview {
   tracks: TakeTracks;
@@ -75,13 +75,20 @@ export function createRetargetSession(
     return runMediaJob(dependencies, { signal, onProgress }, startJob);
   }
 
+  /** Omits the selections of an earlier Retarget that was abandoned before its render finished. */
+  async function readSavedSelections(): Promise<TargetSelection[]> {
+    const selections = await readTakeLog(files, take.id, 'selections');
+    const count = take.verticalStatus === 'ready' ? take.renderedSelectionCount : null;
+    return selections.slice(0, count ?? selections.length);
+  }
+
   async function buildPreview(
     draftSelections: TargetSelection[],
     signal: AbortSignal,
   ): Promise<RetargetPreview> {
     const context = { files, take, signal };
     const tracks = state.getState().preview?.tracks ?? (await loadTakeTracks(context));
-    const selections = [...(await readTakeLog(files, take.id, 'selections')), ...draftSelections];
+    const selections = [...(await readSavedSelections()), ...draftSelections];
     await trackSelectedObjects(
       { services, take, runMediaJob: (startJob) => runObjectJob(startJob, signal) },
       selections,
@@ -114,9 +121,8 @@ export function createRetargetSession(
     if (draftSelections.length === 0) return true;
     state.setState({ isUpdating: true });
     try {
-      for (const selection of draftSelections) {
-        await appendTakeLog(files, take.id, 'selections', selection);
-      }
+      const selections = [...(await readSavedSelections()), ...draftSelections];
+      await replaceTakeLog(files, take.id, 'selections', selections);
     } catch (error) {
       state.setState(IDLE_FIELDS);
       reportFailure('saveSelections', error, 'Couldn’t save. Free up some space and try again.');

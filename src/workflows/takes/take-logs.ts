@@ -59,8 +59,8 @@ export function appendTakeLog<Name extends TakeLogName>(
   return appendJsonLine(files, getTakeLogPath(takeId, logName), entry);
 }
 
-/** Only the logs that are computed from the others can be replaced. */
-export function replaceTakeLog<Name extends 'track-samples' | 'crop-path'>(
+/** What the camera wrote is never replaced. */
+export function replaceTakeLog<Name extends 'selections' | 'track-samples' | 'crop-path'>(
   files: Files,
   takeId: string,
   logName: Name,
@@ -79,14 +79,4 @@ export function readTakeLog<Name extends TakeLogName>(
   const isEntry = (record: object): record is TakeLogEntry<Name> =>
     hasEntryShape(logName, record as Record<string, unknown>);
   return readJsonLines(files, getTakeLogPath(takeId, logName), isEntry, signal);
-}
-
-/** Removes every selection after the first `count`. */
-export async function truncateSelections(
-  files: Files,
-  takeId: string,
-  count: number,
-): Promise<void> {
-  const selections = await readTakeLog(files, takeId, 'selections');
-  await writeJsonLines(files, getTakeLogPath(takeId, 'selections'), selections.slice(0, count));
 }
