@@ -39,10 +39,13 @@
       }
       #panel .lil-gui {
         --width: 290px;
+        --font-family: Geist_400Regular, system-ui, sans-serif;
+        --font-family-mono: GeistMono_500Medium, monospace;
         --font-size: 12px;
         --input-font-size: 12px;
         --widget-height: 24px;
-        --padding: 10px;
+        --padding: 12px;
+        --spacing: 6px;
         --widget-border-radius: 6px;
         --background-color: #141416;
         --title-background-color: #1c1c1f;

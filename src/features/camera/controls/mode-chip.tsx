@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     borderRadius: radii.full,
   },
   selected: { backgroundColor: colors.accent },
