@@ -32,6 +32,7 @@ export async function createDevServices(options: LaunchOptions): Promise<DevServ
     phone: PHONES[options.phone],
     permission: options.permission,
     orientation: options.orientation,
+    timeMs: Date.now(),
   });
   const screenMetrics = mountScreen(fakes);
 

@@ -13,7 +13,7 @@ import { createWorkflows, type Workflows } from '@/workflows/create-workflows';
 import { createRetargetSession } from '@/workflows/retarget/retarget-session';
 
 import { version } from '../package.json';
-import { createHeadlessServices } from '../test/fakes/create-headless-services';
+import { createFakeServices } from '../test/fakes/create-fake-services';
 import { FAKE_DRIVE } from '../test/fakes/fake-storage';
 import { createVideoFile } from '../test/fakes/media/media-descriptor';
 import { twoStandingScene } from '../test/fakes/scenes';
@@ -22,7 +22,7 @@ const OUTPUT_DIRECTORY = join('test/fixtures/app-data', version);
 const SETTLING_TIME_MS = 500;
 const ONE_FRAGMENT_MS = 3000;
 
-const services = createHeadlessServices({ scene: twoStandingScene });
+const services = createFakeServices({ scene: twoStandingScene });
 
 async function startTake(
   app: Workflows,

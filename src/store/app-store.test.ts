@@ -5,7 +5,7 @@ import { getEntitlement, setEntitlement } from './entitlement';
 import { getSettings, updateSettings } from './settings';
 import { getTake, getTakeIds, insertTake, updateTake } from './takes';
 import { createFakeServices } from '../../test/fakes/create-fake-services';
-import { buildTestTake } from '../../test/support/build-test-take';
+import { buildTestTake } from '../../test/support/domain/build-test-take';
 
 async function openLoadedStore(services = createFakeServices()) {
   const store = await openAppStore(services, console.error);

@@ -9,11 +9,11 @@ import { updateSettings, useSetting } from './settings';
 import { StoreContext } from './store-context';
 import { insertTake, useTakeIds } from './takes';
 import { createFakeServices } from '../../test/fakes/create-fake-services';
-import { buildTestTake } from '../../test/support/build-test-take';
+import { buildTestTake } from '../../test/support/domain/build-test-take';
 
 async function renderStoreHook<Result>(useHook: () => Result) {
   jest.useFakeTimers({ now: new Date(2027, 0, 8, 23, 59, 45) });
-  const services = createFakeServices();
+  const services = createFakeServices({ timeMs: Date.now() });
   const store = await openAppStore(services, console.error);
   await store.library.waitUntilLoaded();
   const wrapper = ({ children }: PropsWithChildren) => (

@@ -1,7 +1,7 @@
 import { getActiveScript, getScript, getScripts, moveScript, saveScriptText } from './scripts';
 import { updateSettings } from './settings';
-import { addScript } from '../../test/support/add-script';
-import { killProcess, launchWorkflows } from '../../test/support/launch-workflows';
+import { addScript } from '../../test/support/workflows/add-script';
+import { killProcess, launchWorkflows } from '../../test/support/workflows/launch-workflows';
 
 async function launchWithScripts(...bodies: string[]) {
   const { services, workflows } = await launchWorkflows();

@@ -8,6 +8,12 @@ import type { FakeProcess } from './fake-process';
 import { runAsync } from './run-async';
 
 export const FAKE_DRIVE = { bookmark: 'drive-bookmark', name: 'Portable SSD' };
+/** The settings after the user has picked `FAKE_DRIVE`. */
+export const DRIVE_SETTINGS = {
+  destination: 'external',
+  driveBookmark: FAKE_DRIVE.bookmark,
+  driveName: FAKE_DRIVE.name,
+} as const;
 
 export interface FakeStorage extends StorageModule {
   /** `pickDirectory` chooses the drive while it is connected, and is cancelled otherwise. */

@@ -33,7 +33,6 @@ export interface FakeClock extends Clock {
 }
 
 export interface FakeSystem extends System {
-  setLocales(locales: string[]): void;
   getSettingsOpenCount(): number;
 }
 
@@ -72,8 +71,8 @@ export function createFakeAppState(process: FakeProcess): FakeAppState {
   };
 }
 
-export function createFakeClock(): FakeClock {
-  let offsetMs = 0;
+export function createFakeClock(initialTimeMs: number): FakeClock {
+  let offsetMs = initialTimeMs - Date.now();
 
   return {
     getTimeMs: () => Date.now() + offsetMs,
@@ -84,7 +83,6 @@ export function createFakeClock(): FakeClock {
 }
 
 export function createFakeSystem(disk: FakeDisk): FakeSystem {
-  let locales = ['en-US'];
   let settingsOpenCount = 0;
 
   return {
@@ -95,13 +93,10 @@ export function createFakeSystem(disk: FakeDisk): FakeSystem {
       disk.writeFile(UUID_COUNT_URI, uuidCount);
       return `${uuidCount.padStart(8, '0')}-0000-4000-8000-000000000000`;
     },
-    getLocales: () => locales,
+    getLocales: () => ['en-US'],
     openAppSettings() {
       settingsOpenCount += 1;
       return Promise.resolve();
-    },
-    setLocales(newLocales) {
-      locales = newLocales;
     },
     getSettingsOpenCount: () => settingsOpenCount,
   };

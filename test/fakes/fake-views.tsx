@@ -15,12 +15,12 @@ const TIME_UPDATE_INTERVAL_MS = 40;
 const PORTRAIT_INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
 const LANDSCAPE_INSETS = { top: 0, right: 59, bottom: 21, left: 59 };
 
-export function FakeCameraPreview(props: CameraPreviewViewProps) {
+function FakeCameraPreview(props: CameraPreviewViewProps) {
   return <View testID="camera-preview" {...props} />;
 }
 
 /** Tests read `uri` and `isPlaying` from the view's props, and can fire its `error` event. */
-export function FakeVideoPlayer({ ref, onTimeUpdate, ...props }: VideoPlayerProps) {
+function FakeVideoPlayer({ ref, onTimeUpdate, ...props }: VideoPlayerProps) {
   const { uri, isPlaying, initialTimeMs = 0 } = props;
   const timeMsRef = useRef(0);
   const seekTo = (tMs: number) => {
@@ -43,11 +43,11 @@ export function FakeVideoPlayer({ ref, onTimeUpdate, ...props }: VideoPlayerProp
   return <View testID="video-player" {...props} />;
 }
 
-export function FakeStillImage({ uri, ...props }: StillImageProps) {
+function FakeStillImage({ uri, ...props }: StillImageProps) {
   return <Image testID="still-image" source={{ uri }} {...props} />;
 }
 
-export function FakeSafeAreaProvider({ children }: PropsWithChildren) {
+function FakeSafeAreaProvider({ children }: PropsWithChildren) {
   const { width, height } = useWindowDimensions();
 
   return (
@@ -58,3 +58,10 @@ export function FakeSafeAreaProvider({ children }: PropsWithChildren) {
     </SafeAreaFrameContext>
   );
 }
+
+export const FAKE_VIEWS = {
+  CameraPreview: FakeCameraPreview,
+  VideoPlayer: FakeVideoPlayer,
+  StillImage: FakeStillImage,
+  SafeAreaProvider: FakeSafeAreaProvider,
+};

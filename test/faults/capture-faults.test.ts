@@ -3,8 +3,8 @@ import { getTake } from '@/store/takes';
 import { FAULTS } from './support/faults';
 import { listTakes } from './support/invariants';
 import { createFakeServices } from '../fakes/create-fake-services';
-import { launchCamera } from '../support/launch-camera';
-import { finishProcessing, launchRecorder } from '../support/launch-recorder';
+import { launchCamera } from '../support/workflows/launch-camera';
+import { finishProcessing, launchRecorder } from '../support/workflows/launch-recorder';
 
 describe.each([
   ['battery', 'Battery is almost empty. Plug in to record.'],

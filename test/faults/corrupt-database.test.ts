@@ -1,6 +1,10 @@
 import { getSettings, updateSettings } from '@/store/settings';
 
-import { finishProcessing, launchRecorder, relaunchRecorder } from '../support/launch-recorder';
+import {
+  finishProcessing,
+  launchRecorder,
+  relaunchRecorder,
+} from '../support/workflows/launch-recorder';
 
 const CORRUPT_CONTENTS = 'These bytes have no SQLite header.';
 const PAGE_SIZE_BYTES = 4096;

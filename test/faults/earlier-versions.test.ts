@@ -7,7 +7,7 @@ import { listTakes, listViolations } from './support/invariants';
 import { createFakeServices } from '../fakes/create-fake-services';
 import { createFakeDisk, DRIVE_DIRECTORY_URI } from '../fakes/fake-disk';
 import { twoStandingScene } from '../fakes/scenes';
-import { launchRecorder } from '../support/launch-recorder';
+import { launchRecorder } from '../support/workflows/launch-recorder';
 
 /** `npm run generate:app-data-fixture` adds the directory of the current version. */
 const FIXTURES_DIRECTORY = join(__dirname, '../fixtures/app-data');

@@ -3,12 +3,16 @@ import type { Settings } from '@/domain/settings/settings';
 import { chooseReactionClip, retargetTake, skipCaptureTime } from './support/app-actions';
 import { listTakes, listViolations } from './support/invariants';
 import { watchCapturedFiles } from './support/watch-captured-files';
-import { FAKE_DRIVE } from '../fakes/fake-storage';
+import { DRIVE_SETTINGS } from '../fakes/fake-storage';
 import { createVideoFile } from '../fakes/media/media-descriptor';
 import { PHONES } from '../fakes/phones/phones';
 import { twoStandingScene } from '../fakes/scenes';
-import { finishProcessing, launchRecorder, type RecorderApp } from '../support/launch-recorder';
-import { killProcess, type LaunchOptions } from '../support/launch-workflows';
+import {
+  finishProcessing,
+  launchRecorder,
+  type RecorderApp,
+} from '../support/workflows/launch-recorder';
+import { killProcess, type LaunchOptions } from '../support/workflows/launch-workflows';
 
 interface Scenario {
   options?: LaunchOptions;
@@ -17,8 +21,6 @@ interface Scenario {
   runFlow: (app: RecorderApp, takeId: string) => Promise<void> | void;
   isDeletion?: boolean;
 }
-
-const DRIVE_SETTINGS = { destination: 'external', driveBookmark: FAKE_DRIVE.bookmark } as const;
 
 /** Records 11 s, which is long enough to be charged, in three fragments. */
 async function captureTake({ recorder, cameraSession }: RecorderApp) {

@@ -18,7 +18,7 @@ import {
 import { watchCapturedFiles } from './support/watch-captured-files';
 import { createFakeServices } from '../fakes/create-fake-services';
 import { PHONES } from '../fakes/phones/phones';
-import { launchRecorder, type RecorderApp } from '../support/launch-recorder';
+import { launchRecorder, type RecorderApp } from '../support/workflows/launch-recorder';
 
 const SEED = 1;
 const SEQUENCE_COUNT = 1000;
@@ -105,7 +105,7 @@ function listUnchargedVerticals(app: RecorderApp) {
 }
 
 async function runSequence({ phoneName, mode, destination, steps }: Sequence) {
-  jest.useFakeTimers({ now: new Date(2027, 0, 15, 12) });
+  jest.useFakeTimers();
   const services = createFakeServices({ phone: PHONES[phoneName], scene: oneStandingScene });
   const listCapturedFiles = watchCapturedFiles(services.disk);
   const databases = createMemoryDatabases();

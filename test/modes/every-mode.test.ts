@@ -8,9 +8,9 @@ import {
   launchRecorder,
   type RecorderApp,
   relaunchRecorder,
-} from '../support/launch-recorder';
-import type { LaunchOptions } from '../support/launch-workflows';
-import { readSavedVideo } from '../support/read-saved-media';
+} from '../support/workflows/launch-recorder';
+import type { LaunchOptions } from '../support/workflows/launch-workflows';
+import { readSavedVideo } from '../support/workflows/read-media';
 
 const COMMON_MODES = [
   'photo',

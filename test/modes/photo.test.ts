@@ -1,13 +1,13 @@
 import { updateSettings } from '@/store/settings';
 
-import { FAKE_DRIVE } from '../fakes/fake-storage';
+import { DRIVE_SETTINGS } from '../fakes/fake-storage';
 import {
   finishProcessing,
   launchRecorder,
   type RecorderApp,
   relaunchRecorder,
-} from '../support/launch-recorder';
-import type { LaunchOptions } from '../support/launch-workflows';
+} from '../support/workflows/launch-recorder';
+import type { LaunchOptions } from '../support/workflows/launch-workflows';
 
 function launchPhoto(options: LaunchOptions = {}) {
   return launchRecorder({ ...options, settings: { mode: 'photo', ...options.settings } });
@@ -74,8 +74,7 @@ it('keeps a photo when the mode changes at once', async () => {
 });
 
 it('needs no drive when the destination is one', async () => {
-  const settings = { destination: 'external', driveBookmark: FAKE_DRIVE.bookmark } as const;
-  const app = await launchPhoto({ settings });
+  const app = await launchPhoto({ settings: DRIVE_SETTINGS });
 
   await takePhoto(app);
 

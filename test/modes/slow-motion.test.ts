@@ -1,5 +1,5 @@
-import { finishProcessing, launchRecorder } from '../support/launch-recorder';
-import { readSavedVideo } from '../support/read-saved-media';
+import { finishProcessing, launchRecorder } from '../support/workflows/launch-recorder';
+import { readSavedVideo } from '../support/workflows/read-media';
 
 it.each([
   { slowmoFps: 120, durationMs: 6000 },

@@ -1,6 +1,6 @@
 import { PHONES } from '../fakes/phones/phones';
-import { launchRecorder } from '../support/launch-recorder';
-import { readSavedVideo } from '../support/read-saved-media';
+import { launchRecorder } from '../support/workflows/launch-recorder';
+import { readSavedVideo } from '../support/workflows/read-media';
 
 describe.each(['pro', 'android'] as const)('on the %s phone', (phoneName) => {
   const options = { phone: PHONES[phoneName], settings: { mode: 'timelapse' } } as const;

@@ -4,7 +4,7 @@ import { createNativeSqlite } from './native-sqlite';
 import { createFakeServices } from '../fakes/create-fake-services';
 import { createFakeDatabase } from '../fakes/fake-database';
 import { createFakeDisk, type FakeDisk } from '../fakes/fake-disk';
-import { installNativeIap } from '../support/native-iap';
+import { installNativeIap } from '../support/device/native-iap';
 
 /** Gives the fake capture engine the files that the app sees through expo-file-system. */
 function createSharedDisk(): FakeDisk {

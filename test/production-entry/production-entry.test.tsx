@@ -5,7 +5,7 @@ import { DeviceMotion, type DeviceMotionMeasurement } from 'expo-sensors';
 import { AppRegistry } from 'react-native';
 
 import { installNativeModules } from './install-native-modules';
-import { advanceTime } from '../support/advance-time';
+import { advanceTime } from '../support/screens/advance-time';
 
 /** In fake time, which passes quickly while SQLite loads in real time. */
 const LAUNCH_TIMEOUT_MS = 3_600_000;

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { pressButton } from '../support/press-button';
-import { recordTake } from '../support/record-take';
-import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screens/controls';
+import { recordTake } from '../support/screens/record-take';
+import { renderApp } from '../support/screens/render-app';
 
 const backHandlers = new Set<() => unknown>();
 

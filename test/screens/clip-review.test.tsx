@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../support/advance-time';
-import type { LaunchOptions } from '../support/launch-workflows';
-import { pressButton } from '../support/press-button';
-import { readVideo } from '../support/read-media';
-import { FULL_PROCESSING_MS, HALF_RENDER_MS, recordTake } from '../support/record-take';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton, pressOption } from '../support/screens/controls';
+import { FULL_PROCESSING_MS, HALF_RENDER_MS, recordTake } from '../support/screens/record-take';
+import { renderApp } from '../support/screens/render-app';
+import type { LaunchOptions } from '../support/workflows/launch-workflows';
+import { readVideo } from '../support/workflows/read-media';
 
 const DAY_MS = 86_400_000;
 
@@ -22,11 +22,6 @@ async function openBlockedTake() {
   await recordTake(11_000);
   await pressButton('Last take');
   return app;
-}
-
-async function selectVersion(name: string) {
-  await fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(0);
 }
 
 function getPlayerUri() {
@@ -46,7 +41,7 @@ it('plays the vertical file of a finished Follow take', async () => {
 it('plays the source file after switching to Horizontal', async () => {
   const { services } = await openNewTake();
 
-  await selectVersion('Horizontal');
+  await pressOption('radio', 'Horizontal');
 
   expect(readVideo(services, getPlayerUri()).width).toBe(3840);
 });
@@ -100,7 +95,7 @@ it('shows that the vertical is saved', async () => {
 
 it('shares the version on screen', async () => {
   const { services } = await openNewTake();
-  await selectVersion('Horizontal');
+  await pressOption('radio', 'Horizontal');
 
   await pressButton('Share');
 
@@ -120,7 +115,7 @@ it('keeps the copy in Photos when the take is deleted', async () => {
 it('makes a vertical from a Video take on request', async () => {
   await openNewTake(FULL_PROCESSING_MS, { settings: { mode: 'video' } });
 
-  await selectVersion('Vertical');
+  await pressOption('radio', 'Vertical');
   await pressButton('Make vertical');
   await advanceTime(FULL_PROCESSING_MS);
 
@@ -157,4 +152,15 @@ it('explains a link to a take that does not exist', async () => {
   await renderApp({ initialUrl: '/takes/unknown' });
 
   expect(screen.getByText('This take isn’t here')).toBeOnTheScreen();
+});
+
+it('shares the recorded file of a take whose video could not be made', async () => {
+  const { services } = await renderApp({ settings: { mode: 'slowmo' } });
+  services.mediaProcessor.failNextRender('ERR_PROCESSING_FAILED');
+  await recordTake(1000);
+  await pressButton('Last take');
+
+  await pressButton('Share');
+
+  expect(services.sharing.sharedUris).toEqual([expect.stringContaining('/source.mov')]);
 });

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PHONES } from '../fakes/phones/phones';
-import { advanceTime } from '../support/advance-time';
-import { dragDial } from '../support/drag-dial';
-import type { LaunchOptions } from '../support/launch-workflows';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { fireAccessibilityAction, pressButton } from '../support/screens/controls';
+import { dragDial } from '../support/screens/gestures';
+import { renderApp } from '../support/screens/render-app';
+import type { LaunchOptions } from '../support/workflows/launch-workflows';
 
 async function openDial(cellName: string, options: LaunchOptions = {}) {
   const app = await renderApp({ isPro: true, settings: { mode: 'video' }, ...options });
@@ -56,10 +56,7 @@ describe('turning', () => {
   it('steps with the actions of a screen reader', async () => {
     const { services } = await openDial('Focus');
 
-    await fireEvent(queryDial()!, 'accessibilityAction', {
-      nativeEvent: { actionName: 'decrement' },
-    });
-    await advanceTime(0);
+    await fireAccessibilityAction(queryDial()!, 'decrement');
 
     expect(services.camera.getControls().focusPosition).toBe(0.59);
   });

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { recordTake } from '../support/record-take';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton } from '../support/screens/controls';
+import { recordTake } from '../support/screens/record-take';
+import { renderApp } from '../support/screens/render-app';
 
 /** The second press arrives before React has rendered the result of the first. */
 async function pressButtonTwice(name: string) {

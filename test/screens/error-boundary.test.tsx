@@ -1,20 +1,19 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen } from '@testing-library/react-native';
 import { createStore, useStore } from 'zustand';
 
 import { getTake } from '@/store/takes';
 import type { CameraPreviewViewProps } from '@capture-engine/contract';
 
-import { createFakeServices } from '../fakes/create-fake-services';
-import { FakeCameraPreview } from '../fakes/fake-views';
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
+import { FAKE_VIEWS } from '../fakes/fake-views';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton } from '../support/screens/controls';
+import { renderApp } from '../support/screens/render-app';
 
 async function renderAppWithFaultyPreview() {
   const shouldThrow = createStore(() => false);
   function CameraPreview(props: CameraPreviewViewProps) {
     if (useStore(shouldThrow)) throw new Error('Simulated render failure');
-    return <FakeCameraPreview {...props} />;
+    return <FAKE_VIEWS.CameraPreview {...props} />;
   }
 
   async function throwInPreviewOnce() {
@@ -24,7 +23,7 @@ async function renderAppWithFaultyPreview() {
     shouldThrow.setState(false);
   }
 
-  const app = await renderApp({ services: { ...createFakeServices(), CameraPreview } });
+  const app = await renderApp({ views: { CameraPreview } });
   return { ...app, throwInPreviewOnce };
 }
 

@@ -1,9 +1,9 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton } from '../support/screens/controls';
+import { renderApp } from '../support/screens/render-app';
 
 async function completeFirstLaunch(deniedPermission?: 'camera' | 'microphone' | 'photoLibrary') {
   const services = createFakeServices({ permission: 'undetermined' });
@@ -100,5 +100,28 @@ describe('with Photos denied', () => {
     await returnFromSystemSettings(services);
 
     expect(banner).not.toBeOnTheScreen();
+  });
+});
+
+describe('after the Photos hint is dismissed', () => {
+  async function dismissHint() {
+    const services = createFakeServices();
+    services.photoLibrary.setPermission('denied');
+    await renderApp({ services });
+    await pressButton('Dismiss');
+  }
+
+  it('removes it from Camera', async () => {
+    await dismissHint();
+
+    expect(screen.queryByText(/^Photos access is off/)).not.toBeOnTheScreen();
+  });
+
+  it('still offers Photos access in Library', async () => {
+    await dismissHint();
+
+    await pressButton('Library');
+
+    expect(screen.getByText(/^Photos access is off/)).toBeOnTheScreen();
   });
 });

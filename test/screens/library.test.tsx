@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createVideoFile } from '../fakes/media/media-descriptor';
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { FULL_PROCESSING_MS, HALF_RENDER_MS, recordTake } from '../support/record-take';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton } from '../support/screens/controls';
+import { FULL_PROCESSING_MS, HALF_RENDER_MS, recordTake } from '../support/screens/record-take';
+import { renderApp } from '../support/screens/render-app';
 
 async function openLibraryWithFailedTake() {
   const { services } = await renderApp();

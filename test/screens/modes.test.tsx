@@ -1,26 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getCenterX } from '@/domain/tracking/box-geometry';
 
 import { createVideoFile } from '../fakes/media/media-descriptor';
 import { PHONES } from '../fakes/phones/phones';
 import { twoStandingScene } from '../fakes/scenes';
-import { advanceTime } from '../support/advance-time';
-import { fireGesture } from '../support/fire-gesture';
-import { pressButton } from '../support/press-button';
-import { readSavedPhotos } from '../support/read-saved-media';
-import { renderApp } from '../support/render-app';
-import { selectMode } from '../support/select-mode';
-
-async function pressOption(label: string) {
-  await fireEvent.press(screen.getByLabelText(label, { includeHiddenElements: true }));
-  await advanceTime(500);
-}
-
-async function buyPro() {
-  await pressButton(/^Buy Pro/);
-  await advanceTime(3000);
-}
+import { advanceTime } from '../support/screens/advance-time';
+import {
+  buyPro,
+  fireAccessibilityAction,
+  pressButton,
+  pressControl,
+  selectMode,
+} from '../support/screens/controls';
+import { fireGesture } from '../support/screens/gestures';
+import { renderApp } from '../support/screens/render-app';
+import { readSavedPhotos } from '../support/workflows/read-media';
 
 describe('mode chips', () => {
   it.each([
@@ -51,7 +46,7 @@ describe('options', () => {
   ] as const)('turns on $label after a purchase', async ({ mode, label }) => {
     await renderApp({ settings: { mode } });
 
-    await pressOption(`${label}, Pro`);
+    await pressControl(`${label}, Pro`);
     await buyPro();
 
     expect(screen.getByLabelText(label)).toBeChecked();
@@ -60,7 +55,7 @@ describe('options', () => {
   it('selects 240 fps', async () => {
     const { services } = await renderApp({ settings: { mode: 'slowmo' } });
 
-    await pressOption('240 fps');
+    await pressControl('240 fps');
 
     expect(services.camera.getConfiguration()?.fps).toBe(240);
   });
@@ -68,7 +63,7 @@ describe('options', () => {
   it('sets the Cinematic aperture', async () => {
     const { services } = await renderApp({ isPro: true, settings: { mode: 'cinematic' } });
 
-    await pressOption('f/5.6');
+    await pressControl('f/5.6');
 
     expect(services.camera.getControls().aperture).toBe(5.6);
   });
@@ -105,7 +100,7 @@ describe('inset', () => {
     await renderApp(options);
 
     for (const text of ['Rectangle', 'Rounded', 'Circle']) {
-      await fireGesture('inset-tap', []);
+      await fireGesture('inset-tap');
       expect(screen.getByLabelText('Inset')).toHaveAccessibilityValue({ text });
     }
   });
@@ -121,9 +116,7 @@ describe('inset', () => {
   it('moves with an accessibility action', async () => {
     const { workflows } = await renderApp(options);
 
-    await fireEvent(screen.getByLabelText('Inset'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'bottomRight' },
-    });
+    await fireAccessibilityAction(screen.getByLabelText('Inset'), 'bottomRight');
 
     expect(workflows.inset.state.getState()).toEqual({ x: 1, y: 1, shape: 'circle' });
   });
@@ -151,16 +144,16 @@ it('shows the length of a timelapse while it records', async () => {
 
 it('centers the photo copy on a tapped ring', async () => {
   const { services } = await renderApp({ scene: twoStandingScene, settings: { mode: 'photo' } });
-  await pressOption('Follow person 2');
+  await pressControl('Follow person 2');
 
-  await pressOption('Take photo');
+  await pressControl('Take photo');
 
   expect(getCenterX(readSavedPhotos(services)[1]!.cropRect!)).toBeCloseTo(0.75);
 });
 
 it('shows a RAW photo as a still in Clip review', async () => {
   await renderApp({ isPro: true, settings: { mode: 'photo', isRawPhoto: true } });
-  await pressOption('Take photo');
+  await pressControl('Take photo');
 
   await pressButton('Last take');
 

@@ -1,14 +1,12 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/create-fake-services';
-import { FAKE_DRIVE } from '../fakes/fake-storage';
+import { DRIVE_SETTINGS } from '../fakes/fake-storage';
 import { PHONES } from '../fakes/phones/phones';
-import { advanceTime } from '../support/advance-time';
-import { buildMonitorValues } from '../support/build-monitor-values';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
-
-const DRIVE_SETTINGS = { destination: 'external', driveBookmark: FAKE_DRIVE.bookmark } as const;
+import { buildMonitorValues } from '../support/domain/build-monitor-values';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton, pressOption } from '../support/screens/controls';
+import { renderApp } from '../support/screens/render-app';
 
 const getCell = (name: string) => screen.getByRole('button', { name });
 
@@ -135,8 +133,7 @@ describe('scopes', () => {
     const { services } = await renderApp();
     await pressButton('Scopes');
 
-    await fireEvent.press(screen.getByRole('switch', { name }));
-    await advanceTime(0);
+    await pressOption('switch', name);
 
     expect(services.camera.getControls()[controlKey]).toBe(true);
   });

@@ -1,10 +1,10 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/create-fake-services';
 import { PHONES } from '../fakes/phones/phones';
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton } from '../support/screens/controls';
+import { renderApp } from '../support/screens/render-app';
 
 const BUY_LABEL = 'Buy Pro · $19.99';
 

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import type { FakeServices } from '../fakes/create-fake-services';
 import { movingObjectScene, twoStandingScene } from '../fakes/scenes';
-import { advanceTime } from '../support/advance-time';
-import { fireGesture } from '../support/fire-gesture';
-import { pressButton } from '../support/press-button';
-import { readSavedVertical } from '../support/read-saved-vertical';
-import { FULL_PROCESSING_MS, recordTake } from '../support/record-take';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { fireAccessibilityAction, pressButton, pressOption } from '../support/screens/controls';
+import { fireGesture } from '../support/screens/gestures';
+import { readSavedVertical } from '../support/screens/read-saved-vertical';
+import { FULL_PROCESSING_MS, recordTake } from '../support/screens/record-take';
+import { renderApp } from '../support/screens/render-app';
 
 const TAKE_DURATION_MS = 12_000;
 const PLANNING_MS = 100;
@@ -24,9 +24,10 @@ async function openRetarget(scene = twoStandingScene) {
 
 async function scrubToMiddle() {
   for (let stepIndex = 0; stepIndex < 10; stepIndex++) {
-    await fireEvent(screen.getByRole('adjustable', { name: 'Position' }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
+    await fireAccessibilityAction(
+      screen.getByRole('adjustable', { name: 'Position' }),
+      'increment',
+    );
   }
 }
 
@@ -36,17 +37,11 @@ async function selectSecondPerson() {
   await advanceTime(PLANNING_MS);
 }
 
-async function selectScope(name: string) {
-  await fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(PLANNING_MS);
-}
-
 /** Leaves Retarget through `buttonName`, and returns the crop center of the resulting vertical. */
 async function closeRetarget(services: FakeServices, buttonName = 'Done') {
   await pressButton(buttonName);
   await advanceTime(FULL_PROCESSING_MS);
-  const { getCrop } = await readSavedVertical(services);
-  return (tMs: number) => getCrop(tMs).x + getCrop(tMs).width / 2;
+  return (await readSavedVertical(services)).getCropCenterX;
 }
 
 it('follows the tapped person for the whole clip', async () => {
@@ -63,7 +58,7 @@ it('keeps the earlier target before the playhead with From here', async () => {
   const { services } = await openRetarget();
   await scrubToMiddle();
 
-  await selectScope('From here');
+  await pressOption('radio', 'From here');
   await selectSecondPerson();
 
   const getCenterX = await closeRetarget(services);
@@ -76,7 +71,7 @@ it('applies a scope that is chosen after the tap', async () => {
   await scrubToMiddle();
 
   await selectSecondPerson();
-  await selectScope('From here');
+  await pressOption('radio', 'From here');
 
   const getCenterX = await closeRetarget(services);
   expect(getCenterX(5500)).toBeCloseTo(0.25, 1);
@@ -100,7 +95,7 @@ it('forgets the choice of a cancelled render', async () => {
 
   await pressButton('Retarget');
   await scrubToMiddle();
-  await selectScope('From here');
+  await pressOption('radio', 'From here');
   await selectSecondPerson();
 
   const getCenterX = await closeRetarget(services);

@@ -1,10 +1,10 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '../fakes/create-fake-services';
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton } from '../support/screens/controls';
+import { renderApp } from '../support/screens/render-app';
 
 const NOTICE = { tone: 'info', message: 'Saved' } as const;
 

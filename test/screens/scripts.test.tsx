@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { addScript, SAMPLE_BODY } from '../support/add-script';
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
+import { advanceTime } from '../support/screens/advance-time';
+import { buyPro, fireAccessibilityAction, pressButton } from '../support/screens/controls';
+import { renderApp } from '../support/screens/render-app';
+import { addScript, SAMPLE_BODY } from '../support/workflows/add-script';
 
 const AUTOSAVE_MS = 500;
 
@@ -25,7 +25,7 @@ function getListedTitles(): string[] {
 
 async function performCardAction(title: string, actionName: string): Promise<void> {
   const card = screen.getByRole('button', { name: `Edit ${title}` });
-  await fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName } });
+  await fireAccessibilityAction(card, actionName);
   await advanceTime(250);
 }
 
@@ -83,8 +83,7 @@ describe('list', () => {
     await pressButton('Use A on the camera');
     await advanceTime(1000);
 
-    await pressButton(/^Buy Pro/);
-    await advanceTime(5000);
+    await buyPro();
 
     expect(screen.getByRole('button', { name: 'Change script, A' })).toBeOnTheScreen();
   });

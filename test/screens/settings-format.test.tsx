@@ -1,12 +1,11 @@
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../fakes/create-fake-services';
 import { PHONES } from '../fakes/phones/phones';
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
-import { pressOption, renderSettings } from '../support/settings-screen';
+import { advanceTime } from '../support/screens/advance-time';
+import { buyPro, pressButton, pressOption } from '../support/screens/controls';
+import { renderApp, renderSettings } from '../support/screens/render-app';
 
 it('applies a chosen format when the camera returns', async () => {
   const { services } = await renderApp();
@@ -82,8 +81,7 @@ describe('the free tier', () => {
     await renderSettings();
 
     await pressOption('switch', name);
-    await pressButton('Buy Pro · $19.99');
-    await advanceTime(3000);
+    await buyPro();
 
     expect(screen.getByRole('switch', { name })).toBeChecked();
   });

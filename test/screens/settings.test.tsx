@@ -1,10 +1,11 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen } from '@testing-library/react-native';
 
 import { getSettings } from '@/store/settings';
 
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { pressOption, renderSettings } from '../support/settings-screen';
+import { DRIVE_SETTINGS } from '../fakes/fake-storage';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressButton, pressOption } from '../support/screens/controls';
+import { renderSettings } from '../support/screens/render-app';
 
 it.each([
   ['radio', 'JPEG', { photoFileType: 'jpeg' }],
@@ -67,7 +68,7 @@ describe('the destination', () => {
 
   it('says when the drive is not connected', async () => {
     await renderSettings({
-      settings: { destination: 'external', driveBookmark: 'drive-bookmark' },
+      settings: DRIVE_SETTINGS,
     });
 
     expect(screen.getByText('Not connected')).toBeOnTheScreen();

@@ -1,13 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Settings } from '@/domain/settings/settings';
 
-import { addScript, SAMPLE_BODY } from '../support/add-script';
-import { advanceTime } from '../support/advance-time';
-import { pressButton } from '../support/press-button';
-import { renderApp } from '../support/render-app';
-import { rotatePhone } from '../support/rotate-phone';
-import { tapScriptText } from '../support/tap-script-text';
+import { advanceTime } from '../support/screens/advance-time';
+import { fireAccessibilityAction, pressButton, pressOption } from '../support/screens/controls';
+import { fireGesture } from '../support/screens/gestures';
+import { renderApp } from '../support/screens/render-app';
+import { rotatePhone } from '../support/screens/rotate-phone';
+import { addScript, SAMPLE_BODY } from '../support/workflows/add-script';
 
 async function openTeleprompter(body = SAMPLE_BODY, settings: Partial<Settings> = {}) {
   const app = await renderApp({
@@ -22,11 +22,6 @@ async function openTeleprompter(body = SAMPLE_BODY, settings: Partial<Settings> 
 async function startRehearsal(durationMs: number): Promise<void> {
   await pressButton('Rehearse');
   await advanceTime(3000 + durationMs);
-}
-
-async function selectVoice(): Promise<void> {
-  await fireEvent.press(screen.getByRole('radio', { name: 'Voice' }));
-  await advanceTime(0);
 }
 
 it('closes with its button', async () => {
@@ -56,9 +51,9 @@ it('counts a rehearsal down from the chosen length', async () => {
 it('resumes on a second tap', async () => {
   await openTeleprompter();
   await startRehearsal(0);
-  await tapScriptText();
+  await fireGesture('script-tap');
 
-  await tapScriptText();
+  await fireGesture('script-tap');
 
   expect(screen.getByText('Scrolling')).toBeOnTheScreen();
 });
@@ -104,16 +99,14 @@ it.each([
 it('moves to the next paragraph through an accessibility action', async () => {
   await openTeleprompter();
 
-  await fireEvent(screen.getByLabelText('Script text'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await fireAccessibilityAction(screen.getByLabelText('Script text'), 'increment');
 
   expect(screen.getByTestId('current-text')).toHaveTextContent('Today');
 });
 
 it('highlights the next word to say in Voice', async () => {
   const { services } = await openTeleprompter();
-  await selectVoice();
+  await pressOption('radio', 'Voice');
   await startRehearsal(0);
 
   await act(() => services.speechRecognizer.emitTranscript('last year I filmed'));
@@ -126,7 +119,7 @@ it('selects Fixed with a notice when the speech permission is refused', async ()
   services.speechRecognizer.setPermission('undetermined');
   services.speechRecognizer.setPromptAnswer('denied');
 
-  await selectVoice();
+  await pressOption('radio', 'Voice');
 
   expect(screen.getByRole('radio', { name: 'Fixed' })).toBeChecked();
   expect(screen.getByText('Speech access is off. Using Fixed pace.')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { estimateFormatBitRate } from './estimate-format-bit-rate';
-import { resolveTestFormat } from '../../../test/support/resolve-test-format';
+import { resolveTestFormat } from '../../../test/support/domain/resolve-test-format';
 
 it('counts both files of a Dual take', () => {
   const format = resolveTestFormat({ mode: 'dual', resolution: 'hd' });

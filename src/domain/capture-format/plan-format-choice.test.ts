@@ -4,9 +4,9 @@ import { getFormatValues } from './format-values';
 import { planFormatChoice } from './plan-format-choice';
 import { resolveCaptureFormat } from './resolve-capture-format';
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { assertForAnyRequest } from '../../../test/support/assert-for-any-request';
-import { createCaptureRequest } from '../../../test/support/create-capture-request';
-import { FORMAT_CHOICES } from '../../../test/support/format-choices';
+import { assertForAnyRequest } from '../../../test/support/domain/assert-for-any-request';
+import { createCaptureRequest } from '../../../test/support/domain/create-capture-request';
+import { FORMAT_CHOICES } from '../../../test/support/domain/format-choices';
 
 it('stores only the choice when nothing conflicts', () => {
   expect(planFormatChoice(createCaptureRequest({}), { fps: 24 })).toEqual({ fps: 24 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { resolveCaptureFormat } from './resolve-capture-format';
 import { resolveSession } from '../../../test/fakes/camera/validate-configuration';
-import { assertForAnyRequest } from '../../../test/support/assert-for-any-request';
+import { assertForAnyRequest } from '../../../test/support/domain/assert-for-any-request';
 
 it('resolves to a configuration that the phone reports', () => {
   assertForAnyRequest((request) => {

@@ -3,7 +3,7 @@ import type { Settings } from '@/domain/settings/settings';
 import { resolveCaptureFormat } from './resolve-capture-format';
 import { resolveSwitchedFormat } from './resolve-switched-format';
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { createCaptureRequest } from '../../../test/support/create-capture-request';
+import { createCaptureRequest } from '../../../test/support/domain/create-capture-request';
 
 function switchLens(settings: Partial<Settings>, lensId: string) {
   const format = resolveCaptureFormat(createCaptureRequest(settings))!;

@@ -3,7 +3,7 @@ import type { FormatChoice } from './format-values';
 import { resolveCaptureFormat } from './resolve-capture-format';
 import { createReasonFinder, findPhotoUnavailableReason } from './unavailable-reasons';
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { createCaptureRequest } from '../../../test/support/create-capture-request';
+import { createCaptureRequest } from '../../../test/support/domain/create-capture-request';
 
 function findReason(choice: FormatChoice, overrides: Partial<CaptureRequest>) {
   const request = createCaptureRequest({ colorProfile: 'hdr10bit' }, overrides);

@@ -1,5 +1,5 @@
 import { buildColorTable } from './build-color-table';
-import { runGenerator } from '../../../test/support/run-generator';
+import { runGenerator } from '../../../test/support/domain/run-generator';
 
 function readEntry(table: Float32Array, redIndex: number, greenIndex: number, blueIndex: number) {
   const offset = 4 * (redIndex + 33 * (greenIndex + 33 * blueIndex));

@@ -6,8 +6,12 @@ import type { Detection, DetectionFrame, ImageSize } from '@capture-engine/contr
 import { computeCropWidth } from './crop-geometry';
 import { sampleCropPath } from './crop-path';
 import { planFollow } from './plan-follow';
-import { buildBody, buildSelection, planScene } from '../../../test/support/build-detections';
-import { runGenerator } from '../../../test/support/run-generator';
+import {
+  buildBody,
+  buildSelection,
+  planScene,
+} from '../../../test/support/domain/build-detections';
+import { runGenerator } from '../../../test/support/domain/run-generator';
 
 const RUN_OPTIONS = { seed: 916, numRuns: 100 };
 

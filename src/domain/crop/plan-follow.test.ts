@@ -5,7 +5,7 @@ import {
   buildFrames,
   buildSelection,
   planScene,
-} from '../../../test/support/build-detections';
+} from '../../../test/support/domain/build-detections';
 
 const twoPeople = () => [buildBody(0.25, { height: 0.7 }), buildBody(0.75)];
 const leavesAt3Sec = (timeSec: number) => [timeSec <= 3 && buildBody(0.8)];

@@ -1,6 +1,6 @@
 import { findNearestStepIndex, listDialSteps } from './dial-steps';
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { resolveTestFormat } from '../../../test/support/resolve-test-format';
+import { resolveTestFormat } from '../../../test/support/domain/resolve-test-format';
 
 describe('shutter', () => {
   it.each([24, 25, 30, 50, 60, 120])('ends at one frame at %i fps', (fps) => {

@@ -1,5 +1,5 @@
 import { planExposure } from './plan-exposure';
-import { resolveTestFormat } from '../../../test/support/resolve-test-format';
+import { resolveTestFormat } from '../../../test/support/domain/resolve-test-format';
 
 // The sensor has ISO 32 to 3200 and exposes for at most 1 s.
 const VIDEO = resolveTestFormat({ fps: 30 });

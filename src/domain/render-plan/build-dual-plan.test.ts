@@ -1,5 +1,5 @@
 import { buildDualPlan } from './build-dual-plan';
-import { buildTestTake } from '../../../test/support/build-test-take';
+import { buildTestTake } from '../../../test/support/domain/build-test-take';
 
 function getInsetStartMs(isSourceFinalized: boolean) {
   return buildDualPlan({

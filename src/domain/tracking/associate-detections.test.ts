@@ -6,8 +6,8 @@ import {
   buildFace,
   buildFollowInput,
   RED,
-} from '../../../test/support/build-detections';
-import { runGenerator } from '../../../test/support/run-generator';
+} from '../../../test/support/domain/build-detections';
+import { runGenerator } from '../../../test/support/domain/run-generator';
 
 /** Returns where each person is first and last seen. */
 function listRoutes(...parameters: Parameters<typeof buildFollowInput>) {

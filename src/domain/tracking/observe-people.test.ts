@@ -1,7 +1,7 @@
 import type { Detection } from '@capture-engine/contract';
 
 import { observePeople } from './observe-people';
-import { buildBody, buildFace, buildObject } from '../../../test/support/build-detections';
+import { buildBody, buildFace, buildObject } from '../../../test/support/domain/build-detections';
 
 const observeDetections = (...detections: Detection[]) => observePeople({ tMs: 0, detections });
 

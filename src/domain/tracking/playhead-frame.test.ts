@@ -7,8 +7,8 @@ import {
   buildFollowInput,
   buildObject,
   buildSelection,
-} from '../../../test/support/build-detections';
-import { runGenerator } from '../../../test/support/run-generator';
+} from '../../../test/support/domain/build-detections';
+import { runGenerator } from '../../../test/support/domain/run-generator';
 
 const input = buildFollowInput(10, (timeSec) => [
   buildBody(0.25),

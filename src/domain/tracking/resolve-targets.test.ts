@@ -5,7 +5,7 @@ import {
   buildSelection,
   planScene,
   RED,
-} from '../../../test/support/build-detections';
+} from '../../../test/support/domain/build-detections';
 
 const LARGE_LEFT = buildBody(0.25, { height: 0.75, appearance: RED });
 const SMALL_RIGHT = buildBody(0.75, { appearance: BLUE });

@@ -1,4 +1,4 @@
-import 'react-native-gesture-handler/jestSetup';
+import '../../../test/support/setup/unmock-reanimated';
 
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
@@ -12,17 +12,11 @@ import {
   type Scene,
   twoStandingScene,
 } from '../../../test/fakes/scenes';
-import { advanceTime } from '../../../test/support/advance-time';
-import { launchWorkflows } from '../../../test/support/launch-workflows';
+import { advanceTime } from '../../../test/support/screens/advance-time';
+import { launchWorkflows } from '../../../test/support/workflows/launch-workflows';
 import { CameraScreen } from '../camera/camera-screen';
 import { AppProviders } from '../root/app-providers';
 
-// These tests run the real Reanimated, so they omit the router: its testing library mocks Reanimated.
-jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual<object>('react-native-worklets'),
-  // Gesture Handler calls this on import, and Jest has no UI runtime.
-  getUIRuntimeHolder: () => ({}),
-}));
 jest.mock('../pro/use-require-pro', () => ({ useRequirePro: () => jest.fn() }));
 
 // Queries see only the initial value of an animated `display`, which is `none`.

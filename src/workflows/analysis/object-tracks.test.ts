@@ -2,7 +2,7 @@ import { sampleCropPath } from '@/domain/crop/crop-path';
 import { getCenterX, getCenterY } from '@/domain/tracking/box-geometry';
 
 import { movingObjectScene } from '../../../test/fakes/scenes';
-import { finishProcessing, launchRecorder } from '../../../test/support/launch-recorder';
+import { finishProcessing, launchRecorder } from '../../../test/support/workflows/launch-recorder';
 
 const getBallBox = (tMs: number) => movingObjectScene(tMs)[0]!.box;
 

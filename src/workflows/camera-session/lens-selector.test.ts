@@ -1,6 +1,6 @@
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { launchCamera } from '../../../test/support/launch-camera';
-import type { LaunchOptions } from '../../../test/support/launch-workflows';
+import { launchCamera } from '../../../test/support/workflows/launch-camera';
+import type { LaunchOptions } from '../../../test/support/workflows/launch-workflows';
 
 const TELEPHOTO_LENS = PHONES.pro.capabilities.lenses.find(({ id }) => id === 'back-telephoto')!;
 

@@ -3,9 +3,9 @@ import { updateSettings } from '@/store/settings';
 
 import { resolveColorTableUri } from './resolve-color-table-uri';
 import { createFakeServices } from '../../../test/fakes/create-fake-services';
-import { finishProcessing, launchRecorder } from '../../../test/support/launch-recorder';
-import { killProcess } from '../../../test/support/launch-workflows';
-import { readVideo } from '../../../test/support/read-media';
+import { finishProcessing, launchRecorder } from '../../../test/support/workflows/launch-recorder';
+import { killProcess } from '../../../test/support/workflows/launch-workflows';
+import { readVideo } from '../../../test/support/workflows/read-media';
 
 const LOG_TABLE_PATH = 'color-tables/bt2020-v1.bin';
 const LOG_TABLE_URI: unknown = expect.stringContaining(LOG_TABLE_PATH);

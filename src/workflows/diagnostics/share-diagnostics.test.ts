@@ -1,5 +1,5 @@
-import { addScript } from '../../../test/support/add-script';
-import { launchRecorder, type RecorderApp } from '../../../test/support/launch-recorder';
+import { addScript } from '../../../test/support/workflows/add-script';
+import { launchRecorder, type RecorderApp } from '../../../test/support/workflows/launch-recorder';
 
 async function readSharedReport({ shareDiagnostics, services }: RecorderApp): Promise<string> {
   await shareDiagnostics();

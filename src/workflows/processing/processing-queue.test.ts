@@ -1,6 +1,6 @@
 import type { FakeServices } from '../../../test/fakes/create-fake-services';
 import { createEngineError } from '../../../test/fakes/engine-error';
-import { finishProcessing, launchRecorder } from '../../../test/support/launch-recorder';
+import { finishProcessing, launchRecorder } from '../../../test/support/workflows/launch-recorder';
 
 describe('when a recording starts during a render', () => {
   async function startSecondTake() {

@@ -1,8 +1,8 @@
 import { getSettings } from '@/store/settings';
 
 import { DRIVE_DIRECTORY_URI } from '../../../test/fakes/fake-disk';
-import { FAKE_DRIVE } from '../../../test/fakes/fake-storage';
-import { finishProcessing, launchRecorder } from '../../../test/support/launch-recorder';
+import { DRIVE_SETTINGS } from '../../../test/fakes/fake-storage';
+import { finishProcessing, launchRecorder } from '../../../test/support/workflows/launch-recorder';
 
 it('refuses to record below 200 MB', async () => {
   const app = await launchRecorder();
@@ -37,7 +37,7 @@ it('does not warn in a timelapse, for which the same space lasts much longer', a
 });
 
 describe('with a drive as the destination', () => {
-  const settings = { destination: 'external', driveBookmark: FAKE_DRIVE.bookmark } as const;
+  const settings = DRIVE_SETTINGS;
 
   async function removeDriveWhileRecording() {
     const app = await launchRecorder({ settings });

@@ -1,8 +1,8 @@
 import { getScript, getScripts } from '@/store/scripts';
 
 import { createScriptDraft } from './script-draft';
-import { addScript } from '../../../test/support/add-script';
-import { launchWorkflows } from '../../../test/support/launch-workflows';
+import { addScript } from '../../../test/support/workflows/add-script';
+import { launchWorkflows } from '../../../test/support/workflows/launch-workflows';
 
 /** The store holds the scripts `Newer` and `Older`; any other id opens a new one. */
 async function openDraft(scriptId: string) {

@@ -8,7 +8,7 @@ import {
   finishProcessing,
   launchRecorder,
   relaunchRecorder,
-} from '../../../test/support/launch-recorder';
+} from '../../../test/support/workflows/launch-recorder';
 
 function encodeVideo(overrides: Partial<VideoDescriptor> = {}) {
   return encodeDescriptor({

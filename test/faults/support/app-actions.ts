@@ -2,7 +2,7 @@ import { createRetargetSession } from '@/workflows/retarget/retarget-session';
 
 import { createVideoFile } from '../../fakes/media/media-descriptor';
 import { type Scene, twoStandingScene } from '../../fakes/scenes';
-import type { RecorderApp } from '../../support/launch-recorder';
+import type { RecorderApp } from '../../support/workflows/launch-recorder';
 
 /** The person on the right of `twoStandingScene`. */
 export const oneStandingScene: Scene = (tMs) => twoStandingScene(tMs).slice(0, 1);

@@ -2,7 +2,7 @@ import type { Take } from '@/domain/take/take';
 
 import type { CapturedFile } from './watch-captured-files';
 import { DRIVE_DIRECTORY_URI } from '../../fakes/fake-disk';
-import type { RecorderApp } from '../../support/launch-recorder';
+import type { RecorderApp } from '../../support/workflows/launch-recorder';
 
 export function listTakes(app: RecorderApp): Take[] {
   return app

@@ -4,8 +4,8 @@ import { updateSettings } from '@/store/settings';
 import { chooseReactionClip, oneStandingScene, retargetTake, skipCaptureTime } from './app-actions';
 import type { MemoryDatabases } from './memory-databases';
 import { FAKE_DRIVE } from '../../fakes/fake-storage';
-import { launchRecorder, type RecorderApp } from '../../support/launch-recorder';
-import { killProcess } from '../../support/launch-workflows';
+import { launchRecorder, type RecorderApp } from '../../support/workflows/launch-recorder';
+import { killProcess } from '../../support/workflows/launch-workflows';
 
 /** What the user expects of the app, derived from the actions alone. */
 export interface Model {

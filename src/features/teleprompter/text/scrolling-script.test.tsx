@@ -1,3 +1,5 @@
+import '../../../../test/support/setup/unmock-reanimated';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -6,15 +8,8 @@ import type { Settings } from '@/domain/settings/settings';
 import { AppProviders } from '@/features/root/app-providers';
 
 import { ScrollingScript } from './scrolling-script';
-import { advanceTime } from '../../../../test/support/advance-time';
-import { launchTeleprompter } from '../../../../test/support/launch-teleprompter';
-
-// These tests run the real Reanimated, so they omit the router: its testing library mocks Reanimated.
-jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual<object>('react-native-worklets'),
-  // Gesture Handler calls this on import, and Jest has no UI runtime.
-  getUIRuntimeHolder: () => ({}),
-}));
+import { advanceTime } from '../../../../test/support/screens/advance-time';
+import { launchTeleprompter } from '../../../../test/support/workflows/launch-teleprompter';
 
 /** 10 words, which take 5 s. */
 const BODY = 'Last year I filmed everything twice, once wide, once upright.';

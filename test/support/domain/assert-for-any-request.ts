@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
-
 import type { CaptureRequest } from '@/domain/capture-format/capture-request';
 import { CAPTURE_MODES } from '@/domain/modes/modes';
 
 import { createCaptureRequest } from './create-capture-request';
-import { PHONES } from '../fakes/phones/phones';
+import { PHONES } from '../../fakes/phones/phones';
 
 const settingsArbitrary = fc.record({
   mode: fc.constantFrom(...CAPTURE_MODES),

@@ -1,31 +1,17 @@
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createFakeServices } from '../../../test/fakes/create-fake-services';
-import { advanceTime } from '../../../test/support/advance-time';
-import { renderApp } from '../../../test/support/render-app';
-import { rotatePhone } from '../../../test/support/rotate-phone';
+import { createFakeServices } from '../fakes/create-fake-services';
+import { advanceTime } from '../support/screens/advance-time';
+import { pressControl } from '../support/screens/controls';
+import { fireGesture } from '../support/screens/gestures';
+import { HALF_RENDER_MS, recordTake } from '../support/screens/record-take';
+import { renderApp } from '../support/screens/render-app';
+import { rotatePhone } from '../support/screens/rotate-phone';
 
 /** A quarter of the way across and halfway down the 699×393 preview. */
 const TOUCH = { state: State.ACTIVE, x: 174.7, y: 196.5 };
-
-async function pressControl(label: string) {
-  await fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(500);
-}
-
-async function recordTake(durationMs: number) {
-  await pressControl('Record');
-  await advanceTime(durationMs);
-  await pressControl('Stop recording');
-}
-
-async function fireGesture(testId: string, events: Record<string, number>[]) {
-  await act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await advanceTime(0);
-}
 
 describe('controls', () => {
   it('selects a mode with its chip', async () => {
@@ -124,7 +110,7 @@ describe('recording', () => {
   it('shows the last take as processing and then as ready', async () => {
     await renderApp();
 
-    await recordTake(2000);
+    await recordTake(2000, HALF_RENDER_MS);
     expect(screen.getByLabelText('Last take')).toHaveAccessibilityValue({ text: 'Processing' });
 
     await advanceTime(3000);
@@ -148,7 +134,6 @@ describe('status', () => {
     expect(screen.getByText('1 free Follow left today')).toBeOnTheScreen();
 
     await recordTake(11_000);
-    await advanceTime(3000);
 
     expect(screen.getByText('No free Follow left today')).toBeOnTheScreen();
   });
@@ -205,5 +190,24 @@ describe('visibility', () => {
     await advanceTime(500);
 
     expect(services.camera.getConfiguration() !== null).toBe(expectedIsRunning);
+  });
+});
+
+describe('a volume button', () => {
+  it('records on Camera', async () => {
+    const { services } = await renderApp();
+
+    await act(() => services.camera.pressHardwareButton('volume_up'));
+    await advanceTime(0);
+
+    expect(screen.getByRole('button', { name: 'Stop recording' })).toBeOnTheScreen();
+  });
+
+  it.each(['/library', '/pro'])('does not record on %s', async (initialUrl) => {
+    const { services, workflows } = await renderApp({ initialUrl });
+
+    await act(() => services.camera.pressHardwareButton('volume_up'));
+
+    expect(workflows.recorder.state.getState().phase).toBe('idle');
   });
 });

@@ -1,7 +1,7 @@
 import type { CaptureRequest } from '@/domain/capture-format/capture-request';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings/settings';
 
-import { PHONES } from '../fakes/phones/phones';
+import { PHONES } from '../../fakes/phones/phones';
 
 /** Defaults to Video on the main lens of the Pro phone, with Pro unlocked. */
 export function createCaptureRequest(

@@ -6,7 +6,7 @@ import {
   createFakeServices,
   type FakeServices,
   type FakeServicesOptions,
-} from '../fakes/create-fake-services';
+} from '../../fakes/create-fake-services';
 
 export interface LaunchOptions extends FakeServicesOptions {
   /** Replaces the services that the other options describe. */
@@ -33,7 +33,5 @@ export async function launchWorkflows(options: LaunchOptions = {}) {
 /** Kills the app's process, and returns the services of its next launch on the same phone. */
 export function killProcess({ process, phone, disk, clock }: FakeServices): FakeServices {
   process.kill();
-  const services = createFakeServices({ phone, disk });
-  services.clock.setTimeMs(clock.getTimeMs());
-  return services;
+  return createFakeServices({ phone, disk, timeMs: clock.getTimeMs() });
 }

@@ -7,12 +7,18 @@ import { AppProviders } from '@/features/root/app-providers';
 import type { Orientation } from '@capture-engine/contract';
 
 import { advanceTime } from './advance-time';
-import { type LaunchOptions, launchWorkflows } from './launch-workflows';
+import { FAKE_VIEWS } from '../../fakes/fake-views';
+import { type LaunchOptions, launchWorkflows } from '../workflows/launch-workflows';
 
 /** Long enough for the camera to start and for the live tracker to confirm the people in view. */
 const STARTUP_MS = 1000;
 
 type LaunchedApp = Awaited<ReturnType<typeof launchWorkflows>>;
+
+interface RenderOptions extends LaunchOptions {
+  initialUrl?: string;
+  views?: Partial<typeof FAKE_VIEWS>;
+}
 
 function resizeWindow(orientation: Orientation): void {
   const size =
@@ -22,10 +28,7 @@ function resizeWindow(orientation: Orientation): void {
 }
 
 /** Launches the whole app on fake services and fake timers. */
-export async function renderApp({
-  initialUrl = '/',
-  ...options
-}: LaunchOptions & { initialUrl?: string } = {}) {
+export async function renderApp({ initialUrl = '/', views, ...options }: RenderOptions = {}) {
   // `renderRouter` discards pending timers, so the workflows start after it and the routes wait.
   const launchState = createStore<LaunchedApp | null>(() => null);
   function Providers({ children }: PropsWithChildren) {
@@ -35,9 +38,14 @@ export async function renderApp({
   const view = await renderRouter('./src/app', { initialUrl, wrapper: Providers });
 
   const app = await launchWorkflows(options);
+  Object.assign(app.services, FAKE_VIEWS, views);
   resizeWindow(app.services.display.getOrientation());
   app.services.display.addOrientationListener(resizeWindow);
   await act(() => launchState.setState(app));
   await advanceTime(STARTUP_MS);
   return { ...app, view };
+}
+
+export function renderSettings(options: LaunchOptions = {}) {
+  return renderApp({ ...options, initialUrl: '/settings' });
 }

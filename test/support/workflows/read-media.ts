@@ -1,6 +1,15 @@
-import type { FakeServices } from '../fakes/create-fake-services';
-import { readExistingFile } from '../fakes/fake-disk';
-import { decodeDescriptor } from '../fakes/media/media-descriptor';
+import type { FakeServices } from '../../fakes/create-fake-services';
+import { readExistingFile } from '../../fakes/fake-disk';
+import {
+  decodeDescriptor,
+  decodeVideo,
+  type VideoDescriptor,
+} from '../../fakes/media/media-descriptor';
+
+/** Returns what the video at `uri` contains, including the plan that it was rendered from. */
+export function readVideo({ disk }: FakeServices, uri: string): VideoDescriptor {
+  return decodeVideo(readExistingFile(disk, uri));
+}
 
 function readSavedMedia({ photoLibrary, disk }: FakeServices) {
   return photoLibrary.listAssets().map(({ uri }) => decodeDescriptor(readExistingFile(disk, uri)));

@@ -1,4 +1,4 @@
-import { planFollow, type FollowInput, type FollowPlan } from '@/domain/crop/plan-follow';
+import { type FollowInput, type FollowPlan, planFollow } from '@/domain/crop/plan-follow';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
 import type { Detection, DetectionFrame } from '@capture-engine/contract';
 
