@@ -1,6 +1,5 @@
 import type { VideoSample } from 'mediabunny';
 
-import { sampleKeyframes } from '@/domain/render-plan/keyframes';
 import type { RenderLayer, RenderPlan } from '@capture-engine/contract';
 
 import { type AudioClip, decodeAudio, mixAudio, stretchAudio } from './audio';
@@ -11,6 +10,7 @@ import { openVideo } from './open-video';
 import { computeOutputTimeMs, listOutputFrames } from './plan-timing';
 import type { FakeDisk } from '../../test/fakes/fake-disk';
 import type { RenderJob } from '../../test/fakes/media/media-backend';
+import { sampleKeyframes } from '../../test/fakes/media/sample-keyframes';
 import type { Context } from '../drawing/shapes';
 
 async function openLayerSource(

@@ -1,15 +1,15 @@
-import { sampleKeyframes } from '@/domain/render-plan/keyframes';
 import { getCenterX } from '@/domain/tracking/box-geometry';
 
 import { DRIVE_DIRECTORY_URI } from '../fakes/fake-disk';
-import { FAKE_DRIVE, isOnDrive } from '../fakes/fake-storage';
+import { DRIVE_SETTINGS, isOnDrive } from '../fakes/fake-storage';
+import { sampleKeyframes } from '../fakes/media/sample-keyframes';
 import {
   finishProcessing,
   launchRecorder,
   type RecorderApp,
   relaunchRecorder,
-} from '../support/launch-recorder';
-import { readSavedVideo } from '../support/read-saved-media';
+} from '../support/workflows/launch-recorder';
+import { readSavedVideo } from '../support/workflows/read-media';
 
 function getInsetCenterX({ services }: RecorderApp, tMs: number) {
   const { keyframeValues } = readSavedVideo(services).plan!.layers[1]!;
@@ -33,7 +33,7 @@ describe('with a drive as the destination', () => {
   async function recordToDrive() {
     const app = await launchRecorder({
       isPro: true,
-      settings: { mode: 'dual', destination: 'external', driveBookmark: FAKE_DRIVE.bookmark },
+      settings: { mode: 'dual', ...DRIVE_SETTINGS },
     });
     app.services.storage.connectDrive();
     await jest.advanceTimersByTimeAsync(0);

@@ -1,15 +1,15 @@
-import { sampleKeyframes } from '@/domain/render-plan/keyframes';
 import { updateSettings } from '@/store/settings';
 
-import { FAKE_DRIVE, isOnDrive } from '../fakes/fake-storage';
+import { DRIVE_SETTINGS, isOnDrive } from '../fakes/fake-storage';
 import { createVideoFile } from '../fakes/media/media-descriptor';
+import { sampleKeyframes } from '../fakes/media/sample-keyframes';
 import {
   finishProcessing,
   launchRecorder,
   type RecorderApp,
   relaunchRecorder,
-} from '../support/launch-recorder';
-import { readSavedVideo } from '../support/read-saved-media';
+} from '../support/workflows/launch-recorder';
+import { readSavedVideo } from '../support/workflows/read-media';
 
 async function chooseClip(app: RecorderApp, bytes: Uint8Array) {
   app.services.videoPicker.setNextVideo(bytes);
@@ -94,7 +94,7 @@ it('shows the whole of a square clip', async () => {
 it('combines a recording on the drive with the clip on the phone', async () => {
   const app = await launchWithClip();
   app.services.storage.connectDrive();
-  updateSettings(app.store, { destination: 'external', driveBookmark: FAKE_DRIVE.bookmark });
+  updateSettings(app.store, DRIVE_SETTINGS);
   await jest.advanceTimersByTimeAsync(0);
 
   const takeId = await app.recordTake(3000);

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createPurchases } from './create-purchases';
-import { emitIapEvent, installNativeIap, nativeIap } from '../../../test/support/native-iap';
+import { emitIapEvent, installNativeIap, nativeIap } from '../../../test/support/device/native-iap';
 
 const PURCHASE = {
   id: '1',
@@ -33,7 +33,7 @@ function createPurchasesOn(platform: 'ios' | 'android') {
   return createPurchases();
 }
 
-function answerPurchaseSheet(...event: Parameters<typeof emitIapEvent>) {
+function stubPurchaseEvent(...event: Parameters<typeof emitIapEvent>) {
   nativeIap.requestPurchase.mockImplementation(() => emitIapEvent(...event));
 }
 
@@ -43,8 +43,8 @@ describe('getOwnership', () => {
     ['a family grant', 'ios', 'family', [FAMILY_PURCHASE]],
     ['a revocation', 'ios', 'not_owned', [REVOKED_PURCHASE]],
     ['a purchase after a revocation', 'ios', 'purchase', [REVOKED_PURCHASE, APPLE_PURCHASE]],
-    ['an empty answer', 'ios', 'unknown', []],
-    ['an empty answer', 'android', 'not_owned', []],
+    ['an empty response', 'ios', 'unknown', []],
+    ['an empty response', 'android', 'not_owned', []],
     [
       'a pending purchase',
       'android',
@@ -85,7 +85,7 @@ describe('getOwnership', () => {
 describe('buyPro', () => {
   it('finishes the transaction of a purchase', async () => {
     const purchases = createPurchasesOn('ios');
-    answerPurchaseSheet('purchase-updated', APPLE_PURCHASE);
+    stubPurchaseEvent('purchase-updated', APPLE_PURCHASE);
 
     await purchases.buyPro();
 
@@ -95,7 +95,7 @@ describe('buyPro', () => {
   it('succeeds when StoreKit repeats a transaction that it has already delivered', async () => {
     const purchases = createPurchasesOn('ios');
     emitIapEvent('purchase-updated', APPLE_PURCHASE);
-    answerPurchaseSheet('purchase-updated', APPLE_PURCHASE);
+    stubPurchaseEvent('purchase-updated', APPLE_PURCHASE);
 
     expect(await purchases.buyPro()).toBe('success');
   });
@@ -108,14 +108,14 @@ describe('buyPro', () => {
     ['purchase-error', 'failed'],
   ])('reports code=%s as %s', async (code, expected) => {
     const purchases = createPurchasesOn('ios');
-    answerPurchaseSheet('purchase-error', { code });
+    stubPurchaseEvent('purchase-error', { code });
 
     expect(await purchases.buyPro()).toBe(expected);
   });
 
   it('leaves a pending Play purchase unacknowledged', async () => {
     const purchases = createPurchasesOn('android');
-    answerPurchaseSheet('purchase-updated', { ...GOOGLE_PURCHASE, purchaseState: 'pending' });
+    stubPurchaseEvent('purchase-updated', { ...GOOGLE_PURCHASE, purchaseState: 'pending' });
 
     expect(await purchases.buyPro()).toBe('pending');
     expect(nativeIap.acknowledgePurchaseAndroid).not.toHaveBeenCalled();
@@ -137,7 +137,7 @@ describe('restorePro', () => {
     expect(await purchases.restorePro()).toEqual({ outcome: 'unreachable' });
   });
 
-  it('reports an empty answer from an offline Play Store as unreachable', async () => {
+  it('reports an empty response from an offline Play Store as unreachable', async () => {
     const purchases = createPurchasesOn('android');
     nativeIap.fetchProducts.mockRejectedValue({ code: 'network-error' });
 

@@ -3,7 +3,7 @@ import type { Settings } from '@/domain/settings/settings';
 import type { CaptureRequest } from './capture-request';
 import { resolveCaptureFormat } from './resolve-capture-format';
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { createCaptureRequest } from '../../../test/support/create-capture-request';
+import { createCaptureRequest } from '../../../test/support/domain/create-capture-request';
 
 function resolveFormat(settings: Partial<Settings>, request?: Partial<CaptureRequest>) {
   return resolveCaptureFormat(createCaptureRequest(settings, request));
@@ -154,7 +154,7 @@ describe('modes', () => {
 });
 
 describe('rejected combinations', () => {
-  it('gives up stabilization before resolution', () => {
+  it('downgrades stabilization before resolution', () => {
     const format = resolveCaptureFormat(
       createCaptureRequest({}),
       ({ resolution, configuration }) =>

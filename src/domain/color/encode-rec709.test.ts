@@ -4,7 +4,7 @@ it('keeps middle gray at its standard level', () => {
   expect(encodeRec709(0.18, 12)).toBeCloseTo(0.409, 3);
 });
 
-it('leaves room for highlights above diffuse white', () => {
+it('keeps highlight headroom above diffuse white', () => {
   expect(encodeRec709(0.9, 12)).toBeCloseTo(0.79, 2);
 });
 

@@ -19,7 +19,7 @@ function computeCrop(input: Partial<Parameters<typeof computePhotoCrop>[0]>) {
   return computePhotoCrop({ photoSize, detections, selection: null, ...input });
 }
 
-it('centers a full-height 9:16 crop on the frame when nobody is in it', () => {
+it('centers a full-height 9:16 crop on the frame when no person is detected', () => {
   expect(computeCrop({ detections: [] })).toEqual({
     x: 0.2890625,
     y: 0,
@@ -38,7 +38,7 @@ it('centers on the selected person where the photo shows them', () => {
   expect(getCenterX(computeCrop({ selection }))).toBeCloseTo(0.3);
 });
 
-it('does not replace an undetected selected person with a bystander', () => {
+it('does not replace an undetected selected person with another person', () => {
   const selection = { kind: 'person', box: SMALL_PERSON } as const;
 
   expect(getCenterX(computeCrop({ selection, detections: [LARGE_PERSON] }))).toBeCloseTo(0.3);

@@ -18,7 +18,7 @@ it.each([
 
 it.each([
   ['Pro', { isPro: true }],
-  ['a take with nobody in it', { hasTarget: false }],
+  ['a take with no target', { hasTarget: false }],
   ['a take that was already charged', { take: { ...take, followCounted: true } }],
   ['a take that already has a followed vertical', { take: { ...take, hasFollowedVertical: true } }],
 ])('exempts %s', (_description, overrides) => {

@@ -1,9 +1,9 @@
 import type { Take } from '@/domain/take/take';
 
 import { buildFollowPlan } from './build-follow-plan';
-import { sampleKeyframes } from './keyframes';
-import { buildTestTake } from '../../../test/support/build-test-take';
-import { runGenerator } from '../../../test/support/run-generator';
+import { sampleKeyframes } from '../../../test/fakes/media/sample-keyframes';
+import { buildTestTake } from '../../../test/support/domain/build-test-take';
+import { runGenerator } from '../../../test/support/domain/run-generator';
 
 function buildPlan(overrides: Partial<Take>, cropPath = [{ tMs: 0, centerX: 0.5 }]) {
   const take = buildTestTake(overrides);

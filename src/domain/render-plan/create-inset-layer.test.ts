@@ -2,7 +2,7 @@ import type { InsetLayoutChange } from '@/domain/take/take-events';
 import { getCenterX } from '@/domain/tracking/box-geometry';
 
 import { createInsetLayer } from './create-inset-layer';
-import { sampleKeyframes } from './keyframes';
+import { sampleKeyframes } from '../../../test/fakes/media/sample-keyframes';
 
 const START: InsetLayoutChange = { tMs: 0, x: 0.3, y: 0.5, shape: 'circle' };
 

@@ -2,8 +2,8 @@ import { setEntitlement } from '@/store/entitlement';
 import { updateSettings } from '@/store/settings';
 
 import { createEngineError } from '../../../test/fakes/engine-error';
-import { launchCamera } from '../../../test/support/launch-camera';
-import { launchWorkflows } from '../../../test/support/launch-workflows';
+import { launchCamera } from '../../../test/support/workflows/launch-camera';
+import { launchWorkflows } from '../../../test/support/workflows/launch-workflows';
 
 const flushCommands = () => jest.advanceTimersByTimeAsync(500);
 
@@ -51,7 +51,7 @@ describe('lifetime', () => {
 });
 
 describe('configuration', () => {
-  it('skips the intermediate ones of several quick changes', async () => {
+  it('coalesces the changes that are made while one is being applied', async () => {
     const { services, store } = await launchCamera();
     const applyConfiguration = jest.spyOn(services.camera, 'applyConfiguration');
 
@@ -203,7 +203,7 @@ describe('orientation', () => {
     expect(services.display.getOrientation()).toBe('landscape_right');
   });
 
-  it('is frozen while it is locked', async () => {
+  it('does not change while it is locked', async () => {
     const { services, cameraSession } = await launchCamera({ orientation: 'landscape_left' });
 
     cameraSession.lockOrientation();
@@ -213,7 +213,7 @@ describe('orientation', () => {
     expect(services.display.getOrientation()).toBe('landscape_left');
   });
 
-  it('returns the interface to the system when the viewfinder is hidden', async () => {
+  it('releases the orientation lock when the viewfinder is hidden', async () => {
     const { services, cameraSession } = await launchCamera();
     const lockOrientation = jest.spyOn(services.display, 'lockOrientation');
 

@@ -3,10 +3,10 @@ import { updateSettings } from '@/store/settings';
 import type { HardwareButton } from '@capture-engine/contract';
 
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { launchRecorder } from '../../../test/support/launch-recorder';
+import { launchRecorder } from '../../../test/support/workflows/launch-recorder';
 
 async function launchWithButtons(settings: Partial<Settings> = {}) {
-  // This phone tells its camera button from its volume buttons.
+  // This phone distinguishes its camera button from its volume buttons.
   const app = await launchRecorder({ phone: PHONES.android, settings });
   const { camera } = app.services;
   app.captureHardwareButtons();
@@ -53,7 +53,7 @@ it('treats two overlapping presses as one', async () => {
   expect(getPhase()).toBe('recording');
 });
 
-it('leaves the buttons to the system in Reaction', async () => {
+it('disables button capture in Reaction', async () => {
   const { camera, store } = await launchWithButtons();
 
   updateSettings(store, { mode: 'reaction' });

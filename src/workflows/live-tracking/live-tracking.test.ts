@@ -1,7 +1,7 @@
 import { updateSettings } from '@/store/settings';
 
 import { movingObjectScene, twoStandingScene } from '../../../test/fakes/scenes';
-import { launchCamera } from '../../../test/support/launch-camera';
+import { launchCamera } from '../../../test/support/workflows/launch-camera';
 
 const CENTER = { x: 0.5, y: 0.5 };
 
@@ -75,7 +75,7 @@ it('keeps the selection when the frame rate changes', async () => {
   expect(liveTracking.getCurrentSelection()?.kind).toBe('person');
 });
 
-it('forgets the selection when the camera flips', async () => {
+it('clears the selection when the camera flips', async () => {
   const { cameraSession, liveTracking, rightPersonId } = await launchWithTwoPeople();
   liveTracking.selectPerson(rightPersonId);
 

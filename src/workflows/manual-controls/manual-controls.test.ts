@@ -3,8 +3,8 @@ import { setEntitlement } from '@/store/entitlement';
 import { updateSettings } from '@/store/settings';
 
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { buildMonitorValues } from '../../../test/support/build-monitor-values';
-import { launchCamera } from '../../../test/support/launch-camera';
+import { buildMonitorValues } from '../../../test/support/domain/build-monitor-values';
+import { launchCamera } from '../../../test/support/workflows/launch-camera';
 
 /** The fake scene is exposed correctly at 1/60 and ISO 200. */
 async function launchProCamera(settings: Partial<Settings> = {}, phone = PHONES.pro) {
@@ -187,13 +187,21 @@ it('returns to automatic when Pro is lost', async () => {
 describe('48 MP', () => {
   const launchPhotoCamera = () => launchProCamera({ mode: 'photo', isHighResolutionPhoto: true });
 
-  it('is turned off by a manual exposure, with a notice', async () => {
+  it('is turned off by a manual exposure', async () => {
     const { services, manualControls, notices } = await launchPhotoCamera();
 
     manualControls.setValue('iso', 800);
     await jest.advanceTimersByTimeAsync(0);
 
     expect(services.camera.getConfiguration()?.photo?.isHighResolution).toBe(false);
+  });
+
+  it('shows a notice when a manual exposure turns it off', async () => {
+    const { services, manualControls, notices } = await launchPhotoCamera();
+
+    manualControls.setValue('iso', 800);
+    await jest.advanceTimersByTimeAsync(0);
+
     expect(notices.state.getState().queue).toMatchObject([
       { message: 'Manual exposure limits photos to 12 MP' },
     ]);

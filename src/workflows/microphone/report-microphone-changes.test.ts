@@ -1,4 +1,4 @@
-import { launchRecorder } from '../../../test/support/launch-recorder';
+import { launchRecorder } from '../../../test/support/workflows/launch-recorder';
 
 const USB_MICROPHONE = { id: 'usb', name: 'USB microphone', kind: 'usb' } as const;
 const FALLBACK_MESSAGE = 'Mic disconnected; using the built-in one';
@@ -24,7 +24,7 @@ it('selects a new microphone through the action of its notice', async () => {
   expect(app.services.camera.getConfiguration()?.audioInputId).toBe('usb');
 });
 
-it('warns and keeps recording when the microphone is removed during a take', async () => {
+it('warns when the microphone is removed during a take', async () => {
   const app = await launchWithMicrophone();
   await app.startRecording(1000);
 
@@ -32,6 +32,15 @@ it('warns and keeps recording when the microphone is removed during a take', asy
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(app.getMessages()).toContain(FALLBACK_MESSAGE);
+});
+
+it('keeps recording when the microphone is removed during a take', async () => {
+  const app = await launchWithMicrophone();
+  await app.startRecording(1000);
+
+  app.services.camera.disconnectAudioInput(USB_MICROPHONE.id);
+  await jest.advanceTimersByTimeAsync(1000);
+
   expect(app.recorder.state.getState().phase).toBe('recording');
 });
 

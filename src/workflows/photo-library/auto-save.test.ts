@@ -2,8 +2,8 @@ import {
   finishProcessing,
   launchRecorder,
   relaunchRecorder,
-} from '../../../test/support/launch-recorder';
-import { readVideo } from '../../../test/support/read-media';
+} from '../../../test/support/workflows/launch-recorder';
+import { readVideo } from '../../../test/support/workflows/read-media';
 
 it('saves the horizontal, and not the vertical, to the photo library', async () => {
   const { services, recordTake } = await launchRecorder();
@@ -61,7 +61,7 @@ it('postpones a copy that would leave no space to record', async () => {
   expect(app.getTake(takeId)).toMatchObject({ status: 'ready', isAutoSavePending: true });
 });
 
-it('says so when the photo library refuses the copy', async () => {
+it('shows a notice when the photo library rejects the copy', async () => {
   const app = await launchRecorder();
   jest.spyOn(app.services.photoLibrary, 'saveAsset').mockRejectedValue(new Error('refused'));
 

@@ -1,7 +1,7 @@
 import { createVideoFile } from '../../../test/fakes/media/media-descriptor';
 import { PHONES } from '../../../test/fakes/phones/phones';
-import { finishProcessing, launchRecorder } from '../../../test/support/launch-recorder';
-import { readVideo } from '../../../test/support/read-media';
+import { finishProcessing, launchRecorder } from '../../../test/support/workflows/launch-recorder';
+import { readVideo } from '../../../test/support/workflows/read-media';
 
 it('makes a 1080x1920 vertical as long as the Follow take', async () => {
   const app = await launchRecorder();
@@ -55,7 +55,7 @@ it('makes the vertical of a Video take on request', async () => {
   expect(app.getTake(takeId)).toMatchObject({ status: 'ready', verticalStatus: 'ready' });
 });
 
-it('offers the crop path before the vertical exists', async () => {
+it('publishes the crop path before the vertical exists', async () => {
   const app = await launchRecorder();
 
   const takeId = await app.recordUntilRendering(3000);
@@ -82,7 +82,7 @@ it('finishes a take whose thumbnail fails', async () => {
   expect(app.getTake(takeId)).toMatchObject({ status: 'ready', verticalStatus: 'ready' });
 });
 
-it('states the space that a render needs', async () => {
+it('reports the space that a render needs', async () => {
   const app = await launchRecorder();
   const takeId = await app.startRecording(10_000);
 

@@ -1,5 +1,5 @@
 import type { FakeServices } from '../../../test/fakes/create-fake-services';
-import { finishProcessing, launchRecorder } from '../../../test/support/launch-recorder';
+import { finishProcessing, launchRecorder } from '../../../test/support/workflows/launch-recorder';
 
 const FAULTS: [cause: string, causeFault: (services: FakeServices) => void][] = [
   ['Recording stopped when you left the app', ({ appState }) => appState.setForeground(false)],
@@ -17,16 +17,27 @@ const FAULTS: [cause: string, causeFault: (services: FakeServices) => void][] = 
   ['The phone is too hot', ({ camera }) => camera.setThermalState('critical')],
 ];
 
-it.each(FAULTS)('keeps the take and says "%s"', async (cause, causeFault) => {
-  const app = await launchRecorder();
-  const takeId = await app.startRecording(6200);
+describe.each(FAULTS)('after the fault "%s"', (cause, causeFault) => {
+  async function interruptRecording() {
+    const app = await launchRecorder();
+    const takeId = await app.startRecording(6200);
+    causeFault(app.services);
+    app.services.appState.setForeground(true);
+    await finishProcessing();
+    return { app, takeId };
+  }
 
-  causeFault(app.services);
-  app.services.appState.setForeground(true);
-  await finishProcessing();
+  it('keeps the take', async () => {
+    const { app, takeId } = await interruptRecording();
 
-  expect(app.getMessages()).toEqual([`${cause}; take saved up to 00:06`]);
-  expect(app.getTake(takeId)?.isOriginalReady).toBe(true);
+    expect(app.getTake(takeId)?.isOriginalReady).toBe(true);
+  });
+
+  it('shows the cause with the saved duration', async () => {
+    const { app } = await interruptRecording();
+
+    expect(app.getMessages()).toEqual([`${cause}; take saved up to 00:06`]);
+  });
 });
 
 it('shows one message when every fault occurs at once', async () => {

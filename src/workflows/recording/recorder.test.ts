@@ -6,7 +6,7 @@ import {
   finishProcessing,
   launchRecorder,
   type RecorderApp,
-} from '../../../test/support/launch-recorder';
+} from '../../../test/support/workflows/launch-recorder';
 
 it('saves the row and the manifest before the camera starts writing', async () => {
   const app = await launchRecorder();
@@ -63,7 +63,7 @@ it('keeps the screen awake only until the take is processed', async () => {
   expect(app.services.display.isKeptAwake()).toBe(false);
 });
 
-it('leaves no take when the camera refuses to start', async () => {
+it('returns to idle with no take when startRecording rejects', async () => {
   const app = await launchRecorder();
   const error = createEngineError('ERR_WRITE_FAILED', 'The writer did not start');
   jest.spyOn(app.services.camera, 'startRecording').mockRejectedValue(error);
@@ -72,6 +72,15 @@ it('leaves no take when the camera refuses to start', async () => {
 
   expect(app.getTakeIds()).toEqual([]);
   expect(app.recorder.state.getState().phase).toBe('idle');
+});
+
+it('shows a notice when startRecording rejects', async () => {
+  const app = await launchRecorder();
+  const error = createEngineError('ERR_WRITE_FAILED', 'The writer did not start');
+  jest.spyOn(app.services.camera, 'startRecording').mockRejectedValue(error);
+
+  await app.startRecording(100);
+
   expect(app.getMessages()).toEqual(['Couldn’t start recording. Try again.']);
 });
 

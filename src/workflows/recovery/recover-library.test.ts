@@ -2,9 +2,9 @@ import {
   finishProcessing,
   launchRecorder,
   relaunchRecorder,
-} from '../../../test/support/launch-recorder';
-import { killProcess } from '../../../test/support/launch-workflows';
-import { readVideo } from '../../../test/support/read-media';
+} from '../../../test/support/workflows/launch-recorder';
+import { killProcess } from '../../../test/support/workflows/launch-workflows';
+import { readVideo } from '../../../test/support/workflows/read-media';
 
 describe('after a kill while recording', () => {
   async function killWhileRecording(durationMs: number, sourceContents?: string) {
@@ -35,10 +35,15 @@ describe('after a kill while recording', () => {
     expect(readVideo(app.services, asset!.uri).isFinalized).toBe(true);
   });
 
-  it('marks an unreadable file as failed and keeps it', async () => {
+  it('marks the take as failed when its file is unreadable', async () => {
     const { app, takeId } = await killWhileRecording(5000, 'damaged');
 
     expect(app.getTake(takeId)?.status).toBe('failed');
+  });
+
+  it('keeps an unreadable file', async () => {
+    const { app, takeId } = await killWhileRecording(5000, 'damaged');
+
     expect(await app.listTakeFiles(takeId)).toContain('source.mov');
   });
 

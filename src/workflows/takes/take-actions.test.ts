@@ -1,4 +1,4 @@
-import { finishProcessing, launchRecorder } from '../../../test/support/launch-recorder';
+import { finishProcessing, launchRecorder } from '../../../test/support/workflows/launch-recorder';
 
 async function launchWithTake() {
   const app = await launchRecorder();
@@ -24,7 +24,7 @@ describe('saveToPhotoLibrary', () => {
     expect(saveAsset).toHaveBeenCalledTimes(1);
   });
 
-  it('shows a failure and leaves the vertical unsaved', async () => {
+  it('shows a notice when the copy fails', async () => {
     const { app, takeId } = await launchWithTake();
     jest.spyOn(app.services.photoLibrary, 'saveAsset').mockRejectedValue(new Error('refused'));
 
@@ -33,6 +33,14 @@ describe('saveToPhotoLibrary', () => {
     expect(app.getMessages()).toEqual([
       'Couldn’t save to Photos. Check your storage and try again.',
     ]);
+  });
+
+  it('does not mark the vertical as saved when the copy fails', async () => {
+    const { app, takeId } = await launchWithTake();
+    jest.spyOn(app.services.photoLibrary, 'saveAsset').mockRejectedValue(new Error('refused'));
+
+    await app.takeActions.saveToPhotoLibrary(takeId, 'vertical');
+
     expect(app.getTake(takeId)?.verticalPhotoLibraryId).toBeNull();
   });
 });
@@ -84,7 +92,7 @@ describe('deleteTakes', () => {
     expect(await app.listTakeFiles(takeId)).toEqual([]);
   });
 
-  it('leaves nothing of a take that is being rendered', async () => {
+  it('removes the row, files and job of a take that is being rendered', async () => {
     const app = await launchRecorder();
     const takeId = await app.recordUntilRendering(3000);
 
@@ -94,6 +102,15 @@ describe('deleteTakes', () => {
     expect(app.getTakeIds()).toEqual([]);
     expect(await app.listTakeFiles(takeId)).toEqual([]);
     expect(app.processing.state.getState().progressByTakeId).toEqual({});
+  });
+
+  it('reports no failure for the render that it aborts', async () => {
+    const app = await launchRecorder();
+    const takeId = await app.recordUntilRendering(3000);
+
+    void app.takeActions.deleteTakes([takeId]);
+    await finishProcessing();
+
     expect(app.getMessages()).toEqual([]);
   });
 

@@ -2,8 +2,8 @@ import { saveScriptText } from '@/store/scripts';
 import { getSettings, updateSettings } from '@/store/settings';
 
 import { isAtScriptEnd } from './teleprompter-state';
-import { addScript, SAMPLE_BODY } from '../../../test/support/add-script';
-import { launchTeleprompter } from '../../../test/support/launch-teleprompter';
+import { addScript, SAMPLE_BODY } from '../../../test/support/workflows/add-script';
+import { launchTeleprompter } from '../../../test/support/workflows/launch-teleprompter';
 
 const SECOND_PARAGRAPH_OFFSET = SAMPLE_BODY.indexOf('Today');
 
@@ -37,7 +37,7 @@ describe('fixed pace', () => {
     expect(app.getCurrentWord()).toBeNull();
   });
 
-  it('holds while the user drags', async () => {
+  it('does not advance while the user drags', async () => {
     const app = await launchTeleprompter();
     await app.startRehearsal();
 
@@ -177,7 +177,7 @@ describe('scripts', () => {
   });
 });
 
-it('turns the camera to the reader when a script is chosen', async () => {
+it('selects the front camera when a script is chosen', async () => {
   const app = await launchTeleprompter();
 
   app.teleprompter.showScript('Sample');

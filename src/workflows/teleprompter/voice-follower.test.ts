@@ -1,5 +1,5 @@
-import { SAMPLE_BODY } from '../../../test/support/add-script';
-import { launchTeleprompter } from '../../../test/support/launch-teleprompter';
+import { SAMPLE_BODY } from '../../../test/support/workflows/add-script';
+import { launchTeleprompter } from '../../../test/support/workflows/launch-teleprompter';
 
 async function startListening(body = SAMPLE_BODY) {
   const app = await launchTeleprompter({ body, settings: { teleprompterMode: 'voice' } });
@@ -16,7 +16,7 @@ describe('following', () => {
     expect(getCurrentWord()).toBe('Once');
   });
 
-  it('holds during silence', async () => {
+  it('does not advance during silence', async () => {
     const { getCurrentWord } = await startListening();
 
     await jest.advanceTimersByTimeAsync(10_000);

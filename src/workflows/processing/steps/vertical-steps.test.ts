@@ -1,18 +1,15 @@
+import { DEFAULT_TIME_MS } from '../../../../test/fakes/create-fake-services';
 import { emptyScene } from '../../../../test/fakes/scenes';
-import { finishProcessing, launchRecorder } from '../../../../test/support/launch-recorder';
+import {
+  finishProcessing,
+  launchRecorder,
+} from '../../../../test/support/workflows/launch-recorder';
 
 const DAY_MS = 24 * 3600 * 1000;
 const LONG_TAKE_MS = 10_000;
 
-async function launchAtNoon(options = {}) {
-  const app = await launchRecorder(options);
-  const noonMs = new Date(2027, 0, 8, 12).getTime();
-  app.services.clock.setTimeMs(noonMs);
-  return { ...app, noonMs };
-}
-
 it('charges the quota when the render starts', async () => {
-  const app = await launchAtNoon();
+  const app = await launchRecorder();
 
   const takeId = await app.recordUntilRendering(LONG_TAKE_MS);
 
@@ -22,10 +19,10 @@ it('charges the quota when the render starts', async () => {
 
 it.each([
   ['a take under 10 s', {}, 9999],
-  ['a take with nobody in it', { scene: emptyScene }, LONG_TAKE_MS],
+  ['a take with no detected person', { scene: emptyScene }, LONG_TAKE_MS],
   ['a Pro take', { isPro: true }, LONG_TAKE_MS],
 ])('renders %s with no charge', async (_description, options, durationMs) => {
-  const app = await launchAtNoon(options);
+  const app = await launchRecorder(options);
 
   const takeId = await app.recordTake(durationMs);
 
@@ -34,9 +31,9 @@ it.each([
 });
 
 it('does not charge a second render of the same take', async () => {
-  const app = await launchAtNoon();
+  const app = await launchRecorder();
   const takeId = await app.recordTake(LONG_TAKE_MS);
-  app.services.clock.setTimeMs(app.noonMs + DAY_MS);
+  app.services.clock.setTimeMs(DEFAULT_TIME_MS + DAY_MS);
 
   await app.processing.requestVertical(takeId);
   await finishProcessing();
@@ -47,7 +44,7 @@ it('does not charge a second render of the same take', async () => {
 
 describe('refunds', () => {
   it('refunds a failed render', async () => {
-    const app = await launchAtNoon();
+    const app = await launchRecorder();
     app.services.mediaProcessor.failNextRender('ERR_PROCESSING_FAILED');
 
     await app.recordTake(LONG_TAKE_MS);
@@ -56,18 +53,18 @@ describe('refunds', () => {
   });
 
   it('refunds the charged date when a render is cancelled on the next day', async () => {
-    const app = await launchAtNoon();
+    const app = await launchRecorder();
     const takeId = await app.recordUntilRendering(LONG_TAKE_MS);
-    app.services.clock.setTimeMs(app.noonMs + DAY_MS);
+    app.services.clock.setTimeMs(DEFAULT_TIME_MS + DAY_MS);
 
     void app.processing.cancelVertical(takeId);
     await finishProcessing();
 
-    expect(app.isQuotaUsed(app.noonMs)).toBe(false);
+    expect(app.isQuotaUsed(DEFAULT_TIME_MS)).toBe(false);
   });
 
   it('refunds nothing when the take already has a followed vertical', async () => {
-    const app = await launchAtNoon();
+    const app = await launchRecorder();
     const takeId = await app.recordTake(LONG_TAKE_MS);
     app.services.mediaProcessor.failNextRender('ERR_PROCESSING_FAILED');
 
@@ -80,7 +77,7 @@ describe('refunds', () => {
 
 describe('the second long take of a day', () => {
   async function recordBlockedTake() {
-    const app = await launchAtNoon();
+    const app = await launchRecorder();
     await app.recordTake(LONG_TAKE_MS);
     return { app, takeId: await app.recordTake(LONG_TAKE_MS) };
   }
@@ -99,7 +96,7 @@ describe('the second long take of a day', () => {
 
   it('renders on request under the quota of the next day', async () => {
     const { app, takeId } = await recordBlockedTake();
-    app.services.clock.setTimeMs(app.noonMs + DAY_MS);
+    app.services.clock.setTimeMs(DEFAULT_TIME_MS + DAY_MS);
 
     await app.processing.requestVertical(takeId);
     await finishProcessing();
