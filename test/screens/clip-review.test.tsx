@@ -164,3 +164,13 @@ it('shares the recorded file of a take whose video could not be made', async () 
 
   expect(services.sharing.sharedUris).toEqual([expect.stringContaining('/source.mov')]);
 });
+
+it('says beforehand that Make vertical uses the free Follow', async () => {
+  await renderApp({ settings: { mode: 'video' } });
+  await recordTake(11_000);
+  await pressButton('Last take');
+
+  await pressOption('radio', 'Vertical');
+
+  expect(screen.getByText(/It uses today’s free Follow/)).toBeOnTheScreen();
+});

@@ -31,14 +31,16 @@ export function SecondaryActions({
 }: SecondaryActionsProps): ReactElement {
   const { takeActions } = useWorkflows();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  // When a mode's video can't be made, the file that the camera recorded can still be exported.
+  const hasOnlySource = stage === 'failed' && !take.isOriginalReady;
 
   return (
     <View style={styles.row}>
       <ActionButton
         icon={Share}
         label="Share"
-        isDisabled={stage !== 'ready'}
-        onPress={() => void takeActions.shareTake(take.id, version)}
+        isDisabled={stage !== 'ready' && !hasOnlySource}
+        onPress={() => void takeActions.shareTake(take.id, hasOnlySource ? 'original' : version)}
       />
       {getVerticalPolicy(take) !== 'never' && (
         <ActionButton

@@ -4,8 +4,11 @@ import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactElement } from 'react';
 
+import { decideFollowCharge, type FollowChargeDecision } from '@/domain/quota/decide-follow-charge';
 import type { Take } from '@/domain/take/take';
 import { useWorkflows } from '@/features/root/workflows-context';
+import { useIsPro } from '@/store/entitlement';
+import { useIsFreeFollowAvailable } from '@/store/follow-quota';
 import { Button } from '@/ui/button';
 import { StateMessage } from '@/ui/state-message';
 
@@ -13,13 +16,23 @@ import type { ReviewStage } from './review-stage';
 
 type MessageStage = Exclude<ReviewStage, 'ready' | 'preview' | 'preparing'>;
 
-function getMessage(stage: MessageStage, take: Take): ComponentProps<typeof StateMessage> {
+const NOT_MADE_TEXTS: Record<FollowChargeDecision, string> = {
+  free: 'Make a 9:16 version that keeps the person in frame.',
+  charge: 'Make a 9:16 version that keeps the person in frame. It uses today’s free Follow.',
+  blocked: 'Today’s free Follow is used. Following a person needs Pro, or can wait until tomorrow.',
+};
+
+function getMessage(
+  stage: MessageStage,
+  take: Take,
+  chargeDecision: FollowChargeDecision,
+): ComponentProps<typeof StateMessage> {
   switch (stage) {
     case 'not_made':
       return {
         icon: RectangleVertical,
         title: 'No vertical yet',
-        text: 'Make a 9:16 version that keeps the person in frame.',
+        text: NOT_MADE_TEXTS[chargeDecision],
       };
     case 'blocked':
       return {
@@ -45,10 +58,13 @@ function getMessage(stage: MessageStage, take: Take): ComponentProps<typeof Stat
 
 export function StageMessage({ stage, take }: { stage: MessageStage; take: Take }): ReactElement {
   const { processing } = useWorkflows();
+  const isPro = useIsPro();
+  const isQuotaUsed = !useIsFreeFollowAvailable();
+  const chargeDecision = decideFollowCharge({ take, hasTarget: true, isPro, isQuotaUsed });
   const hasEarlierVertical = stage !== 'drive_absent' && take.verticalPath !== null;
 
   return (
-    <StateMessage {...getMessage(stage, take)} textColor="textOnScrim">
+    <StateMessage {...getMessage(stage, take, chargeDecision)} textColor="textOnScrim">
       {hasEarlierVertical && (
         <Button
           label="Keep the earlier vertical"
