@@ -18,12 +18,14 @@ export function convertDegreesToShutter(degrees: number, fps: number): number {
   return degrees / 360 / fps;
 }
 
-/** Returns the shutter time after a change of frame rate. Degrees keep the angle. */
+/**
+ * Returns the chosen shutter time after a change of frame rate. Degrees keep the angle. A fraction
+ * is kept even where `limitManualValues` clamps it, so that it returns with the earlier rate.
+ */
 export function adaptShutterToFrameRate(
   shutterSec: number,
   unit: ShutterUnit,
   { previousFps, fps }: { previousFps: number; fps: number },
 ): number {
-  const adaptedSec = unit === 'degrees' ? (shutterSec * previousFps) / fps : shutterSec;
-  return Math.min(adaptedSec, 1 / fps);
+  return unit === 'degrees' ? Math.min(shutterSec * previousFps, 1) / fps : shutterSec;
 }

@@ -96,6 +96,16 @@ describe('a change of frame rate', () => {
 
     expect((await readControls()).exposure?.shutterSec).toBe(expectedSec);
   });
+
+  it('restores a fraction after a visit to Slow-mo', async () => {
+    const { manualControls, readControls, changeSettings } = await launchProCamera({ fps: 24 });
+    manualControls.setValue('shutter', 1 / 48);
+
+    await changeSettings({ mode: 'slowmo' });
+    await changeSettings({ mode: 'video' });
+
+    expect((await readControls()).exposure?.shutterSec).toBe(1 / 48);
+  });
 });
 
 describe('a lens with fixed focus', () => {
