@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { Row } from 'tinybase/store';
 import { useRow, useSortedRowIds } from 'tinybase/ui-react';
 
@@ -7,7 +7,7 @@ import type { Subscription } from '@capture-engine/contract';
 
 import { addTableListener } from './add-table-listener';
 import type { AppStore } from './app-store';
-import { getSettings } from './settings';
+import { addSettingsListener, getSettings } from './settings';
 import { useAppStore } from './store-context';
 
 /** TinyBase discards a string that is U+FFFC or starts with U+FFFD, so a backslash precedes those. */
@@ -96,4 +96,20 @@ export function useScript(scriptId: string): Script | null {
 export function useScriptIds(): string[] {
   const { tables } = useAppStore().preferences;
   return useSortedRowIds({ tableId: 'scripts', cellId: 'sortIndex' }, tables);
+}
+
+/** Returns the id of `getActiveScript`. */
+export function useActiveScriptId(): string | undefined {
+  const store = useAppStore();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const subscriptions = [
+        addScriptsListener(store, onChange),
+        addSettingsListener(store, onChange),
+      ];
+      return () => subscriptions.forEach((subscription) => subscription.remove());
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () => getActiveScript(store)?.id);
 }

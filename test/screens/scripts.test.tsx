@@ -145,3 +145,13 @@ describe('editor', () => {
     expect(screen.getByText('The limit is 80 characters. “bc” didn’t fit.')).toBeOnTheScreen();
   });
 });
+
+it('marks the script that the camera shows although it was never chosen', async () => {
+  const settings = { isTeleprompterVisible: true };
+  const { workflows } = await renderApp({ initialUrl: '/scripts', isPro: true, settings });
+
+  await act(() => addScript(workflows.store));
+  await advanceTime(250);
+
+  expect(screen.getByText('In use')).toBeOnTheScreen();
+});

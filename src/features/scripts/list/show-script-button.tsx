@@ -6,7 +6,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { Script } from '@/domain/script-text/script';
 import { useTeleprompterState } from '@/features/teleprompter/use-teleprompter-state';
 import { useIsPro } from '@/store/entitlement';
-import { useSetting } from '@/store/settings';
+import { useActiveScriptId } from '@/store/scripts';
 import { AppText } from '@/ui/app-text';
 import { Icon } from '@/ui/icon';
 import { ProBadge } from '@/ui/pro-badge';
@@ -22,7 +22,7 @@ interface ShowScriptButtonProps {
 export function ShowScriptButton({ script, onPress, style }: ShowScriptButtonProps): ReactElement {
   const isPro = useIsPro();
   const isTeleprompterEnabled = useTeleprompterState(({ isEnabled }) => isEnabled);
-  const isShown = useSetting('activeScriptId') === script.id && isTeleprompterEnabled;
+  const isShown = useActiveScriptId() === script.id && isTeleprompterEnabled;
   const color = isShown ? 'accent' : 'text';
 
   return (
