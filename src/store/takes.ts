@@ -8,6 +8,7 @@ import type { Take } from '@/domain/take/take';
 import type { AppStore } from './app-store';
 import { useAppStore } from './store-context';
 
+export type DatedTakeId = Pick<Take, 'id' | 'createdAt'>;
 export type TakeChanges = Partial<Omit<Take, 'id'>>;
 
 /** The table schema gives every existing row each cell of `Take`; a missing row is empty. */
@@ -24,11 +25,10 @@ export function getTakeIds(store: AppStore): string[] {
   return store.library.tables.getRowIds('takes');
 }
 
-function sortOldestFirst(tables: Store, takeIds: string[]): string[] {
+export function sortOldestFirst(tables: Store, takeIds: string[]): DatedTakeId[] {
   return takeIds
     .map((id) => ({ id, createdAt: Number(tables.getCell('takes', id, 'createdAt')) }))
-    .sort((first, second) => first.createdAt - second.createdAt)
-    .map(({ id }) => id);
+    .sort((first, second) => first.createdAt - second.createdAt);
 }
 
 /** Returns the ids of the takes whose field `key` equals `value`, oldest first. */
@@ -39,7 +39,7 @@ export function findTakeIds<Key extends keyof TakeChanges>(
 ): string[] {
   const { tables } = store.library;
   const takeIds = getTakeIds(store).filter((id) => tables.getCell('takes', id, key) === value);
-  return sortOldestFirst(tables, takeIds);
+  return sortOldestFirst(tables, takeIds).map(({ id }) => id);
 }
 
 export function insertTake(store: AppStore, { id, ...cells }: Take): void {
@@ -74,7 +74,7 @@ export function useTake(takeId: string | null): Take | null {
 }
 
 /** Newest first. Empty while the library loads, which avoids sorting again after every row. */
-export function useTakeIds(): string[] {
+export function useDatedTakeIds(): DatedTakeId[] {
   const { tables } = useAppStore().library;
   const takeIds = useRowIds('takes', useIsLibraryLoaded() ? tables : undefined);
   // `createdAt` never changes. TinyBase's useSortedRowIds would sort the table in every render.
@@ -82,5 +82,5 @@ export function useTakeIds(): string[] {
 }
 
 export function useLatestTakeId(): string | null {
-  return useTakeIds()[0] ?? null;
+  return useDatedTakeIds()[0]?.id ?? null;
 }

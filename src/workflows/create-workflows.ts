@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { type AppStore, openAppStore } from '@/store/app-store';
 import type { Subscription } from '@capture-engine/contract';
 
+import { createTrackCache, type TrackCache } from './analysis/track-cache';
 import { type CameraSession, createCameraSession } from './camera-session/camera-session';
 import { createDiagnosticsLog, type DiagnosticsLog } from './diagnostics/diagnostics-log';
 import { shareDiagnostics } from './diagnostics/share-diagnostics';
@@ -48,6 +49,7 @@ export interface Workflows {
   recorder: Recorder;
   captureHardwareButtons: () => Subscription;
   processing: Processing;
+  trackCache: TrackCache;
   takeActions: TakeActions;
   importVideo: () => Promise<string | null>;
   settingsEditor: SettingsEditor;
@@ -72,7 +74,8 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
   const inset = createInset();
   const reactionClips = createReactionClips({ ...common, cameraSession });
   const storageMonitor = createStorageMonitor(common);
-  const processing = createProcessing(common);
+  const trackCache = createTrackCache(services.files);
+  const processing = createProcessing({ ...common, trackCache });
   const settingsEditor = createSettingsEditor({ ...common, cameraSession });
   const recorder = createRecorder({
     ...common,
@@ -120,6 +123,7 @@ export async function createWorkflows(services: Services): Promise<Workflows> {
     recorder,
     captureHardwareButtons: () => captureHardwareButtons({ ...common, cameraSession, recorder }),
     processing,
+    trackCache,
     takeActions,
     importVideo: videoImporter.importVideo,
     settingsEditor,

@@ -1,5 +1,5 @@
 import { getDayStartMs } from '@/domain/text/format-date';
-import type { DatedTakeId } from '@/store/library-summary';
+import type { DatedTakeId } from '@/store/takes';
 
 export type LibraryRow =
   | { kind: 'day'; key: string; dayStartMs: number }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDay } from '@/domain/text/format-date';
-import type { DatedTakeId } from '@/store/library-summary';
-import { useTake } from '@/store/takes';
+import { type DatedTakeId, useTake } from '@/store/takes';
 import { useTodayStartMs } from '@/store/use-today-start-ms';
 import { AppText } from '@/ui/app-text';
 import { spacing } from '@/ui/theme';

@@ -1,6 +1,7 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
-import { computeReadTimeMs, countWords, findWords } from '@/domain/script-text/words';
+import { createWordCounter } from '@/domain/script-text/word-counter';
+import { computeReadTimeMs } from '@/domain/script-text/words';
 import { formatCount } from '@/domain/text/format-count';
 import { formatDuration } from '@/domain/text/format-duration';
 import { AppText } from '@/ui/app-text';
@@ -14,7 +15,8 @@ interface ScriptLengthProps {
 
 /** The word count and the read time, such as `112 words · 0:48`. */
 export function ScriptLength({ body, speedWpm, variant }: ScriptLengthProps): ReactElement {
-  const wordCount = useMemo(() => countWords(findWords(body)), [body]);
+  const [countTextWords] = useState(createWordCounter);
+  const wordCount = useMemo(() => countTextWords(body), [countTextWords, body]);
   const countLabel = formatCount(Math.round(wordCount), 'word', 'words');
   const timeLabel = formatDuration(computeReadTimeMs(wordCount, speedWpm));
 

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
+import type { TrackCache } from '@/workflows/analysis/track-cache';
 import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 import type { Notices } from '@/workflows/notices/notices';
 import type { TakeRepository } from '@/workflows/takes/take-repository';
@@ -20,6 +21,7 @@ export type ProcessingStore = StoreApi<ProcessingState>;
 export interface ProcessingDependencies {
   services: Services;
   store: AppStore;
+  trackCache: TrackCache;
   takeRepository: TakeRepository;
   notices: Notices;
   diagnosticsLog: DiagnosticsLog;

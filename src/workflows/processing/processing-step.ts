@@ -3,6 +3,7 @@ import type { Take } from '@/domain/take/take';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import type { TakeChanges } from '@/store/takes';
+import type { TrackCache } from '@/workflows/analysis/track-cache';
 import type { RenderPlan } from '@capture-engine/contract';
 
 /** What a step leaves for later steps. It is not stored: a relaunch starts from the first step. */
@@ -14,6 +15,7 @@ export interface StepResults {
 export interface StepContext {
   services: Services;
   store: AppStore;
+  trackCache: TrackCache;
   /** The take as it was when the step started. */
   take: Take;
   results: StepResults;

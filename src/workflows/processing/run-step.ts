@@ -35,13 +35,14 @@ export async function runStep(
   step: ProcessingStep,
   stepRun: StepRun,
 ): Promise<void> {
-  const { services, store, takeRepository, diagnosticsLog } = dependencies;
+  const { services, store, trackCache, takeRepository, diagnosticsLog } = dependencies;
   const takeId = stepRun.take.id;
   const startTimeMs = performance.now();
   const context: StepContext = {
     ...stepRun,
     services,
     store,
+    trackCache,
     runMediaJob: (startJob) => runMediaJob(dependencies, stepRun, startJob),
   };
 

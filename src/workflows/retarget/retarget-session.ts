@@ -6,7 +6,8 @@ import type { TakeTracks } from '@/domain/tracking/associate-detections';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
 import type { Services } from '@/services/services';
 import { trackSelectedObjects } from '@/workflows/analysis/object-tracks';
-import { loadTakeTracks, planTakeFollow } from '@/workflows/analysis/take-tracks';
+import { planTakeFollow } from '@/workflows/analysis/take-tracks';
+import type { TrackCache } from '@/workflows/analysis/track-cache';
 import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 import type { Notices } from '@/workflows/notices/notices';
 import type { Processing } from '@/workflows/processing/processing';
@@ -41,6 +42,7 @@ export interface RetargetSession {
 interface RetargetDependencies {
   services: Services;
   processing: Processing;
+  trackCache: TrackCache;
   notices: Notices;
   diagnosticsLog: DiagnosticsLog;
 }
@@ -51,7 +53,7 @@ export function createRetargetSession(
   dependencies: RetargetDependencies,
   take: Take,
 ): RetargetSession {
-  const { services, processing, notices, diagnosticsLog } = dependencies;
+  const { services, processing, trackCache, notices, diagnosticsLog } = dependencies;
   const { files } = services;
   const state = createStore<RetargetState>(() => ({
     preview: null,
@@ -86,14 +88,13 @@ export function createRetargetSession(
     draftSelections: TargetSelection[],
     signal: AbortSignal,
   ): Promise<RetargetPreview> {
-    const context = { files, take, signal };
-    const tracks = state.getState().preview?.tracks ?? (await loadTakeTracks(context));
+    const tracks = state.getState().preview?.tracks ?? (await trackCache.loadTracks(take, signal));
     const selections = [...(await readSavedSelections()), ...draftSelections];
     await trackSelectedObjects(
       { services, take, runMediaJob: (startJob) => runObjectJob(startJob, signal) },
       selections,
     );
-    return { tracks, plan: await planTakeFollow(context, tracks, selections) };
+    return { tracks, plan: await planTakeFollow({ files, take, signal }, tracks, selections) };
   }
 
   function cancelUpdate(): void {

@@ -1,7 +1,7 @@
 import { checkFollowQuota } from '@/store/follow-quota';
 import { analyzeTake } from '@/workflows/analysis/analyze-take';
 import { trackSelectedObjects } from '@/workflows/analysis/object-tracks';
-import { loadTakeTracks, planTakeFollow } from '@/workflows/analysis/take-tracks';
+import { planTakeFollow } from '@/workflows/analysis/take-tracks';
 import type { ProcessingStep } from '@/workflows/processing/processing-step';
 import { getTakeLogPath, readTakeLog, replaceTakeLog } from '@/workflows/takes/take-logs';
 
@@ -21,11 +21,11 @@ export const planStep: ProcessingStep = {
   name: 'plan',
   isNeeded: (take) => take.verticalStatus === 'processing',
   async run(context) {
-    const { store, take, results, signal, publishCropPath } = context;
+    const { store, trackCache, take, results, signal, publishCropPath } = context;
     const { files, clock } = context.services;
     const selections = await readTakeLog(files, take.id, 'selections', signal);
     await trackSelectedObjects(context, selections);
-    const tracks = await loadTakeTracks({ files, take, signal });
+    const tracks = await trackCache.loadTracks(take, signal);
     const plan = await planTakeFollow({ files, take, signal }, tracks, selections);
     const { cropPath, trackSamples, hasTarget } = plan;
 
