@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -11,7 +12,7 @@ import { colors } from '@/ui/theme';
 
 import { useWorkflows } from '../root/workflows-context';
 
-/** Darkens the viewfinder for a moment when a photo is taken. */
+/** Darkens the viewfinder for a moment when a photo is taken. Nothing moves, so it always plays. */
 export function PhotoFlash(): ReactElement {
   const { recorder } = useWorkflows();
   const opacity = useSharedValue(0);
@@ -19,7 +20,13 @@ export function PhotoFlash(): ReactElement {
 
   useEffect(() => {
     const subscription = recorder.addPhotoListener(() =>
-      opacity.set(withSequence(withTiming(1, { duration: 40 }), withTiming(0, { duration: 220 }))),
+      opacity.set(
+        withSequence(
+          ReduceMotion.Never,
+          withTiming(1, { duration: 40 }),
+          withTiming(0, { duration: 220 }),
+        ),
+      ),
     );
     return () => subscription.remove();
   }, [recorder, opacity]);
