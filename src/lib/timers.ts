@@ -14,3 +14,24 @@ export function startSecondsTimer(onTick: (elapsedSec: number) => void): Subscri
 
   return { remove: () => clearTimeout(timeout) };
 }
+
+/** Calls `onTick` each second while any time remains, and `onEnd` after `durationSec`. */
+export function startCountdown(
+  durationSec: number,
+  { onTick, onEnd }: { onTick: (remainingSec: number) => void; onEnd: () => void },
+): Subscription {
+  const timer = startSecondsTimer((elapsedSec) => {
+    if (elapsedSec < durationSec) {
+      onTick(durationSec - elapsedSec);
+    } else {
+      timer.remove();
+      onEnd();
+    }
+  });
+  return timer;
+}
+
+export function startInterval(onTick: () => void, intervalMs: number): Subscription {
+  const interval = setInterval(onTick, intervalMs);
+  return { remove: () => clearInterval(interval) };
+}

@@ -1,6 +1,6 @@
 import type { Subscription } from '@capture-engine/contract';
 
-/** What the store says about the Pro product. `unknown` is an empty answer that proves nothing. */
+/** The store's status of the Pro product. `unknown` is an empty or failed, so inconclusive, query. */
 export type Ownership = 'purchase' | 'family' | 'not_owned' | 'unknown';
 
 export type PurchaseOutcome = 'success' | 'pending' | 'cancelled' | 'failed' | 'unreachable';

@@ -29,7 +29,7 @@ export interface Display {
 }
 
 export interface BatteryStatus {
-  /** 0 to 1; null when the phone does not report it. */
+  /** 0 to 1, in steps of 0.01; null when the phone does not report it. */
   level: number | null;
   isCharging: boolean;
 }

@@ -8,11 +8,11 @@ import type { AppStore } from './app-store';
 import { SINGLE_ROW_ID } from './schema';
 import { useAppStore } from './store-context';
 
-/** The last definite answer from the platform's store. */
+/** The last definite response from the platform's store. */
 export interface Entitlement {
   isPro: boolean;
   source: 'purchase' | 'family' | 'none';
-  /** Milliseconds since the Unix epoch; null before the first answer. */
+  /** Milliseconds since the Unix epoch; null before the first response. */
   verifiedAt: number | null;
 }
 

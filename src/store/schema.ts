@@ -41,7 +41,7 @@ const SETTINGS_CELLS = {
   ...NULLABLE_SETTINGS_CELLS,
 };
 
-/** TinyBase reserves, and replaces with the default, a string that is U+FFFC or starts with U+FFFD. */
+/** `title` and `body` are stored escaped; see `escapeText`. */
 const SCRIPT_CELLS: RowSchema<Script> = {
   title: STRING,
   body: STRING,

@@ -46,7 +46,7 @@ export function insertTake(store: AppStore, { id, ...cells }: Take): void {
   store.library.tables.setRow('takes', id, cells);
 }
 
-/** Does nothing when the take was deleted, so a late result cannot bring it back. */
+/** Does nothing when the take was deleted, so a late result cannot recreate its row. */
 export function updateTake(store: AppStore, takeId: string, changes: TakeChanges): void {
   const { tables } = store.library;
   if (tables.hasRow('takes', takeId)) tables.setPartialRow('takes', takeId, changes);

@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { createSerialQueue } from '@/lib/serial-queue';
 import type { Files } from '@/services/files';
 
 import { prepareFile, preparePartialFile, recoverReplacements, replaceFile } from './replace-file';
@@ -57,13 +58,7 @@ function deletePath(path: string): void {
 
 export function createFiles(): Files {
   recoverReplacements();
-  let writeQueue: Promise<unknown> = Promise.resolve();
-
-  function queueWrite(write: () => void | Promise<void>): Promise<void> {
-    const result = writeQueue.then(write);
-    writeQueue = Promise.allSettled([result]);
-    return result;
-  }
+  const enqueueWrite = createSerialQueue();
 
   return {
     videoExtension: Platform.OS === 'ios' ? 'mov' : 'mp4',
@@ -85,17 +80,17 @@ export function createFiles(): Files {
         return file.exists ? file.text() : null;
       }),
     createDirectory: (path) =>
-      queueWrite(() => getDirectory(path).create({ intermediates: true, idempotent: true })),
-    writeFile: (path, contents) => queueWrite(() => writeFile(path, contents)),
-    appendText: (path, text) => queueWrite(() => appendText(path, text)),
+      enqueueWrite(() => getDirectory(path).create({ intermediates: true, idempotent: true })),
+    writeFile: (path, contents) => enqueueWrite(() => writeFile(path, contents)),
+    appendText: (path, text) => enqueueWrite(() => appendText(path, text)),
     moveFile: (sourcePath, destinationPath) =>
-      queueWrite(() => replaceFile(getFile(sourcePath), destinationPath)),
+      enqueueWrite(() => replaceFile(getFile(sourcePath), destinationPath)),
     async importFile(sourceUri, destinationPath) {
       // A move out of the cache can be a long copy, so it stays outside the queue.
       const partialFile = preparePartialFile();
       await new File(sourceUri).move(partialFile);
-      await queueWrite(() => replaceFile(partialFile, destinationPath));
+      await enqueueWrite(() => replaceFile(partialFile, destinationPath));
     },
-    deletePath: (path) => queueWrite(() => deletePath(path)),
+    deletePath: (path) => enqueueWrite(() => deletePath(path)),
   };
 }

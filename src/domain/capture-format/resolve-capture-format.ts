@@ -1,7 +1,7 @@
 import { MODES } from '@/domain/modes/modes';
 
 import { buildCaptureFormat } from './build-capture-format';
-import type { CaptureFormat } from './capture-format';
+import { type CaptureFormat, getFormatKey } from './capture-format';
 import { type CaptureRequest, getPreferredResolution } from './capture-request';
 import { type FormatGroup, listFormatGroups, listModeLenses } from './format-groups';
 import { restrictToRequest } from './group-restrictions';
@@ -67,4 +67,18 @@ export function resolveCaptureFormat(
     if (!format || !isRejected(format)) return format;
   }
   return null;
+}
+
+/** Falls back to Video when `request.mode` is unavailable, as after a refund of Pro. */
+export function resolveFormatWithFallback(
+  request: CaptureRequest,
+  rejectedFormatKeys: string[],
+): CaptureFormat | null {
+  const isRejected = (format: CaptureFormat): boolean =>
+    rejectedFormatKeys.includes(getFormatKey(format));
+
+  return (
+    resolveCaptureFormat(request, isRejected) ??
+    resolveCaptureFormat({ ...request, mode: 'video' }, isRejected)
+  );
 }

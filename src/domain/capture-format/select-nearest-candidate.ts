@@ -57,7 +57,7 @@ const getStabilizationCost: CostFunction<Stabilization> = (stabilization, prefer
     STABILIZATION_LEVELS.indexOf(preference.stabilization),
   );
 
-/** In decreasing priority: a later option is given up to keep an earlier one. */
+/** In decreasing priority: a later option is downgraded to keep an earlier one. */
 const COST_FUNCTIONS: CostFunction<FormatCandidate>[] = [
   ({ fps }, preference) => getFrameRateCost(fps, preference),
   getResolutionCost,

@@ -1,4 +1,5 @@
 import { estimateBitRate } from '@/domain/capture-format/estimate-bit-rate';
+import { getDurationMs } from '@/domain/take/get-duration-ms';
 import type { Take } from '@/domain/take/take';
 import type { RenderPlan } from '@capture-engine/contract';
 
@@ -16,7 +17,7 @@ export function buildBasePlan(take: Take, sourceUri: string): RenderPlan {
     codec,
     bitRate: Math.round(estimateBitRate({ ...take, codec }) * REENCODING_BIT_RATE_FACTOR),
     isHdr: take.colorProfile === 'hdr10bit',
-    durationMs: Math.round(take.durationSec * 1000),
+    durationMs: getDurationMs(take),
     speed: 1,
     thinning: null,
     isVideoPassthrough: false,

@@ -14,7 +14,7 @@ interface DualPlanInput {
 
 export function buildDualPlan({ take, sourceUri, inset, layouts }: DualPlanInput): RenderPlan {
   const plan = buildBasePlan(take, sourceUri);
-  // The files end together but may start apart. After a crash, their ends tell nothing.
+  // The files end together but may start apart. After a crash, their end times are unrelated.
   const startMs = take.isSourceFinalized ? plan.durationMs - Math.round(inset.durationMs) : 0;
   const insetLayer = { ...createInsetLayer(inset.uri, layouts, take), startMs };
   return { ...plan, layers: [...plan.layers, insetLayer] };

@@ -1,6 +1,7 @@
 import { estimateBitRate } from '@/domain/capture-format/estimate-bit-rate';
 import { computeCropWidth, computeCropX } from '@/domain/crop/crop-geometry';
 import type { CropPath } from '@/domain/crop/crop-path';
+import { getDurationMs } from '@/domain/take/get-duration-ms';
 import type { Take } from '@/domain/take/take';
 import type { ImageSize, RenderPlan } from '@capture-engine/contract';
 
@@ -51,7 +52,7 @@ export function* buildFollowPlan(input: FollowPlanInput): Generator<void, Render
     codec,
     bitRate: Math.round(cameraBitRate * REENCODING_BIT_RATE_FACTOR),
     isHdr,
-    durationMs: Math.round(take.durationSec * 1000),
+    durationMs: getDurationMs(take),
     speed: 1,
     thinning: null,
     isVideoPassthrough: false,

@@ -21,7 +21,7 @@ export function buildReactionPlan(input: ReactionPlanInput): RenderPlan {
   const plan = buildBasePlan(take, sourceUri);
   const startMs = playback.clipStartMs;
   const clipLayer = createStaticLayer(clip.sourceUri, computeFittedRect(clip.size, take));
-  // Adding the clip to a microphone that already heard it would make an echo.
+  // Mixing the clip into a microphone track that already contains it would cause an echo.
   const clipAudio = playback.isClipAudibleInMicrophone
     ? []
     : [{ sourceUri: clip.sourceUri, startMs }];

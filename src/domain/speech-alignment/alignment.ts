@@ -1,4 +1,4 @@
-/** One account of the speech so far: the script position at which it ends, and its total cost. */
+/** One candidate alignment of the speech: the script position at which it ends, and its total cost. */
 export interface Hypothesis {
   position: number;
   cost: number;

@@ -31,7 +31,7 @@ const INITIAL_FIELDS = {
 
 type NewTakeFields = Omit<Take, keyof typeof INITIAL_FIELDS> & Partial<Take>;
 
-/** Returns a take as it is before its first frame, unless `fields` says otherwise. */
+/** Returns a take as it is before its first frame, with the overrides in `fields`. */
 export function createTake(fields: NewTakeFields): Take {
   return { ...INITIAL_FIELDS, ...fields };
 }

@@ -3,7 +3,7 @@ import { formatCount } from './format-count';
 /** Longer times are given in hours. */
 const MAX_MINUTE_COUNT = 999;
 
-/** Returns a short text such as `214 min`. It rounds down, so it never promises too much. */
+/** Returns a short text such as `214 min`. It rounds down, so it never overestimates. */
 export function formatRemainingTime(remainingSec: number): string {
   const minuteCount = Math.floor(remainingSec / 60);
   if (minuteCount > MAX_MINUTE_COUNT) return `${Math.floor(minuteCount / 60)} h`;

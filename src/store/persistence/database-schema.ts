@@ -2,6 +2,8 @@ import type { TablesSchema } from 'tinybase/store';
 
 import type { DatabaseConnection } from '@/services/database';
 
+import { runTransaction } from './transactions';
+
 /** One SQLite file, with a table for each TinyBase table and a column for each cell. */
 export interface DatabaseSchema {
   /** A `Files` path. */
@@ -15,21 +17,6 @@ export interface DatabaseSchema {
 }
 
 export class NewerSchemaError extends Error {}
-
-export async function runTransaction(
-  connection: DatabaseConnection,
-  executeStatements: () => Promise<void>,
-): Promise<void> {
-  try {
-    await connection.executeSql('BEGIN', []);
-    await executeStatements();
-    await connection.executeSql('COMMIT', []);
-  } catch (error) {
-    // SQLite rolls back by itself after some errors, such as a full disk, and then rejects this.
-    await connection.executeSql('ROLLBACK', []).catch(() => undefined);
-    throw error;
-  }
-}
 
 async function addMissingColumns(
   connection: DatabaseConnection,

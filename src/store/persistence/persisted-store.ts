@@ -3,9 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DatabaseConnection } from '@/services/database';
 
-import { migrateDatabase, NewerSchemaError, runTransaction } from './database-schema';
+import { migrateDatabase, NewerSchemaError } from './database-schema';
 import { type DatabaseFile, isCorruptionError, repairDatabase } from './repair-database';
 import { buildRowStatement, loadReadableRows, loadTable } from './table-rows';
+import { commitStatements } from './transactions';
 
 export interface PersistenceState {
   /** After `failed` or `newer_version` the store works in memory and never writes to its file. */
@@ -59,9 +60,7 @@ export function openPersistedStore(options: PersistedStoreOptions): PersistedSto
       buildRowStatement(tables, tableId, rowId),
     );
     try {
-      await runTransaction(connection, async () => {
-        for (const { sql, parameters } of statements) await connection.executeSql(sql, parameters);
-      }).catch((error: unknown) => {
+      await commitStatements(connection, statements).catch((error: unknown) => {
         // Corruption in a page that loading does not read would fail this save at every launch.
         if (!isCorruptionError(error)) throw error;
         onError(`repair ${schema.path}`, error);

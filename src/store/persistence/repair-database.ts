@@ -3,8 +3,9 @@ import type { Store } from 'tinybase/store';
 import type { DatabaseConnection } from '@/services/database';
 import type { Files } from '@/services/files';
 
-import { type DatabaseSchema, migrateDatabase, runTransaction } from './database-schema';
+import { type DatabaseSchema, migrateDatabase } from './database-schema';
 import { buildRowStatement } from './table-rows';
+import { commitStatements } from './transactions';
 
 export interface DatabaseFile {
   schema: DatabaseSchema;
@@ -27,9 +28,7 @@ async function writeDatabase(file: DatabaseFile, path: string, tables: Store): P
   const connection = await file.openConnection(path);
   try {
     await migrateDatabase(connection, file.schema);
-    await runTransaction(connection, async () => {
-      for (const { sql, parameters } of statements) await connection.executeSql(sql, parameters);
-    });
+    await commitStatements(connection, statements);
   } finally {
     await connection.close();
   }

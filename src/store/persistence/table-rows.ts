@@ -2,6 +2,8 @@ import type { Row, Store, TablesSchema } from 'tinybase/store';
 
 import type { DatabaseConnection, SqlRow, SqlValue } from '@/services/database';
 
+import type { SqlStatement } from './transactions';
+
 /** Each page is one turn of the JavaScript thread, so a large library never stalls the camera. */
 const PAGE_ROW_COUNT = 16;
 
@@ -63,11 +65,7 @@ export async function loadReadableRows(
 }
 
 /** Returns the statement that makes the stored row equal to the row in `tables`. */
-export function buildRowStatement(
-  tables: Store,
-  tableId: string,
-  rowId: string,
-): { sql: string; parameters: SqlValue[] } {
+export function buildRowStatement(tables: Store, tableId: string, rowId: string): SqlStatement {
   if (!tables.hasRow(tableId, rowId)) {
     return { sql: `DELETE FROM "${tableId}" WHERE id = ?`, parameters: [rowId] };
   }

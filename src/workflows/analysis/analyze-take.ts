@@ -2,13 +2,14 @@ import type { Take } from '@/domain/take/take';
 import { DETECTION_INTERVAL_MS } from '@/domain/tracking/observation';
 import type { Services } from '@/services/services';
 import { resolveColorTableUri } from '@/workflows/color/resolve-color-table-uri';
+import type { StartMediaJob } from '@/workflows/processing/run-media-job';
 import { resolveTakeUri } from '@/workflows/takes/take-media';
 import type { ObjectSeed } from '@capture-engine/contract';
 
 export interface AnalysisContext {
   services: Services;
   take: Take;
-  runMediaJob: (startJob: (jobId: string) => Promise<void>) => Promise<void>;
+  runMediaJob: (startJob: StartMediaJob) => Promise<void>;
 }
 
 /** Writes the detections of `objectSeed`, or without one those of all people, to `outputPath`. */

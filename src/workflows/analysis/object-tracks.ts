@@ -1,3 +1,4 @@
+import { getDurationMs } from '@/domain/take/get-duration-ms';
 import type { Take } from '@/domain/take/take';
 import { type Observation, readObservations } from '@/domain/tracking/observation';
 import { listSelectionRanges } from '@/domain/tracking/selection-ranges';
@@ -10,7 +11,7 @@ import type { ObjectSeed } from '@capture-engine/contract';
 import { type AnalysisContext, analyzeTake } from './analyze-take';
 
 function listObjectSeeds(take: Take, selections: readonly TargetSelection[]): ObjectSeed[] {
-  return listSelectionRanges(selections, Math.round(take.durationSec * 1000)).flatMap(
+  return listSelectionRanges(selections, getDurationMs(take)).flatMap(
     ({ selection, startMs, endMs }) => {
       if (!selection?.point) return [];
       const { tMs, point, box } = selection;

@@ -1,4 +1,5 @@
 import { type FollowPlan, planFollowFromTracks } from '@/domain/crop/plan-follow';
+import { getDurationMs } from '@/domain/take/get-duration-ms';
 import type { Take } from '@/domain/take/take';
 import { associateDetections, type TakeTracks } from '@/domain/tracking/associate-detections';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
@@ -24,7 +25,7 @@ export async function loadTakeTracks({
   const association = associateDetections({
     frames: await readTakeLog(files, take.id, 'detections', signal),
     cutTimesMs: switches.map(({ tMs }) => tMs),
-    durationMs: Math.round(take.durationSec * 1000),
+    durationMs: getDurationMs(take),
     frameSize: { width: take.width, height: take.height },
   });
   return runTimeSliced(association, signal);

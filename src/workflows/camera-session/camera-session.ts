@@ -1,23 +1,19 @@
-import { FORMAT_SETTING_KEYS } from '@/domain/capture-format/capture-request';
 import { clampNumber } from '@/domain/clamp-number';
 import { createSharedLock } from '@/lib/shared-lock';
-import type { AppStore } from '@/store/app-store';
-import { addEntitlementListener } from '@/store/entitlement';
-import { addSettingsListener, getSettings } from '@/store/settings';
 import type { CameraControls, Subscription } from '@capture-engine/contract';
 
+import { addConfigurationListener } from './add-configuration-listener';
 import type { CameraSessionDependencies } from './camera-session-dependencies';
 import {
   type CameraSessionStore,
   createCameraSessionStore,
-  isManualPhoto,
   setFormatLocked,
   updateControls,
 } from './camera-session-state';
 import { createConfigurator } from './configurator';
+import { controlDisplay } from './control-display';
 import { forwardControls } from './forward-controls';
 import { createLensSelector, type LensSelector } from './lens-selector';
-import { trackOrientation } from './track-orientation';
 
 /** Formats allow over 100×, but a digital zoom beyond this has no usable detail. */
 const MAX_ZOOM_FACTOR = 6;
@@ -38,24 +34,9 @@ export interface CameraSession extends LensSelector {
   retryCamera: () => void;
 }
 
-function holdDisplayWhileInUse(
-  state: CameraSessionStore,
-  dependencies: CameraSessionDependencies,
-): void {
-  let subscriptions: Subscription[] = [];
-  state.subscribe((current, previous) => {
-    const isInUse = current.isVisible || current.isFormatLocked;
-    if (isInUse === (previous.isVisible || previous.isFormatLocked)) return;
-    subscriptions.forEach((subscription) => subscription.remove());
-    subscriptions = isInUse
-      ? [dependencies.services.display.keepAwake(), trackOrientation(state, dependencies)]
-      : [];
-  });
-}
-
 function observeCameraEvents(
-  state: CameraSessionStore,
   { services: { camera }, diagnosticsLog }: CameraSessionDependencies,
+  state: CameraSessionStore,
 ): void {
   camera.addListener('onInterruptionChange', (interruption) => state.setState({ interruption }));
   camera.addListener('onRecordingStarted', () => state.setState({ isRecording: true }));
@@ -66,41 +47,19 @@ function observeCameraEvents(
   });
 }
 
-function addFormatSettingsListener(store: AppStore, listener: () => void): void {
-  let previousSettings = getSettings(store);
-  addSettingsListener(store, (settings) => {
-    const hasChanged = FORMAT_SETTING_KEYS.some((key) => settings[key] !== previousSettings[key]);
-    previousSettings = settings;
-    if (hasChanged) listener();
-  });
-}
-
 export function createCameraSession(dependencies: CameraSessionDependencies): CameraSession {
-  const { services, store, permissions } = dependencies;
   const state = createCameraSessionStore();
-  const configureCamera = createConfigurator(state, dependencies);
+  const configureCamera = createConfigurator(dependencies, state);
 
-  forwardControls(state, dependencies);
-  holdDisplayWhileInUse(state, dependencies);
-  observeCameraEvents(state, dependencies);
+  forwardControls(dependencies, state);
+  controlDisplay(dependencies, state);
+  observeCameraEvents(dependencies, state);
 
-  addFormatSettingsListener(store, configureCamera);
-  addEntitlementListener(store, configureCamera);
-  permissions.state.subscribe(configureCamera);
-  services.appState.addForegroundListener((isInForeground) => {
-    if (isInForeground) configureCamera();
-  });
-  state.subscribe((current, previous) => {
-    const inputs = ['isVisible', 'isFormatLocked', 'lensPreference', 'reactionClipUri'] as const;
-    const hasChanged =
-      inputs.some((key) => current[key] !== previous[key]) ||
-      isManualPhoto(current) !== isManualPhoto(previous);
-    if (hasChanged) configureCamera();
-  });
+  addConfigurationListener(dependencies, state, configureCamera);
   configureCamera();
 
   return {
-    ...createLensSelector(state, dependencies),
+    ...createLensSelector(dependencies, state),
     state,
     retryCamera: configureCamera,
     setVisible: (isVisible) => state.setState({ isVisible }),

@@ -1,5 +1,5 @@
 import { type CaptureFormat, getFormatKey } from '@/domain/capture-format/capture-format';
-import { resolveCaptureFormat } from '@/domain/capture-format/resolve-capture-format';
+import { resolveFormatWithFallback } from '@/domain/capture-format/resolve-capture-format';
 import { getErrorCode } from '@/domain/get-error-code';
 import { createCoalescedTask } from '@/lib/coalesced-task';
 import type { AppliedConfiguration, CameraCapabilities } from '@capture-engine/contract';
@@ -14,22 +14,17 @@ import { type CameraSessionStore, NO_INTERRUPTION, resetFraming } from './camera
  * sends no command when nothing differs or while the format is locked.
  */
 export function createConfigurator(
-  state: CameraSessionStore,
   dependencies: CameraSessionDependencies,
+  state: CameraSessionStore,
 ): () => void {
   const { services, permissions, diagnosticsLog } = dependencies;
   const { camera } = services;
-  const isRejected = (format: CaptureFormat): boolean =>
-    state.getState().rejectedFormatKeys.includes(getFormatKey(format));
 
-  /** Falls back to Video when the stored mode is unavailable, as after a refund of Pro. */
   function resolveFormat(capabilities: CameraCapabilities): CaptureFormat {
     const request = buildCaptureRequest(capabilities, state.getState(), dependencies);
     // 48 MP needs multi-frame processing, which would override a manual exposure.
     if (state.getState().controls.exposure) request.settings.isHighResolutionPhoto = false;
-    const format =
-      resolveCaptureFormat(request, isRejected) ??
-      resolveCaptureFormat({ ...request, mode: 'video' }, isRejected);
+    const format = resolveFormatWithFallback(request, state.getState().rejectedFormatKeys);
     if (!format) throw new Error(`No supported configuration for mode=${request.mode}`);
     return format;
   }

@@ -8,8 +8,8 @@ import type { CameraSessionStore } from './camera-session-state';
  * command is in flight, so that a gesture cannot queue stale values.
  */
 export function forwardControls(
-  state: CameraSessionStore,
   { services, diagnosticsLog }: CameraSessionDependencies,
+  state: CameraSessionStore,
 ): void {
   const sendControls = createCoalescedTask(async () => {
     try {

@@ -1,4 +1,5 @@
 import { resolveSwitchedFormat } from '@/domain/capture-format/resolve-switched-format';
+import { createEmitter } from '@/lib/emitter';
 import type { CameraPosition, Lens, Subscription } from '@capture-engine/contract';
 
 import type { CameraSessionDependencies } from './camera-session-dependencies';
@@ -21,10 +22,10 @@ export interface LensSelector {
 }
 
 export function createLensSelector(
-  state: CameraSessionStore,
   { services, notices, diagnosticsLog }: CameraSessionDependencies,
+  state: CameraSessionStore,
 ): LensSelector {
-  const switchListeners = new Set<(sourceSwitch: SourceSwitch) => void>();
+  const switchEmitter = createEmitter<SourceSwitch>();
   let isSwitching = false;
 
   async function switchWhileRecording(lens: Lens): Promise<void> {
@@ -37,7 +38,7 @@ export function createLensSelector(
       const captureTimeMs = await services.camera.switchCamera(format.configuration.primarySource);
       state.setState({ format, lensPreference: lens });
       resetFraming(state);
-      switchListeners.forEach((listener) => listener({ captureTimeMs, camera: lens.position }));
+      switchEmitter.emitEvent({ captureTimeMs, camera: lens.position });
     } catch (error) {
       diagnosticsLog.logError('switchCamera', error);
       notices.showNotice({ tone: 'warning', message: 'Couldn’t switch camera' });
@@ -67,9 +68,6 @@ export function createLensSelector(
     selectLens,
     selectPosition,
     flipCamera,
-    addSwitchListener(listener) {
-      switchListeners.add(listener);
-      return { remove: () => switchListeners.delete(listener) };
-    },
+    addSwitchListener: switchEmitter.addListener,
   };
 }

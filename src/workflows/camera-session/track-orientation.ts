@@ -9,8 +9,8 @@ import { type CameraSessionStore, updateControls } from './camera-session-state'
  * the subscription is removed.
  */
 export function trackOrientation(
-  state: CameraSessionStore,
   { services, diagnosticsLog }: CameraSessionDependencies,
+  state: CameraSessionStore,
 ): Subscription {
   let interfaceOrientation: Orientation | null = null;
 

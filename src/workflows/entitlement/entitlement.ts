@@ -112,8 +112,8 @@ export function createEntitlement(dependencies: OwnershipCacheDependencies): Ent
     return result;
   }
 
-  addEntitlementListener(store, () => {
-    if (!isApprovalPending || !getEntitlement(store).isPro) return;
+  addEntitlementListener(store, ({ isPro }) => {
+    if (!isApprovalPending || !isPro) return;
     isApprovalPending = false;
     notices.showNotice({ tone: 'success', message: 'Your Pro purchase was approved' });
   });

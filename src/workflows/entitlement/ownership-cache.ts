@@ -21,7 +21,7 @@ export function isOwned(ownership: Ownership): ownership is 'purchase' | 'family
   return ownership === 'purchase' || ownership === 'family';
 }
 
-/** Keeps the cached entitlement equal to the store's latest definite answer. */
+/** Keeps the cached entitlement equal to the store's latest definite response. */
 export function createOwnershipCache({
   services,
   store,
@@ -29,11 +29,11 @@ export function createOwnershipCache({
   recorder,
 }: OwnershipCacheDependencies): OwnershipCache {
   let isRevocationDeferred = false;
-  let answerCount = 0;
+  let responseCount = 0;
 
   function applyOwnership(ownership: Ownership): void {
     if (ownership === 'unknown') return;
-    answerCount++;
+    responseCount++;
 
     const isRevocation = ownership === 'not_owned' && getEntitlement(store).isPro;
     isRevocationDeferred = isRevocation && recorder.state.getState().phase !== 'idle';
@@ -50,10 +50,10 @@ export function createOwnershipCache({
   }
 
   async function refreshOwnership(): Promise<void> {
-    const answerCountBeforeQuery = answerCount;
+    const responseCountBeforeQuery = responseCount;
     const ownership = await services.purchases.getOwnership();
     // A purchase that completed during the query is newer than the query's result.
-    if (answerCount === answerCountBeforeQuery) applyOwnership(ownership);
+    if (responseCount === responseCountBeforeQuery) applyOwnership(ownership);
   }
 
   services.purchases.addOwnershipListener(applyOwnership);

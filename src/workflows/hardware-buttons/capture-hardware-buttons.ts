@@ -1,3 +1,4 @@
+import { combineSubscriptions } from '@/lib/combine-subscriptions';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getSettings } from '@/store/settings';
@@ -63,17 +64,17 @@ export function captureHardwareButtons(dependencies: HardwareButtonDependencies)
   const unsubscribeFromFormat = cameraSession.state.subscribe((current, previous) => {
     if (current.format !== previous.format) applyMode();
   });
-  const subscriptions = [
+  const subscription = combineSubscriptions(
     services.camera.addListener('onHardwareButton', handleButton),
     // The release of a button that is held while the app leaves the foreground is never reported.
     services.appState.addForegroundListener(endPress),
-  ];
+  );
   applyMode();
 
   return {
     remove() {
       unsubscribeFromFormat();
-      for (const subscription of subscriptions) subscription.remove();
+      subscription.remove();
       setCaptureEnabled(false);
     },
   };

@@ -1,3 +1,4 @@
+import { startInterval } from '@/lib/timers';
 import type { CameraSession } from '@/workflows/camera-session/camera-session';
 import type { Subscription } from '@capture-engine/contract';
 
@@ -8,12 +9,10 @@ const DOUBLING_TIME_MS = 1000;
 export function startZoomRamp(cameraSession: CameraSession, direction: 1 | -1): Subscription {
   let lastUpdateMs = performance.now();
 
-  const timer = setInterval(() => {
+  return startInterval(() => {
     const nowMs = performance.now();
     const scale = 2 ** ((direction * (nowMs - lastUpdateMs)) / DOUBLING_TIME_MS);
     lastUpdateMs = nowMs;
     cameraSession.setZoomFactor(cameraSession.state.getState().controls.zoomFactor * scale);
   }, UPDATE_INTERVAL_MS);
-
-  return { remove: () => clearInterval(timer) };
 }

@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getFrameSize } from '@/domain/capture-format/get-frame-size';
+import { FRAME_CENTER_X } from '@/domain/crop/crop-path';
 import {
   createLiveTracker,
   type LiveTracker,
   type LiveTrackingFrame,
 } from '@/domain/tracking/live-tracker';
 import type { TargetSelection } from '@/domain/tracking/target-selection';
+import { createEmitter } from '@/lib/emitter';
 import type { Services } from '@/services/services';
 import type { CameraSession } from '@/workflows/camera-session/camera-session';
 import type { CameraSessionState } from '@/workflows/camera-session/camera-session-state';
@@ -17,7 +19,7 @@ import type { NormalizedPoint, Subscription } from '@capture-engine/contract';
 const EMPTY_FRAME: LiveTrackingFrame = {
   people: [],
   objectBox: null,
-  cropCenterX: 0.5,
+  cropCenterX: FRAME_CENTER_X,
   status: 'searching',
 };
 
@@ -54,14 +56,14 @@ export function createLiveTracking({
   diagnosticsLog,
 }: LiveTrackingDependencies): LiveTracking {
   const state = createStore(() => EMPTY_FRAME);
-  const selectionListeners = new Set<(selection: TargetSelection) => void>();
+  const selectionEmitter = createEmitter<TargetSelection>();
   let tracker: LiveTracker | null = null;
   /** The point of the latest `startObjectTracking` that no other choice has replaced. */
   let objectPoint: NormalizedPoint | null = null;
 
   function publishSelection(selection: TargetSelection): void {
     state.setState(tracker?.getFrame() ?? EMPTY_FRAME);
-    selectionListeners.forEach((listener) => listener(selection));
+    selectionEmitter.emitEvent(selection);
   }
 
   function stopObjectTracking(): void {
@@ -114,9 +116,6 @@ export function createLiveTracking({
     selectPerson,
     selectObject,
     getCurrentSelection: () => tracker?.getCurrentSelection() ?? null,
-    addSelectionListener(listener) {
-      selectionListeners.add(listener);
-      return { remove: () => selectionListeners.delete(listener) };
-    },
+    addSelectionListener: selectionEmitter.addListener,
   };
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** An action that the user can repeat, which makes the notice of its earlier attempt untrue. */
-type NoticeTopic = 'capture' | 'dial' | 'format' | 'import';
+type NoticeTopic = 'capture' | 'dial' | 'format' | 'import' | 'script_deletion';
 
 export interface NoticeContent {
   tone: 'info' | 'success' | 'warning';

@@ -36,7 +36,7 @@ export async function startAutoSave(dependencies: AutoSaveDependencies): Promise
     return take.isOriginalReady && isEnabled && leavesSpaceToRecord;
   }
 
-  async function saveIfDue(takeId: string): Promise<void> {
+  async function savePendingVersions(takeId: string): Promise<void> {
     try {
       const { freeBytes } = await services.storage.getStorageVolumeStatus(null);
       const take = getTake(store, takeId);
@@ -60,7 +60,7 @@ export async function startAutoSave(dependencies: AutoSaveDependencies): Promise
 
   function scheduleSave(takeId: string): void {
     const hasAccess = permissions.state.getState().photoLibrary === 'granted';
-    if (hasAccess) void enqueueTask(() => saveIfDue(takeId));
+    if (hasAccess) void enqueueTask(() => savePendingVersions(takeId));
   }
 
   function schedulePendingSaves(): void {

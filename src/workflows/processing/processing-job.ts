@@ -2,13 +2,9 @@ import { getErrorCode } from '@/domain/get-error-code';
 import type { AppStore } from '@/store/app-store';
 import { getTake } from '@/store/takes';
 
+import type { ProcessingDependencies } from './processing-dependencies';
 import { completeProcessing, failProcessing } from './processing-outcomes';
-import {
-  incrementCropPathRevision,
-  type ProcessingDependencies,
-  type ProcessingStore,
-  setProgress,
-} from './processing-state';
+import { incrementCropPathRevision, type ProcessingStore, setProgress } from './processing-state';
 import type { ProcessingStep, StepResults } from './processing-step';
 import { PROCESSING_STEPS } from './processing-steps';
 import { runStep } from './run-step';

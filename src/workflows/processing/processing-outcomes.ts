@@ -4,7 +4,7 @@ import { getTake } from '@/store/takes';
 import { isDriveAbsent } from '@/workflows/takes/take-media';
 
 import { getFailureMessage } from './failure-messages';
-import type { ProcessingDependencies } from './processing-state';
+import type { ProcessingDependencies } from './processing-dependencies';
 
 async function deleteWorkDirectory(
   { services, diagnosticsLog }: ProcessingDependencies,
@@ -33,7 +33,7 @@ export async function failProcessing(
   error: unknown,
 ): Promise<void> {
   const { services, store, takeRepository, notices } = dependencies;
-  // The error code cannot tell: a drive that is removed during a job causes an ordinary read error.
+  // A drive that is removed during a job causes a generic read error, so the code is not checked.
   if (await isDriveAbsent(services, getTake(store, takeId))) {
     await takeRepository.saveTake(takeId, { status: 'ready', isWaitingForDrive: true });
     return;

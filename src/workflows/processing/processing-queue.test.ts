@@ -76,8 +76,7 @@ it.each<[string, (services: FakeServices, isLimited: boolean) => void]>([
   ],
   [
     'low_battery',
-    ({ battery }, isLimited) =>
-      battery.setStatus({ level: Math.fround(0.05), isCharging: !isLimited }),
+    ({ battery }, isLimited) => battery.setStatus({ level: 0.05, isCharging: !isLimited }),
   ],
 ])('defers the render until %s ends', async (powerLimit, setLimited) => {
   const app = await launchRecorder();

@@ -1,15 +1,12 @@
+import { createSharedLock } from '@/lib/shared-lock';
 import type { Subscription } from '@capture-engine/contract';
 
+import type { ProcessingDependencies } from './processing-dependencies';
 import { advanceJob, createJob, findNextStep, type ProcessingJob } from './processing-job';
-import {
-  clearProgress,
-  type ProcessingDependencies,
-  type ProcessingStore,
-  setProgress,
-} from './processing-state';
+import { clearProgress, type ProcessingStore, setProgress } from './processing-state';
 import { PREVIEW_STEPS } from './processing-steps';
 
-/** The wait before repeating a step that the system suspended while the app stayed in front. */
+/** The delay before repeating a step that the system suspended in the foreground. */
 const RESUME_DELAY_MS = 1000;
 
 interface ProcessingQueue {
@@ -35,7 +32,7 @@ export function createProcessingQueue(
 ): ProcessingQueue {
   const { services, store } = dependencies;
   const jobs = new Map<string, ProcessingJob>();
-  const pauses = new Set<Subscription>();
+  let isPaused = false;
   let activeStep: ActiveStep | null = null;
 
   function selectJob(): ProcessingJob | undefined {
@@ -43,8 +40,8 @@ export function createProcessingQueue(
     const candidates = [...jobs.values()]
       .map((job) => ({ job, step: findNextStep(store, job) }))
       .filter(({ step }) => !(isPowerLimited && step?.isPowerIntensive));
-    const urgentCandidate = candidates.find(({ step }) => !step || PREVIEW_STEPS.includes(step));
-    return (urgentCandidate ?? candidates[0])?.job;
+    const previewCandidate = candidates.find(({ step }) => !step || PREVIEW_STEPS.includes(step));
+    return (previewCandidate ?? candidates[0])?.job;
   }
 
   function deleteJob(takeId: string): void {
@@ -52,7 +49,7 @@ export function createProcessingQueue(
   }
 
   function startNextStep(): void {
-    if (activeStep || pauses.size > 0 || !services.appState.isInForeground()) return;
+    if (activeStep || isPaused || !services.appState.isInForeground()) return;
     const job = selectJob();
     if (!job) return;
 
@@ -89,16 +86,10 @@ export function createProcessingQueue(
       await activeStep.completion;
     },
 
-    pauseQueue() {
-      const pause: Subscription = {
-        remove() {
-          pauses.delete(pause);
-          startNextStep();
-        },
-      };
-      pauses.add(pause);
-      activeStep?.controller.abort();
-      return pause;
-    },
+    pauseQueue: createSharedLock((isLocked) => {
+      isPaused = isLocked;
+      if (isPaused) activeStep?.controller.abort();
+      else startNextStep();
+    }),
   };
 }

@@ -1,12 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Services } from '@/services/services';
-import type { AppStore } from '@/store/app-store';
-import type { TrackCache } from '@/workflows/analysis/track-cache';
-import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
-import type { Notices } from '@/workflows/notices/notices';
-import type { TakeRepository } from '@/workflows/takes/take-repository';
-
 interface ProcessingState {
   /** 0 to 1, for each take in the queue. */
   progressByTakeId: Record<string, number>;
@@ -17,15 +10,6 @@ interface ProcessingState {
 }
 
 export type ProcessingStore = StoreApi<ProcessingState>;
-
-export interface ProcessingDependencies {
-  services: Services;
-  store: AppStore;
-  trackCache: TrackCache;
-  takeRepository: TakeRepository;
-  notices: Notices;
-  diagnosticsLog: DiagnosticsLog;
-}
 
 export function createProcessingStore(): ProcessingStore {
   return createStore<ProcessingState>(() => ({

@@ -6,7 +6,9 @@ import type { TakeChanges } from '@/store/takes';
 import type { TrackCache } from '@/workflows/analysis/track-cache';
 import type { RenderPlan } from '@capture-engine/contract';
 
-/** What a step leaves for later steps. It is not stored: a relaunch starts from the first step. */
+import type { StartMediaJob } from './run-media-job';
+
+/** A step's output for later steps. It is not stored: a relaunch starts from the first step. */
 export interface StepResults {
   follow?: { cropPath: CropPath; hasTarget: boolean; selectionCount: number };
   verticalPlan?: RenderPlan;
@@ -22,8 +24,8 @@ export interface StepContext {
   /** Aborted by a recording, a cancellation or a deletion. */
   signal: AbortSignal;
   /** Runs a `MediaProcessor` job that reports its progress and is cancelled through `signal`. */
-  runMediaJob: (startJob: (jobId: string) => Promise<void>) => Promise<void>;
-  /** Tells the screens that the take's crop path file has changed. */
+  runMediaJob: (startJob: StartMediaJob) => Promise<void>;
+  /** Notifies the screens that the take's crop path file has changed. */
   publishCropPath: () => void;
 }
 

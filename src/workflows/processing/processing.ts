@@ -8,13 +8,10 @@ import { getTake, type TakeChanges } from '@/store/takes';
 import { readTakeLog } from '@/workflows/takes/take-logs';
 import type { Subscription } from '@capture-engine/contract';
 
+import type { ProcessingDependencies } from './processing-dependencies';
 import { completeProcessing } from './processing-outcomes';
 import { createProcessingQueue } from './processing-queue';
-import {
-  createProcessingStore,
-  type ProcessingDependencies,
-  type ProcessingStore,
-} from './processing-state';
+import { createProcessingStore, type ProcessingStore } from './processing-state';
 import { watchPowerLimit } from './watch-power-limit';
 
 /** Turns recorded takes into finished ones. A command resolves when it is saved, and never rejects. */
@@ -32,7 +29,7 @@ export interface Processing {
   enqueueTake: (takeId: string) => void;
   /** Resolves when processing no longer uses the take's files. */
   removeTake: (takeId: string) => Promise<void>;
-  /** Gives the codecs to a recording until the subscription is removed. */
+  /** Releases the codecs for a recording until the subscription is removed. */
   pauseProcessing: () => Subscription;
 }
 

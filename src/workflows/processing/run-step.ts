@@ -3,7 +3,7 @@ import { throwIfAborted } from '@/lib/time-slicing';
 import { type TakeChanges, updateTake } from '@/store/takes';
 import type { Subscription } from '@capture-engine/contract';
 
-import type { ProcessingDependencies } from './processing-state';
+import type { ProcessingDependencies } from './processing-dependencies';
 import type { ProcessingStep, StepContext } from './processing-step';
 import { runMediaJob } from './run-media-job';
 
@@ -13,8 +13,8 @@ interface StepRun extends Pick<StepContext, 'take' | 'results' | 'signal' | 'pub
 }
 
 /**
- * Counts a crash in advance, until the subscription is removed. The count is withdrawn in the
- * background, where the system ends processes that have done nothing wrong.
+ * Increments `crashCount` until the subscription is removed, so that a crash leaves it incremented.
+ * It is restored in the background, where the system also terminates processes that have no fault.
  */
 function markPossibleCrash({ services, store }: ProcessingDependencies, take: Take): Subscription {
   const setMarked = (isMarked: boolean): void =>

@@ -2,9 +2,10 @@ import { MIN_BATTERY_LEVEL } from '@/domain/take/recording-limits';
 import type { BatteryStatus } from '@/services/system';
 import type { ThermalState } from '@capture-engine/contract';
 
-import type { ProcessingDependencies, ProcessingStore } from './processing-state';
+import type { ProcessingDependencies } from './processing-dependencies';
+import type { ProcessingStore } from './processing-state';
 
-/** Keeps `powerLimit` current. */
+/** Sets `powerLimit` from the battery status and the thermal state. Heat has priority. */
 export function watchPowerLimit(
   { services: { battery, camera, appState }, diagnosticsLog }: ProcessingDependencies,
   state: ProcessingStore,
@@ -13,8 +14,7 @@ export function watchPowerLimit(
   let heatLimit: 'critical_heat' | null = null;
 
   function applyBatteryStatus({ level, isCharging }: BatteryStatus): void {
-    // The system reports a 32-bit float, in which 5% is slightly more than 0.05.
-    const isLow = level !== null && Math.round(level * 100) / 100 <= MIN_BATTERY_LEVEL;
+    const isLow = level !== null && level <= MIN_BATTERY_LEVEL;
     batteryLimit = isLow && !isCharging ? 'low_battery' : null;
     state.setState({ powerLimit: heatLimit ?? batteryLimit });
   }

@@ -10,7 +10,7 @@ const POWER_LIMIT_MESSAGES = {
   critical_heat: 'The phone is too hot to record. Let it cool down.',
 };
 
-function findRefusal(
+function findBlockingCondition(
   { storageMonitor, processing, settingsEditor }: RecorderDependencies,
   format: CaptureFormat,
 ): Omit<NoticeContent, 'tone'> | null {
@@ -37,9 +37,9 @@ export function checkCanCapture(
   format: CaptureFormat,
 ): boolean {
   dependencies.notices.dismissTopic('capture');
-  const refusal = findRefusal(dependencies, format);
-  if (!refusal) return true;
-  dependencies.notices.showNotice({ ...refusal, tone: 'warning', topic: 'capture' });
+  const condition = findBlockingCondition(dependencies, format);
+  if (!condition) return true;
+  dependencies.notices.showNotice({ ...condition, tone: 'warning', topic: 'capture' });
   dependencies.services.haptics.playHaptic('warning');
   return false;
 }

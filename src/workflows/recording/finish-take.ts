@@ -6,7 +6,7 @@ import type { RecordingResult } from '@capture-engine/contract';
 import type { RecorderDependencies } from './recorder-dependencies';
 import { getStopMessage } from './recording-messages';
 
-/** Says why the recording ended, and queues its take unless nothing was recorded. Never rejects. */
+/** Shows the stop reason, and queues the take unless nothing was recorded. Never rejects. */
 export async function finishTake(
   { services, processing, takeRepository, notices }: RecorderDependencies,
   take: Take,
@@ -19,7 +19,7 @@ export async function finishTake(
 
   const isSourceFinalized =
     error === null && stopReason !== 'writer_failed' && stopReason !== 'drive_removed';
-  // A writer that failed may have saved more than it reported, so its file decides.
+  // A writer that failed may have saved more than it reported, so its file is checked.
   const isEmpty =
     capturedDurationMs === 0 && (isSourceFinalized || !(await hasRecordedMedia(services, take)));
   if (isEmpty) {

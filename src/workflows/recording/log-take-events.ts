@@ -1,6 +1,7 @@
 import { getPlaybackSpeed } from '@/domain/modes/get-playback-speed';
 import { MODES } from '@/domain/modes/modes';
 import type { Take } from '@/domain/take/take';
+import { combineSubscriptions } from '@/lib/combine-subscriptions';
 import { appendTakeLog, type TakeLogEntry, type TakeLogName } from '@/workflows/takes/take-logs';
 import type { RecordingStart, Subscription } from '@capture-engine/contract';
 
@@ -12,7 +13,7 @@ export function logTakeEvents(
   dependencies: RecorderDependencies,
   take: Take,
   { takeId, firstFrameTimeMs, reactionPlayback }: RecordingStart,
-): Subscription[] {
+): Subscription {
   const { services, cameraSession, liveTracking, diagnosticsLog } = dependencies;
   const hasInset = take.mode !== 'imported' && MODES[take.mode].insetSource !== null;
 
@@ -33,14 +34,7 @@ export function logTakeEvents(
     const { clipStartMs, isClipAudibleInMicrophone } = reactionPlayback;
     appendEvent('reaction-start', { tMs: Math.round(clipStartMs), isClipAudibleInMicrophone });
   }
-  const insetSubscriptions = hasInset
-    ? sampleInsetLayouts(dependencies, firstFrameTimeMs, (change) =>
-        appendEvent('inset-layouts', change),
-      )
-    : [];
-
-  return [
-    ...insetSubscriptions,
+  const subscriptions = [
     liveTracking.addSelectionListener((selection) =>
       appendEvent('selections', {
         ...selection,
@@ -52,4 +46,12 @@ export function logTakeEvents(
       appendEvent('camera-switches', { tMs: convertToTakeTime(captureTimeMs), camera }),
     ),
   ];
+  if (hasInset) {
+    subscriptions.push(
+      sampleInsetLayouts(dependencies, firstFrameTimeMs, (change) =>
+        appendEvent('inset-layouts', change),
+      ),
+    );
+  }
+  return combineSubscriptions(...subscriptions);
 }

@@ -1,5 +1,3 @@
-import { startSecondsTimer } from '@/lib/timers';
-
 import type { Capture } from './capture';
 import type { RecorderDependencies } from './recorder-dependencies';
 import type { RecorderLifecycle } from './recorder-state';
@@ -7,7 +5,7 @@ import { takePhoto } from './take-photo';
 
 export function createPhotoCapture(
   dependencies: RecorderDependencies,
-  { state, holdResources, returnToIdle }: RecorderLifecycle,
+  { state, startElapsedTimer, returnToIdle }: RecorderLifecycle,
   onShutter: () => void,
 ): Capture {
   const { services, cameraSession, diagnosticsLog } = dependencies;
@@ -19,9 +17,7 @@ export function createPhotoCapture(
       onShutter();
       // An ordinary photo is not awaited, so that the next one can follow at once.
       if (longShutterSec !== null) {
-        holdResources(
-          startSecondsTimer((elapsedSec) => state.setState({ elapsedMs: elapsedSec * 1000 })),
-        );
+        startElapsedTimer();
         state.setState({ phase: 'recording', takeId: take.id, countdownRemainingSec: 0 });
         await completion;
         services.haptics.playHaptic('impact');

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { startSecondsTimer } from '@/lib/timers';
 import type { Subscription } from '@capture-engine/contract';
 
 /** A long exposure counts as `recording`. An ordinary photo is taken while `idle`. */
@@ -18,6 +19,8 @@ export interface RecorderLifecycle {
   state: StoreApi<RecorderState>;
   /** Keeps locks, timers and listeners until the recorder is idle again. */
   holdResources: (...resources: Subscription[]) => void;
+  /** Advances `elapsedMs` from now until the recorder is idle again. */
+  startElapsedTimer: () => void;
   returnToIdle: () => void;
 }
 
@@ -35,6 +38,11 @@ export function createRecorderLifecycle(): RecorderLifecycle {
   return {
     state,
     holdResources: (...resources) => heldResources.push(...resources),
+    startElapsedTimer() {
+      heldResources.push(
+        startSecondsTimer((elapsedSec) => state.setState({ elapsedMs: elapsedSec * 1000 })),
+      );
+    },
     returnToIdle() {
       for (const resource of heldResources.splice(0)) resource.remove();
       state.setState(IDLE_STATE);

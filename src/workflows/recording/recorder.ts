@@ -2,7 +2,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import { MODES } from '@/domain/modes/modes';
-import { startSecondsTimer } from '@/lib/timers';
+import { createEmitter } from '@/lib/emitter';
+import { startCountdown } from '@/lib/timers';
 import { getSettings } from '@/store/settings';
 import type { Subscription } from '@capture-engine/contract';
 
@@ -30,11 +31,9 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const { services, store, cameraSession, reactionClips } = dependencies;
   const lifecycle = createRecorderLifecycle();
   const { state, holdResources, returnToIdle } = lifecycle;
-  const photoListeners = new Set<() => void>();
+  const photoEmitter = createEmitter();
   const videoCapture = createVideoCapture(dependencies, lifecycle);
-  const photoCapture = createPhotoCapture(dependencies, lifecycle, () =>
-    photoListeners.forEach((listener) => listener()),
-  );
+  const photoCapture = createPhotoCapture(dependencies, lifecycle, photoEmitter.emitEvent);
   let activeCapture = videoCapture;
   let getScriptCountdownSec = (): number => 0;
 
@@ -52,19 +51,17 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
     const scriptCountdownSec = recordsAudio ? getScriptCountdownSec() : 0;
     const countdownSec = Math.max(getSettings(store).selfTimerSec, scriptCountdownSec);
-    if (countdownSec > 0) startCountdown(countdownSec, format);
+    if (countdownSec > 0) startCaptureAfter(countdownSec, format);
     else startCapture(format);
   }
 
-  function startCountdown(durationSec: number, format: CaptureFormat): void {
-    const timer = startSecondsTimer((elapsedSec) => {
-      if (elapsedSec < durationSec) {
-        state.setState({ countdownRemainingSec: durationSec - elapsedSec });
-        return;
-      }
-      timer.remove();
-      if (checkCanCapture(dependencies, format)) startCapture(format);
-      else returnToIdle();
+  function startCaptureAfter(durationSec: number, format: CaptureFormat): void {
+    const timer = startCountdown(durationSec, {
+      onTick: (countdownRemainingSec) => state.setState({ countdownRemainingSec }),
+      onEnd() {
+        if (checkCanCapture(dependencies, format)) startCapture(format);
+        else returnToIdle();
+      },
     });
     holdResources(timer);
     state.setState({ phase: 'countdown', countdownRemainingSec: durationSec });
@@ -91,9 +88,6 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     setCountdownProvider(getCountdownSec) {
       getScriptCountdownSec = getCountdownSec;
     },
-    addPhotoListener(listener) {
-      photoListeners.add(listener);
-      return { remove: () => photoListeners.delete(listener) };
-    },
+    addPhotoListener: photoEmitter.addListener,
   };
 }

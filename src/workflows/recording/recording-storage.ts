@@ -8,7 +8,7 @@ import type { RecorderDependencies } from './recorder-dependencies';
 
 const WARNING_REMAINING_SEC = 60;
 
-/** Warns once when the destination has room for one more minute in `format`. */
+/** Warns once when the destination has free space for one more minute in `format`. */
 export function watchRemainingStorage(
   { store, storageMonitor, notices }: RecorderDependencies,
   format: CaptureFormat,

@@ -1,6 +1,7 @@
 import { getErrorCode } from '@/domain/get-error-code';
 import { getProcessingFields } from '@/domain/take/get-processing-fields';
 import type { Take } from '@/domain/take/take';
+import { combineSubscriptions } from '@/lib/combine-subscriptions';
 import { appendTakeLog } from '@/workflows/takes/take-logs';
 import { hasRecordedMedia } from '@/workflows/takes/take-media';
 
@@ -47,7 +48,7 @@ async function finishFailedCapture(
   }
 }
 
-/** Captures one photo and queues it, or says why it failed. Never rejects. */
+/** Captures one photo and queues it, or shows a failure notice. Never rejects. */
 export async function takePhoto(
   dependencies: RecorderDependencies,
   take: Take,
@@ -55,11 +56,11 @@ export async function takePhoto(
 ): Promise<void> {
   const { cameraSession, processing, notices, diagnosticsLog } = dependencies;
   // The pause also lets the photo be processed ahead of a long render.
-  const locks = [
+  const locks = combineSubscriptions(
     cameraSession.lockFormat(),
     cameraSession.lockOrientation(),
     processing.pauseProcessing(),
-  ];
+  );
   try {
     await capturePhoto(dependencies, take, longShutterSec);
     processing.enqueueTake(take.id);
@@ -69,6 +70,6 @@ export async function takePhoto(
     diagnosticsLog.logError('capturePhoto', error);
     notices.showNotice({ tone: 'warning', message: getPhotoFailureMessage(error, take) });
   } finally {
-    for (const lock of locks) lock.remove();
+    locks.remove();
   }
 }

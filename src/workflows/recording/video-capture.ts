@@ -1,6 +1,5 @@
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import type { Take } from '@/domain/take/take';
-import { startSecondsTimer } from '@/lib/timers';
 import type { RecordingResult, RecordingStart } from '@capture-engine/contract';
 
 import type { Capture } from './capture';
@@ -15,7 +14,7 @@ import { startTake } from './start-take';
 
 export function createVideoCapture(
   dependencies: RecorderDependencies,
-  { state, holdResources, returnToIdle }: RecorderLifecycle,
+  { state, holdResources, startElapsedTimer, returnToIdle }: RecorderLifecycle,
 ): Capture {
   const { services, processing, notices, diagnosticsLog } = dependencies;
   /** The take whose result is awaited. It is cleared by the first result, so only one counts. */
@@ -57,10 +56,8 @@ export function createVideoCapture(
 
   function handleStart(start: RecordingStart): void {
     if (start.takeId !== activeTake?.id) return;
-    holdResources(
-      startSecondsTimer((elapsedSec) => state.setState({ elapsedMs: elapsedSec * 1000 })),
-      ...logTakeEvents(dependencies, activeTake, start),
-    );
+    startElapsedTimer();
+    holdResources(logTakeEvents(dependencies, activeTake, start));
   }
 
   async function handleResult(result: RecordingResult): Promise<void> {

@@ -23,7 +23,7 @@ interface RecoveryDependencies {
   diagnosticsLog: DiagnosticsLog;
 }
 
-/** Resolves with the ids of the rebuilt rows. A directory with no usable manifest is left alone. */
+/** Resolves with the ids of the rebuilt rows. A directory with no usable manifest is skipped. */
 async function rebuildRows(
   { services, store, diagnosticsLog }: RecoveryDependencies,
   takeIds: string[],
@@ -52,7 +52,7 @@ async function listTakeDirectories(
 ): Promise<Set<string> | null> {
   try {
     const names = await dependencies.services.files.listDirectory(TAKES_DIRECTORY);
-    // The names with a dot are the database and its journal.
+    // A take's id has no dot, unlike the database files and the staging directory of imports.
     return new Set(names.filter((name) => !name.includes('.')));
   } catch (error) {
     dependencies.diagnosticsLog.logError('listTakeDirectories', error);

@@ -11,7 +11,7 @@ import type { TrackCache } from '@/workflows/analysis/track-cache';
 import type { DiagnosticsLog } from '@/workflows/diagnostics/diagnostics-log';
 import type { Notices } from '@/workflows/notices/notices';
 import type { Processing } from '@/workflows/processing/processing';
-import { runMediaJob } from '@/workflows/processing/run-media-job';
+import { runMediaJob, type StartMediaJob } from '@/workflows/processing/run-media-job';
 import { readTakeLog, replaceTakeLog } from '@/workflows/takes/take-logs';
 
 export interface RetargetPreview {
@@ -68,10 +68,7 @@ export function createRetargetSession(
     notices.showNotice({ tone: 'warning', message });
   }
 
-  function runObjectJob(
-    startJob: (jobId: string) => Promise<void>,
-    signal: AbortSignal,
-  ): Promise<void> {
+  function runObjectJob(startJob: StartMediaJob, signal: AbortSignal): Promise<void> {
     const onProgress = (objectProgress: number): void => state.setState({ objectProgress });
     if (!signal.aborted) onProgress(0);
     return runMediaJob(dependencies, { signal, onProgress }, startJob);

@@ -3,6 +3,8 @@ import type { AppStore } from '@/store/app-store';
 import { getScript, removeScript, setScript } from '@/store/scripts';
 import type { Notices } from '@/workflows/notices/notices';
 
+const NOTICE_TOPIC = 'script_deletion';
+
 export interface ScriptDeleter {
   /** Offers Undo in a notice. Deletions made while that notice is queued are undone together. */
   deleteScript: (scriptId: string) => void;
@@ -24,16 +26,13 @@ export function createScriptDeleter({ store, notices }: ScriptDeleterDependencie
     deleteScript(scriptId) {
       const script = getScript(store, scriptId);
       if (!script) return;
-      const queuedNotice = notices.state
-        .getState()
-        .queue.find(({ action }) => action === undoAction);
-      if (queuedNotice) notices.dismissNotice(queuedNotice.id);
-      deletedScripts = queuedNotice ? [...deletedScripts, script] : [script];
+      const canUndo = notices.state.getState().queue.some(({ topic }) => topic === NOTICE_TOPIC);
+      deletedScripts = canUndo ? [...deletedScripts, script] : [script];
 
       removeScript(store, scriptId);
       const count = deletedScripts.length;
       const message = count === 1 ? 'Script deleted' : `${count} scripts deleted`;
-      notices.showNotice({ tone: 'info', message, action: undoAction });
+      notices.showNotice({ tone: 'info', message, action: undoAction, topic: NOTICE_TOPIC });
     },
   };
 }

@@ -8,7 +8,7 @@ import type { Files } from '@/services/files';
 const MANIFEST_FILE_NAME = 'manifest.json';
 const MANIFEST_SCHEMA_VERSION = 1;
 
-/** The fields without which a row is useless. The table schema checks the others on insertion. */
+/** The fields that have no usable default. The table schema checks the others on insertion. */
 const manifestSchema = z.object({
   schemaVersion: z.literal(MANIFEST_SCHEMA_VERSION),
   take: z.looseObject({

@@ -78,7 +78,7 @@ export function createTakeRepository(dependencies: TakeRepositoryDependencies): 
     async deleteTake(take, filesReleased) {
       if (deferredInsertions.has(take.id)) await deferredInsertions.get(take.id);
       startDeletion(store, take);
-      // Deletion continues after a failed save, because it is the remedy for a full disk.
+      // Deletion continues after a failed save, because it frees space on a full disk.
       await Promise.all([store.library.flushChanges(), filesReleased]);
       try {
         await enqueueFileTask(() => files.deletePath(getTakeDirectory(take.id)));

@@ -1,4 +1,4 @@
-import { startSecondsTimer } from '@/lib/timers';
+import { startCountdown } from '@/lib/timers';
 import { getSettings } from '@/store/settings';
 import type { Subscription } from '@capture-engine/contract';
 
@@ -20,13 +20,9 @@ export function createRunLifecycle(
 
   function startRehearsal(): void {
     const { countdownSec } = getSettings(store);
-    countdownTimer = startSecondsTimer((elapsedSec) => {
-      if (elapsedSec < countdownSec) {
-        state.setState({ countdownRemainingSec: countdownSec - elapsedSec });
-        return;
-      }
-      countdownTimer?.remove();
-      state.setState({ phase: 'running', countdownRemainingSec: 0 });
+    countdownTimer = startCountdown(countdownSec, {
+      onTick: (countdownRemainingSec) => state.setState({ countdownRemainingSec }),
+      onEnd: () => state.setState({ phase: 'running', countdownRemainingSec: 0 }),
     });
     state.setState({ phase: 'countdown', countdownRemainingSec: countdownSec });
   }

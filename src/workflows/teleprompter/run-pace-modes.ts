@@ -1,3 +1,4 @@
+import { combineSubscriptions } from '@/lib/combine-subscriptions';
 import type { Subscription } from '@capture-engine/contract';
 
 import { startFixedPace } from './start-fixed-pace';
@@ -38,16 +39,17 @@ export function runPaceModes(
   state: TeleprompterStore,
 ): void {
   const voiceFollower = createVoiceFollower(dependencies, state);
-  const heldResources: Subscription[] = [];
+  let modeSubscription: Subscription | null = null;
 
   state.subscribe((current, previous) => {
     if (needsVoicePreparation(current, previous)) void voiceFollower.prepareRecognition();
     if (!needsModeRestart(current, previous)) return;
 
-    for (const resource of heldResources.splice(0)) resource.remove();
+    modeSubscription?.remove();
+    modeSubscription = null;
     const activeMode = getActiveMode(current);
     if (activeMode === null) return;
-    heldResources.push(
+    modeSubscription = combineSubscriptions(
       activeMode === 'fixed' ? startFixedPace(state) : voiceFollower.startFollowing(),
       dependencies.services.display.keepAwake(),
     );

@@ -12,7 +12,7 @@ export type VoiceFallbackReason =
 export interface TeleprompterState {
   /** Whether the Camera screen has the overlay: turned on, with Pro, in a mode with sound. */
   isEnabled: boolean;
-  /** Whether that overlay is also in front of the user. The script is updated only then. */
+  /** Whether that overlay is also visible, in the foreground. The script is updated only then. */
   isOnScreen: boolean;
   /** Null when there is no script to show. */
   scriptId: string | null;
@@ -32,7 +32,7 @@ export interface TeleprompterState {
   isDragging: boolean;
   /** Increases whenever the user moves the reading position. */
   seekCount: number;
-  /** Why Voice was replaced by Fixed, until the user has been told. */
+  /** Why Voice was replaced by Fixed, until the notice is dismissed. */
   fallbackReason: VoiceFallbackReason | null;
 }
 

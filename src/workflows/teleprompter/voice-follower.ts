@@ -4,6 +4,7 @@ import { listContextualStrings } from '@/domain/script-text/list-contextual-stri
 import type { ParsedScript } from '@/domain/script-text/parse-script';
 import { findRangeIndex } from '@/domain/script-text/text-range';
 import { createScriptMatcher, type ScriptMatcher } from '@/domain/speech-alignment/script-matcher';
+import { combineSubscriptions } from '@/lib/combine-subscriptions';
 import { runTimeSliced } from '@/lib/time-slicing';
 import { getSettings, updateSettings } from '@/store/settings';
 import type { RecognitionOptions, Subscription } from '@capture-engine/contract';
@@ -70,9 +71,9 @@ export function createVoiceFollower(
     const isFormatCurrent = status === 'running' && format?.mode === getSettings(store).mode;
     if (isFormatCurrent && !format.configuration.isAudioEnabled) return 'no_audio';
     if (!isOnDeviceAvailable) return 'unavailable';
-    const answer =
+    const finalPermission =
       permission === 'undetermined' ? await speechRecognizer.requestPermission() : permission;
-    return answer === 'granted' ? null : 'permission_denied';
+    return finalPermission === 'granted' ? null : 'permission_denied';
   }
 
   return {
@@ -89,18 +90,18 @@ export function createVoiceFollower(
       const { script, options, matcher } = getSpeechContext();
       const currentWord = script.words[findRangeIndex(script.words, state.getState().charOffset)];
       matcher.setCharOffset(currentWord?.start ?? script.text.length);
-      const subscriptions = [
+      const subscription = combineSubscriptions(
         speechRecognizer.addListener('onError', handleError),
         speechRecognizer.addListener('onTranscript', (event) => {
           const spokenOffset = matcher.processTranscript(event);
           state.setState({ charOffset: findNextWordStart(script, spokenOffset) });
         }),
-      ];
+      );
       speechRecognizer.startRecognition(options).catch(handleError);
 
       return {
         remove() {
-          for (const subscription of subscriptions) subscription.remove();
+          subscription.remove();
           speechRecognizer
             .stopRecognition()
             .catch((error: unknown) => diagnosticsLog.logError('stopRecognition', error));

@@ -5,12 +5,14 @@ import { planTakeFollow } from '@/workflows/analysis/take-tracks';
 import type { ProcessingStep } from '@/workflows/processing/processing-step';
 import { getTakeLogPath, readTakeLog, replaceTakeLog } from '@/workflows/takes/take-logs';
 
+import { isVerticalPending } from './vertical-steps';
+
 /** Skipped when people were detected while recording, so that an ordinary take is decoded once. */
 export const analyzeStep: ProcessingStep = {
   name: 'analyze',
   isPowerIntensive: true,
   progressShare: 0.35,
-  isNeeded: (take) => take.verticalStatus === 'processing' && !take.areDetectionsComplete,
+  isNeeded: (take) => isVerticalPending(take) && !take.areDetectionsComplete,
   async run(context) {
     await analyzeTake(context, getTakeLogPath(context.take.id, 'detections'));
     return { areDetectionsComplete: true };
@@ -19,7 +21,7 @@ export const analyzeStep: ProcessingStep = {
 
 export const planStep: ProcessingStep = {
   name: 'plan',
-  isNeeded: (take) => take.verticalStatus === 'processing',
+  isNeeded: isVerticalPending,
   async run(context) {
     const { store, trackCache, take, results, signal, publishCropPath } = context;
     const { files, clock } = context.services;

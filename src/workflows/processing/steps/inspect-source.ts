@@ -36,7 +36,7 @@ async function inspectVideo(services: Services, take: Take): Promise<TakeChanges
   return { durationSec: durationMs / 1000, capturedDurationMs, width, height, sizeBytes };
 }
 
-/** Resolves with the fields of `take` that only its captured files can tell. */
+/** Resolves with the fields of `take` that are read from its captured files. */
 export async function inspectSource(services: Services, take: Take): Promise<TakeChanges> {
   if (getOutputKind(take) === 'photo') return inspectPhoto(services, take);
   const frameCount = await countSequenceFrames(services.files, take);

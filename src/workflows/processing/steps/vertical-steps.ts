@@ -10,7 +10,7 @@ import { resolveTakeUri } from '@/workflows/takes/take-media';
 
 import { getThumbnailTimeMs } from './original-steps';
 
-function isVerticalDue(take: Take): boolean {
+export function isVerticalPending(take: Take): boolean {
   return take.verticalStatus === 'processing';
 }
 
@@ -18,7 +18,7 @@ export const chargeStep: ProcessingStep = {
   name: 'charge',
   // It waits with the render, so that the charge falls on the day on which the render starts.
   isPowerIntensive: true,
-  isNeeded: isVerticalDue,
+  isNeeded: isVerticalPending,
   async run({ services, store, take, results }) {
     const { hasTarget } = getStepResult(results, 'follow');
     const timeMs = services.clock.getTimeMs();
@@ -34,7 +34,7 @@ export const renderVerticalStep: ProcessingStep = {
   name: 'render',
   isPowerIntensive: true,
   progressShare: 1,
-  isNeeded: isVerticalDue,
+  isNeeded: isVerticalPending,
   async run(context) {
     const { services, take, results, signal } = context;
     const planning = buildFollowPlan({
@@ -51,7 +51,7 @@ export const renderVerticalStep: ProcessingStep = {
 
 export const verifyVerticalStep: ProcessingStep = {
   name: 'verify',
-  isNeeded: isVerticalDue,
+  isNeeded: isVerticalPending,
   async run(context) {
     const { services, take, results } = context;
     const { cropPath, hasTarget, selectionCount } = getStepResult(results, 'follow');

@@ -1,0 +1,18 @@
+import type { Subscription } from '@capture-engine/contract';
+
+interface Emitter<Event> {
+  addListener: (listener: (event: Event) => void) => Subscription;
+  emitEvent: (event: Event) => void;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+    emitEvent: (event) => listeners.forEach((listener) => listener(event)),
+  };
+}
