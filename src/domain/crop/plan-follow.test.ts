@@ -21,6 +21,15 @@ describe('following', () => {
     expect(Math.abs(sampleCropPath(cropPath, 3000) - 0.5)).toBeLessThan(0.035);
   });
 
+  it('pans during a gap in detections to where the target reappears', () => {
+    const { cropPath } = planScene(9, (timeSec) => [
+      timeSec <= 3 && buildBody(0.2),
+      timeSec >= 5.5 && buildBody(0.7),
+    ]);
+
+    expect(sampleCropPath(cropPath, 5500)).toBeGreaterThan(0.55);
+  });
+
   it('keeps a runner inside at a sharp turn', () => {
     const runAndTurn = (timeSec: number) => [
       buildBody(Math.max(0.85 - 0.35 * Math.abs(timeSec - 4), 0.15)),

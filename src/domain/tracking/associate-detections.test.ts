@@ -106,3 +106,17 @@ it('follows a close-up in which only the face is detected', () => {
 
   expect(routes).toEqual([[0.3, 0.7]]);
 });
+
+it('keeps one track when the detector alternates between the full and the upper body', () => {
+  const routes = listRoutes(10, (timeSec) => [
+    buildBody(0.5, { height: timeSec % 1 < 0.5 ? 0.7 : 0.3 }),
+  ]);
+
+  expect(routes).toHaveLength(1);
+});
+
+it('tracks a person who is detected only every 600 ms', () => {
+  const routes = listRoutes(6, (timeSec) => [Math.round(10 * timeSec) % 6 === 0 && buildBody(0.5)]);
+
+  expect(routes).toHaveLength(1);
+});

@@ -1,5 +1,9 @@
 import { blendAppearance, type Appearance } from './appearance';
-import { matchReturningPeople, type PersonProfile } from './match-returning-people';
+import {
+  matchReturningPeople,
+  type ArrivalProfile,
+  type DepartureProfile,
+} from './match-returning-people';
 import type { Observation } from './observation';
 import { CONFIRMATION_COUNT } from './track';
 
@@ -12,13 +16,13 @@ export interface Person {
   appearance: Appearance | null;
 }
 
-interface Arrival extends PersonProfile {
+interface Arrival extends ArrivalProfile {
   shotIndex: number;
   observations: Observation[];
   lastObservation: Observation;
 }
 
-interface Departure extends PersonProfile {
+interface Departure extends DepartureProfile {
   shotIndex: number;
   person: Person;
 }
@@ -37,7 +41,7 @@ export function* identifyPeople(trajectoriesByShot: Observation[][][]): Generato
     // Someone who arrives a moment later may be the better match.
     const concurrentArrivals = arrivals
       .slice(index, index + MAX_CONCURRENT_ARRIVAL_COUNT)
-      .filter((other) => other.observation.tMs <= arrival.lastObservation.tMs);
+      .filter((other) => other.firstObservation.tMs <= arrival.lastObservation.tMs);
     const departure = matchReturningPeople(concurrentArrivals, departures, canReturn).get(arrival);
     const person = departure?.person ?? {
       id: people.length + 1,
@@ -62,16 +66,17 @@ function* listArrivals(trajectoriesByShot: Observation[][][]): Generator<void, A
   const arrivals: Arrival[] = [];
   for (const [shotIndex, trajectories] of trajectoriesByShot.entries()) {
     for (const observations of trajectories) {
-      const observation = observations[0];
+      const firstObservation = observations[0];
       const lastObservation = observations.at(-1);
-      if (!observation || !lastObservation || observations.length < CONFIRMATION_COUNT) continue;
+      if (!firstObservation || !lastObservation || observations.length < CONFIRMATION_COUNT)
+        continue;
       const appearance = computeMeanAppearance(observations);
-      arrivals.push({ shotIndex, observations, observation, lastObservation, appearance });
+      arrivals.push({ shotIndex, observations, firstObservation, lastObservation, appearance });
       yield;
     }
   }
   return arrivals.sort(
-    ({ observation: first }, { observation: second }) =>
+    ({ firstObservation: first }, { firstObservation: second }) =>
       first.tMs - second.tMs || first.box.x - second.box.x,
   );
 }
@@ -91,7 +96,7 @@ function computeMeanAppearance(observations: Observation[]): Appearance | null {
 function canReturn(arrival: Arrival, departure: Departure): boolean {
   const hasAppearances = arrival.appearance !== null && departure.appearance !== null;
   return (
-    departure.observation.tMs < arrival.observation.tMs &&
+    departure.observation.tMs < arrival.firstObservation.tMs &&
     (hasAppearances || departure.shotIndex === arrival.shotIndex)
   );
 }

@@ -11,6 +11,21 @@ export interface MovingEstimate extends Estimate {
   covariance: number;
 }
 
+/** `noise` is the standard deviation of `value`, and `typicalSpeed` that of the velocity. */
+export function startMovingEstimate(
+  value: number,
+  noise: number,
+  typicalSpeed: number,
+): MovingEstimate {
+  return {
+    value,
+    variance: noise ** 2,
+    velocity: 0,
+    velocityVariance: typicalSpeed ** 2,
+    covariance: 0,
+  };
+}
+
 /** `typicalSpeed` is the standard deviation of the velocity after many times `decaySec`. */
 export function predictMovingEstimate(
   estimate: MovingEstimate,

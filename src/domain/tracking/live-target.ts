@@ -1,6 +1,5 @@
 import type { DetectionFrame } from '@capture-engine/contract';
 
-import { getArea } from './box-geometry';
 import { findMinimum } from './find-minimum';
 import { matchReturningPeople } from './match-returning-people';
 import type { ObjectValidator } from './object-validator';
@@ -33,7 +32,7 @@ export function getLatestObservation(target: LiveTarget): Observation {
 export function chooseAutomaticTarget(tracks: Track[], tMs: number): LiveTarget | null {
   const track = findMinimum(
     selectConfirmedTracks(tracks, tMs),
-    ({ observation }) => -getArea(observation.box),
+    ({ motion }) => -(motion.logWidth.value + motion.logHeight.value),
   );
   return track && { kind: 'person', isAutomatic: true, track, bystanders: [] };
 }
@@ -58,6 +57,13 @@ function selectConfirmedTracks(tracks: Track[], tMs: number): Track[] {
 function updatePersonTarget(target: LivePersonTarget, tracks: Track[], tMs: number): LiveTarget {
   const track = tracks.find(({ id }) => id === target.track.id) ?? target.track;
   const others = selectConfirmedTracks(tracks, tMs).filter((other) => other !== track);
+  if (target.isAutomatic && track.isPicture) {
+    const nextTarget = chooseAutomaticTarget(
+      others.filter((other) => !other.isPicture),
+      tMs,
+    );
+    if (nextTarget) return nextTarget;
+  }
   const arrivals = others.filter((other) => startsAfter(other, track));
   const bystanders = [
     ...others.filter((other) => !startsAfter(other, track)),
@@ -69,5 +75,5 @@ function updatePersonTarget(target: LivePersonTarget, tracks: Track[], tMs: numb
 }
 
 function startsAfter(later: Track, earlier: Track): boolean {
-  return later.startMs > earlier.observation.tMs;
+  return later.firstObservation.tMs > earlier.observation.tMs;
 }

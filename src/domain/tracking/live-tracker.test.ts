@@ -95,6 +95,20 @@ describe('the automatic target', () => {
     expect(getTargetX()).toBe(0.75);
   });
 
+  it('is not replaced by someone who hides it for 3 s', () => {
+    const target = buildBody(0.3, { appearance: BLUE });
+    playScene(1, () => [target]);
+    playScene(5, (timeSec) => [LARGE_LEFT, (timeSec < 1 || timeSec > 4) && target]);
+
+    expect(getTargetX()).toBe(0.3);
+  });
+
+  it('changes from a face on a poster to someone who walks in', () => {
+    playScene(3, (timeSec) => [buildFace(0.25), timeSec > 2 && SMALL_RIGHT]);
+
+    expect(getTargetX()).toBe(0.75);
+  });
+
   it('stays wholly inside the crop when walking briskly', () => {
     const { cropCenterX } = playScene(4.1, (timeSec) => [buildBody(0.1 + 0.15 * timeSec)]);
 

@@ -18,7 +18,7 @@ import {
 } from './live-target';
 import { createObjectValidator } from './object-validator';
 import { readObservations } from './observation';
-import { TARGET_LOST_TIMEOUT_MS } from './target-segment';
+import { MAX_OCCLUSION_MS, TARGET_LOST_TIMEOUT_MS } from './target-segment';
 import type { TargetSelection } from './target-selection';
 import type { Track } from './track';
 import { computeRing, RING_HOLD_MS, type VisiblePerson } from './visible-person';
@@ -72,6 +72,12 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
     return getAgeMs(getLatestObservation(target)) > TARGET_LOST_TIMEOUT_MS ? 'lost' : 'following';
   }
 
+  function isTargetOccluded(): boolean {
+    if (!target) return false;
+    const observation = getLatestObservation(target);
+    return observation.occlusion > 0 && getAgeMs(observation) < MAX_OCCLUSION_MS;
+  }
+
   function getFrame(): LiveTrackingFrame {
     const people = tracks
       .filter((track) => track.observationCount >= MIN_RING_OBSERVATION_COUNT)
@@ -95,7 +101,7 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
     latestMs = frame.tMs;
     tracks = tracker.update(frame);
     target &&= updateLiveTarget(target, tracks, frame);
-    if (getStatus() !== 'following') reselectAutomaticTarget();
+    if (getStatus() !== 'following' && !isTargetOccluded()) reselectAutomaticTarget();
     const followedTarget = getStatus() === 'following' ? target : null;
     crop.advance(followedTarget && getLatestObservation(followedTarget), elapsedMs);
     return getFrame();

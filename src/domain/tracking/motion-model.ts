@@ -4,6 +4,7 @@ import {
   correctEstimate,
   correctMovingEstimate,
   predictMovingEstimate,
+  startMovingEstimate,
   type Estimate,
   type MovingEstimate,
 } from './kalman-filters';
@@ -18,27 +19,28 @@ export interface MotionState {
   height: number;
   centerX: MovingEstimate;
   /** Where the feet are, which tells a near person from a far one. */
-  bottom: Estimate;
+  bottom: MovingEstimate;
   logHeight: Estimate;
   logWidth: Estimate;
 }
 
 // The standard deviation of a detector's error, as a fraction of the box's size on that axis.
-const CENTER_NOISE = 0.045;
-const BOTTOM_NOISE = 0.018;
+const CENTER_NOISE = 0.055;
+const BOTTOM_NOISE = 0.025;
 const HEIGHT_NOISE = 0.025;
 const WIDTH_NOISE = 0.15;
 
-// The standard deviation of the real change in one second, in the same unit. Feet stay on the
-// floor, people bend, and arms swing.
-const BOTTOM_DRIFT = 0.06;
+// The standard deviation of the real change in one second, in the same unit: people bend, and
+// arms swing.
 const HEIGHT_DRIFT = 0.2;
-const WIDTH_DRIFT = 0.6;
+const WIDTH_DRIFT = 0.4;
 
-/** The standard deviation of sideways speed, in body heights per second: a slow walk. */
-const TYPICAL_SPEED = 0.3;
+// The standard deviation of speed, in body heights per second: a slow walk, which is foreshortened
+// when it leads towards the camera.
+const CENTER_SPEED = 0.3;
+const BOTTOM_SPEED = 0.08;
 /** People keep their direction for about one stride. */
-const VELOCITY_DECAY_SEC = 0.9;
+const VELOCITY_DECAY_SEC = 1.1;
 /** Body heights per second: a run. */
 const MAX_SPEED = 3;
 /** Frame heights by which a box can shift at once, when a limb or the camera moves. */
@@ -48,17 +50,13 @@ export function startMotion(observation: Observation, aspectRatio: number): Moti
   const { tMs, box, noiseScale } = observation;
   const { height } = box;
   const width = box.width * aspectRatio;
+  const centerX = getCenterX(box) * aspectRatio;
+  const bottom = box.y + height;
   return {
     tMs,
     height,
-    centerX: {
-      value: getCenterX(box) * aspectRatio,
-      variance: (noiseScale * CENTER_NOISE * width) ** 2,
-      velocity: 0,
-      velocityVariance: (TYPICAL_SPEED * height) ** 2,
-      covariance: 0,
-    },
-    bottom: { value: box.y + height, variance: (noiseScale * BOTTOM_NOISE * height) ** 2 },
+    centerX: startMovingEstimate(centerX, noiseScale * CENTER_NOISE * width, CENTER_SPEED * height),
+    bottom: startMovingEstimate(bottom, noiseScale * BOTTOM_NOISE * height, BOTTOM_SPEED * height),
     logHeight: { value: Math.log(height), variance: (noiseScale * HEIGHT_NOISE) ** 2 },
     logWidth: { value: Math.log(width), variance: (noiseScale * WIDTH_NOISE) ** 2 },
   };
@@ -68,14 +66,15 @@ export function startMotion(observation: Observation, aspectRatio: number): Moti
 export function updateMotion(state: MotionState, measurement: MotionState): MotionState {
   const elapsedSec = Math.abs(measurement.tMs - state.tMs) / 1000;
   const driftScale = Math.sqrt(elapsedSec);
-  const bottomDrift = driftScale * BOTTOM_DRIFT * state.height;
+  const centerX = predictPosition(state.centerX, elapsedSec, CENTER_SPEED * state.height);
+  const bottom = predictPosition(state.bottom, elapsedSec, BOTTOM_SPEED * state.height);
   const heightDrift = driftScale * HEIGHT_DRIFT;
   const logHeight = correctEstimate(state.logHeight, measurement.logHeight, heightDrift);
   return {
     tMs: measurement.tMs,
     height: Math.exp(logHeight.value),
-    centerX: correctMovingEstimate(predictCenterX(state, elapsedSec), measurement.centerX),
-    bottom: correctEstimate(state.bottom, measurement.bottom, bottomDrift),
+    centerX: correctMovingEstimate(centerX, measurement.centerX),
+    bottom: correctMovingEstimate(bottom, measurement.bottom),
     logHeight,
     logWidth: correctEstimate(state.logWidth, measurement.logWidth, driftScale * WIDTH_DRIFT),
   };
@@ -95,22 +94,28 @@ export function computeMotionCost(earlier: MotionState, later: MotionState): num
   const unitCost = -2 * Math.log(height);
   return (
     unitCost +
-    computeCenterCost(predictCenterX(earlier, elapsedSec), later.centerX, height) +
-    computeDriftCost(earlier.bottom, later.bottom, driftScale * BOTTOM_DRIFT * height) +
+    computePositionCost(earlier.centerX, later.centerX, elapsedSec, CENTER_SPEED * height) +
+    computePositionCost(earlier.bottom, later.bottom, elapsedSec, BOTTOM_SPEED * height) +
     computeDriftCost(earlier.logHeight, later.logHeight, driftScale * HEIGHT_DRIFT) +
     computeDriftCost(earlier.logWidth, later.logWidth, driftScale * WIDTH_DRIFT)
   );
 }
 
-function predictCenterX({ centerX, height }: MotionState, elapsedSec: number): MovingEstimate {
-  return predictMovingEstimate(centerX, elapsedSec, VELOCITY_DECAY_SEC, TYPICAL_SPEED * height);
+function predictPosition(
+  position: MovingEstimate,
+  elapsedSec: number,
+  typicalSpeed: number,
+): MovingEstimate {
+  return predictMovingEstimate(position, elapsedSec, VELOCITY_DECAY_SEC, typicalSpeed);
 }
 
-function computeCenterCost(
-  forward: MovingEstimate,
+function computePositionCost(
+  earlier: MovingEstimate,
   backward: MovingEstimate,
-  height: number,
+  elapsedSec: number,
+  typicalSpeed: number,
 ): number {
+  const forward = predictPosition(earlier, elapsedSec, typicalSpeed);
   const error = forward.value - backward.value;
   const variance = forward.variance + backward.variance;
   const positionCost = computeErrorCost(error, variance);
@@ -124,7 +129,7 @@ function computeCenterCost(
     forward.velocity + backward.velocity - (covariance * error) / variance,
     forward.velocityVariance + backward.velocityVariance - (covariance * covariance) / variance,
   );
-  const unrelatedVariance = (TYPICAL_SPEED * height) ** 2 + backward.velocityVariance;
+  const unrelatedVariance = typicalSpeed ** 2 + backward.velocityVariance;
   return positionCost + velocityCost - computeErrorCost(backward.velocity, unrelatedVariance);
 }
 

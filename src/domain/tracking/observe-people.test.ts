@@ -36,6 +36,15 @@ it('keeps a weak box that stands apart', () => {
   expect(observeDetections(buildBody(0.5), buildBody(0.8, { confidence: 0.3 }))).toHaveLength(2);
 });
 
+it('takes the wider of two people whom the frame cuts off for the nearer one', () => {
+  const people = observeDetections(
+    buildBody(0.5, { y: 0.125, width: 0.5, height: 0.875 }),
+    buildBody(0.75, { y: 0.25, width: 0.25, height: 0.75 }),
+  );
+
+  expect(people.map(({ occlusion }) => occlusion)).toEqual([0, 0.5]);
+});
+
 it('clips a box to the frame', () => {
   const [person] = observeDetections(buildBody(0, { width: 0.25, y: 0.5, height: 2 }));
 

@@ -8,8 +8,8 @@ import { solveAssignment } from './solve-assignment';
 const MAX_BOX_COUNT = 20;
 /** A box with less than this share of an overlapping box's confidence is a duplicate of it. */
 const DUPLICATE_CONFIDENCE_RATIO = 0.75;
-/** Added to the noise scale of a box whose confidence is nothing beside the frame's highest. */
-const LOW_CONFIDENCE_NOISE_SCALE = 7;
+/** Frame heights. A box that ends below this continues outside the frame. */
+const CUT_OFF_BOTTOM = 0.96;
 /** The size of a standing adult, in face widths and face heights. */
 const BODY_WIDTH_IN_FACES = 3;
 const BODY_HEIGHT_IN_FACES = 8;
@@ -35,15 +35,19 @@ function describeBody(
   face: NormalizedRect | null,
   bodies: Observation[],
 ): Observation {
-  let maxConfidence = body.confidence;
   let occlusion = 0;
   for (const other of bodies) {
-    maxConfidence = Math.max(maxConfidence, other.confidence);
-    const isNearer = other.box.y + other.box.height > body.box.y + body.box.height;
-    if (isNearer) occlusion = Math.max(occlusion, computeOverlapFraction(body.box, other.box));
+    if (!isNearer(other.box, body.box)) continue;
+    occlusion = Math.max(occlusion, computeOverlapFraction(body.box, other.box));
   }
-  const noiseScale = 1 + LOW_CONFIDENCE_NOISE_SCALE * (1 - body.confidence / maxConfidence);
-  return { ...body, face, noiseScale, occlusion };
+  return { ...body, face, occlusion };
+}
+
+/** Compares where the feet are, or the widths when the frame cuts off both people. */
+function isNearer(first: NormalizedRect, second: NormalizedRect): boolean {
+  const firstBottom = Math.min(first.y + first.height, CUT_OFF_BOTTOM);
+  const secondBottom = Math.min(second.y + second.height, CUT_OFF_BOTTOM);
+  return firstBottom === secondBottom ? first.width > second.width : firstBottom > secondBottom;
 }
 
 function keepLargest(observations: Observation[]): Observation[] {

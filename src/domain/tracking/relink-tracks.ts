@@ -1,5 +1,6 @@
 import type { ImageSize } from '@capture-engine/contract';
 
+import { measureGroupShift, NO_GROUP_SHIFT, type GroupShift } from './group-shift';
 import { computeLinkCost } from './link-cost';
 import type { Observation } from './observation';
 import { solveAssignment } from './solve-assignment';
@@ -38,11 +39,14 @@ function* trackInReverse(
   const reversedFrames: TrackedFrame[] = [];
   const tracks = new Map<number, Track>();
   let nextId = 1;
+  let groupShift = NO_GROUP_SHIFT;
   for (let frame = frames.pop(); frame; frame = frames.pop()) {
     for (const track of tracks.values()) {
       if (!isTrackActive(track, frame.tMs)) tracks.delete(track.id);
     }
-    const links = solveAssignment(frame.tracks, [...tracks.values()], computeUnorderedLinkCost);
+    const links = linkTracks(frame.tracks, [...tracks.values()], groupShift);
+    // Mean edges change slowly, so this frame's shift holds for the next one.
+    groupShift = measureGroupShift(links);
     for (const oppositeTrack of frame.tracks) {
       // A person who is hidden in this frame competes for a link, but has nothing to add yet.
       if (oppositeTrack.observation.tMs !== frame.tMs) continue;
@@ -57,10 +61,12 @@ function* trackInReverse(
   return reversedFrames;
 }
 
-function computeUnorderedLinkCost(first: Track, second: Track): number {
-  return first.observation.tMs < second.observation.tMs
-    ? computeLinkCost(first, second)
-    : computeLinkCost(second, first);
+function linkTracks(rows: Track[], columns: Track[], groupShift: GroupShift): Map<Track, Track> {
+  return solveAssignment(rows, columns, (row, column) =>
+    row.observation.tMs < column.observation.tMs
+      ? computeLinkCost(row, column, groupShift)
+      : computeLinkCost(column, row, groupShift),
+  );
 }
 
 function* collectTrajectories(frames: TrackedFrame[]): Generator<void, Observation[][]> {

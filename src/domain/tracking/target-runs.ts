@@ -1,8 +1,9 @@
+import { isLikelyPicture } from './body-extent';
 import { getArea } from './box-geometry';
 import { findMinimum } from './find-minimum';
 import type { Person } from './identify-people';
 import type { Observation } from './observation';
-import { TARGET_LOST_TIMEOUT_MS, type Target } from './target-segment';
+import { MAX_OCCLUSION_MS, TARGET_LOST_TIMEOUT_MS, type Target } from './target-segment';
 import {
   findFirstInRange,
   findTimeIndex,
@@ -41,7 +42,8 @@ export function* listAutomaticRuns(
   range: TimeRange,
 ): Generator<void, TargetRun[]> {
   const runs: TargetRun[] = [];
-  let person = choosePerson(people, null, range);
+  const candidates = yield* excludePictures(people);
+  let person = choosePerson(candidates, null, range);
   let remainingRange = range;
   while (person) {
     const target: Target = { kind: 'person', id: person.id, isAutomatic: true };
@@ -49,9 +51,23 @@ export function* listAutomaticRuns(
     if (!run) break;
     runs.push(run);
     remainingRange = { startMs: run.endMs, endMs: range.endMs };
-    person = choosePerson(people, person, remainingRange);
+    person = choosePerson(candidates, person, remainingRange);
   }
   return runs;
+}
+
+/** When everyone looks like a picture, the detector is missing bodies, and nobody is excluded. */
+function* excludePictures(people: readonly Person[]): Generator<void, readonly Person[]> {
+  const realPeople: Person[] = [];
+  for (const person of people) {
+    for (const observation of person.observations) {
+      yield;
+      if (isLikelyPicture(observation)) continue;
+      realPeople.push(person);
+      break;
+    }
+  }
+  return realPeople.length > 0 ? realPeople : people;
 }
 
 /** Returns the largest of the first people to appear, unless `lostPerson` is about to return. */
@@ -79,6 +95,7 @@ function sumAreas(observations: Observation[]): number {
   return observations.reduce((total, { box }) => total + getArea(box), 0);
 }
 
+/** A run continues through an occlusion, because a hold would leave too little time to pan. */
 function* readRun(
   target: Target,
   observations: readonly Observation[],
@@ -87,9 +104,11 @@ function* readRun(
   const first = findFirstInRange(observations, range);
   if (!first) return null;
   const run: TargetRun = { target, observations: [], startMs: first.tMs, endMs: range.endMs };
+  let deadlineMs = range.endMs;
   for (let index = findTimeIndex(observations, first.tMs); ; index++) {
     const observation = observations[index];
-    if (!observation || observation.tMs >= run.endMs) return run;
+    if (!observation || observation.tMs >= deadlineMs) return run;
+    deadlineMs = Math.min(observation.tMs + MAX_OCCLUSION_MS, range.endMs);
     run.observations.push(observation);
     run.endMs = Math.min(observation.tMs + TARGET_LOST_TIMEOUT_MS, range.endMs);
     yield;

@@ -4,6 +4,8 @@ import type { TimeRange } from './time-series';
 
 /** A target that has not been seen for longer than this is lost. Until then, the crop holds. */
 export const TARGET_LOST_TIMEOUT_MS = 2000;
+/** The longest gap in detections that counts as a pass behind something, and not as leaving. */
+export const MAX_OCCLUSION_MS = 4000;
 
 export interface Target {
   kind: TargetKind;
