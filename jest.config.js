@@ -36,7 +36,7 @@ const sharedConfig = {
     ...COMMON_JS_PATTERNS,
   ],
   // Each lookup of a global is slow in Jest's sandbox.
-  sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Number', 'String', 'JSON', 'Infinity'],
+  sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Number', 'String', 'JSON'],
 };
 
 module.exports = {
