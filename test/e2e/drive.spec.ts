@@ -26,10 +26,11 @@ test('a removed drive holds a playable file of the reported length', async ({ pa
   await page.evaluate(() => window.dev.services.storage.disconnectDrive());
 
   const message = await page
-    .getByText(/^Drive disconnected; take saved up to 00:\d\d$/)
+    .getByText(/^Drive disconnected; take saved up to \d\d:\d\d$/)
     .innerText();
   await expect(getButton(page, 'Record')).toBeVisible();
   const { durationMs, frames } = await readVideo(page, uri, [500]);
+  const reportedSec = 60 * Number(message.slice(-5, -3)) + Number(message.slice(-2));
   expect(frames).toHaveLength(1);
-  expect(Math.abs(durationMs / 1000 - Number(message.slice(-2)))).toBeLessThanOrEqual(1);
+  expect(Math.abs(durationMs / 1000 - reportedSec)).toBeLessThanOrEqual(1);
 });

@@ -10,10 +10,8 @@ import {
 } from './support/app';
 import { test } from './support/fixtures';
 import { findColorCenterX, type Frame, listTimesMs, readVideo } from './support/read-video';
+import { FIRST_PERSON_JACKET, SECOND_PERSON_JACKET } from './support/scene-colors';
 import type { Rgb } from '../fakes/scenes';
-
-const FIRST_PERSON_JACKET: Rgb = [24, 190, 178];
-const SECOND_PERSON_JACKET: Rgb = [250, 204, 40];
 
 /** Returns the times of the frames that lack `jacketColor` in their middle 60%. */
 function listMissTimesMs(frames: Frame[], jacketColor: Rgb): number[] {
@@ -32,6 +30,8 @@ test('acceptance 2: the free tier follows one walker a day and blocks the next t
   page,
 }) => {
   await openCamera(page, { scene: 'oneWalker' });
+  // Midnight between the two takes would renew the quota.
+  await page.evaluate(() => window.dev.services.clock.setTimeMs(new Date().setHours(12)));
 
   await test.step('the first take gets a vertical that keeps the walker in frame', async () => {
     const take = await recordTake(page, 15_000);

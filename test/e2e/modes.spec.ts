@@ -19,10 +19,7 @@ import {
 } from './support/measure-inset';
 import { readTracks } from './support/read-tracks';
 import { findColorCenterX, type Frame, listTimesMs, readVideo } from './support/read-video';
-import type { Rgb } from '../fakes/scenes';
-
-const BACK_VIEW_JACKET: Rgb = [24, 190, 178];
-const FRONT_VIEW_SWEATER: Rgb = [244, 185, 66];
+import { FIRST_PERSON_JACKET, FRONT_VIEW_SWEATER } from './support/scene-colors';
 
 async function selectMode(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
@@ -40,7 +37,7 @@ function getUris(page: Page, take: Take) {
 }
 
 function classifyView(frame: Frame): string {
-  if (findColorCenterX(frame, BACK_VIEW_JACKET) !== null) return 'back';
+  if (findColorCenterX(frame, FIRST_PERSON_JACKET) !== null) return 'back';
   return findColorCenterX(frame, FRONT_VIEW_SWEATER) === null ? 'none' : 'front';
 }
 

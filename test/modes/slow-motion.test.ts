@@ -20,14 +20,26 @@ it('has no sound when that is switched off', async () => {
   expect(readSavedVideo(app.services).hasAudio).toBe(false);
 });
 
-it('makes a slowed vertical, and counts only the captured time against the quota', async () => {
-  const app = await launchRecorder({ settings: { mode: 'slowmo' } });
-  const takeId = await app.recordTake(7000);
+describe('the vertical of a 7 s take', () => {
+  async function saveVertical() {
+    const app = await launchRecorder({ settings: { mode: 'slowmo' } });
+    const takeId = await app.recordTake(7000);
 
-  await app.processing.requestVertical(takeId);
-  await finishProcessing();
-  await app.takeActions.saveToPhotoLibrary(takeId, 'vertical');
+    await app.processing.requestVertical(takeId);
+    await finishProcessing();
+    await app.takeActions.saveToPhotoLibrary(takeId, 'vertical');
+    return app;
+  }
 
-  expect(readSavedVideo(app.services)).toMatchObject({ durationMs: 14_000, width: 1080 });
-  expect(app.isQuotaUsed()).toBe(false);
+  it('is slowed', async () => {
+    const { services } = await saveVertical();
+
+    expect(readSavedVideo(services)).toMatchObject({ durationMs: 14_000, width: 1080 });
+  });
+
+  it('counts only the captured time against the quota', async () => {
+    const app = await saveVertical();
+
+    expect(app.isQuotaUsed()).toBe(false);
+  });
 });

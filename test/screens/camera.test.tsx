@@ -107,11 +107,18 @@ describe('recording', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('00:03');
   });
 
-  it('shows the last take as processing and then as ready', async () => {
+  it('shows the last take as processing during its render', async () => {
     await renderApp();
 
     await recordTake(2000, HALF_RENDER_MS);
+
     expect(screen.getByLabelText('Last take')).toHaveAccessibilityValue({ text: 'Processing' });
+  });
+
+  it('shows the last take as ready after its render', async () => {
+    await renderApp();
+
+    await recordTake(2000, HALF_RENDER_MS);
 
     await advanceTime(3000);
     expect(screen.getByLabelText('Last take')).toHaveAccessibilityValue({ text: 'Ready' });
@@ -129,9 +136,14 @@ describe('recording', () => {
 });
 
 describe('status', () => {
+  it('shows that the free Follow is available', async () => {
+    await renderApp();
+
+    expect(screen.getByText('1 free Follow left today')).toBeOnTheScreen();
+  });
+
   it('shows when the free Follow has been used', async () => {
     await renderApp();
-    expect(screen.getByText('1 free Follow left today')).toBeOnTheScreen();
 
     await recordTake(11_000);
 

@@ -6,11 +6,18 @@ import { pressButton } from '../support/screens/controls';
 import { FULL_PROCESSING_MS, recordUntilDriveRemoval } from '../support/screens/record-take';
 import { renderApp } from '../support/screens/render-app';
 
-it('asks for the drive in Library until it returns', async () => {
+it('asks for the drive of an unfinished take in Library', async () => {
   const { services } = await renderApp({ settings: DRIVE_SETTINGS });
   await recordUntilDriveRemoval(services, 3000);
   await pressButton('Library');
+
   expect(screen.getByText('Connect the drive')).toBeOnTheScreen();
+});
+
+it('finishes the take when its drive returns', async () => {
+  const { services } = await renderApp({ settings: DRIVE_SETTINGS });
+  await recordUntilDriveRemoval(services, 3000);
+  await pressButton('Library');
 
   await act(() => services.storage.connectDrive());
   await advanceTime(FULL_PROCESSING_MS);
@@ -29,10 +36,16 @@ describe('with the drive missing', () => {
     expect(screen.queryByText('Connect Portable SSD')).toBeNull();
   });
 
-  it('records to the phone only after the user accepts', async () => {
+  it('says why Record starts no take', async () => {
     await renderApp({ settings: DRIVE_SETTINGS });
     await pressButton('Record');
+
     expect(screen.getByText('Not recording: the drive isn’t connected.')).toBeOnTheScreen();
+  });
+
+  it('records to the phone after the user accepts', async () => {
+    await renderApp({ settings: DRIVE_SETTINGS });
+    await pressButton('Record');
 
     await pressButton('Use phone');
     await pressButton('Record');

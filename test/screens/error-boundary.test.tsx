@@ -48,6 +48,16 @@ describe('a screen that throws', () => {
     ]);
   });
 
+  it('says that a take is still recording', async () => {
+    const { throwInPreviewOnce } = await renderAppWithFaultyPreview();
+    await pressButton('Record');
+
+    await throwInPreviewOnce();
+    await advanceTime(5000);
+
+    expect(screen.getByText('Your take is still recording.')).toBeOnTheScreen();
+  });
+
   it('keeps recording until "Stop recording" is pressed in the recovery view', async () => {
     const { throwInPreviewOnce, workflows } = await renderAppWithFaultyPreview();
     await pressButton('Record');
@@ -56,7 +66,6 @@ describe('a screen that throws', () => {
 
     await throwInPreviewOnce();
     await advanceTime(5000);
-    expect(screen.getByText('Your take is still recording.')).toBeOnTheScreen();
     await pressButton('Stop recording');
     await advanceTime(3000);
 

@@ -79,11 +79,18 @@ describe('buying', () => {
     expect(screen.getByText('Purchase failed; try again')).toBeOnTheScreen();
   });
 
+  it('says that a pending purchase waits for approval', async () => {
+    const { services } = await renderApp({ initialUrl: '/pro' });
+    services.purchases.setOutcome('pending');
+    await pressButton(BUY_LABEL);
+
+    expect(screen.getByText('Purchase waiting for approval')).toBeOnTheScreen();
+  });
+
   it('unlocks when a pending purchase is approved', async () => {
     const { services } = await renderApp({ initialUrl: '/pro' });
     services.purchases.setOutcome('pending');
     await pressButton(BUY_LABEL);
-    expect(screen.getByText('Purchase waiting for approval')).toBeOnTheScreen();
 
     await act(() => services.purchases.setOwnership('purchase'));
 

@@ -70,11 +70,18 @@ describe('a store failure', () => {
     expect(screen.getByText(/Couldn’t open your settings and scripts/)).toBeOnTheScreen();
   });
 
-  it('offers Retry after a failed save', async () => {
+  it('is shown after a failed save', async () => {
+    const { services } = await renderApp({ permission: 'undetermined' });
+    services.database.setFailingStatements(/settings/);
+    await pressButton('Continue');
+
+    expect(screen.getByText(/Couldn’t save your latest changes/)).toBeOnTheScreen();
+  });
+
+  it('is cleared by a successful Retry', async () => {
     const { services, workflows } = await renderApp({ permission: 'undetermined' });
     services.database.setFailingStatements(/settings/);
     await pressButton('Continue');
-    expect(screen.getByText(/Couldn’t save your latest changes/)).toBeOnTheScreen();
 
     services.database.setFailingStatements(null);
     await pressButton('Retry');

@@ -58,10 +58,16 @@ it('resumes on a second tap', async () => {
   expect(screen.getByText('Scrolling')).toBeOnTheScreen();
 });
 
+it('says when the script is finished', async () => {
+  await openTeleprompter('One two.');
+  await startRehearsal(1500);
+
+  expect(screen.getByText('Finished')).toBeOnTheScreen();
+});
+
 it('returns from the end to the first word', async () => {
   await openTeleprompter('One two.');
   await startRehearsal(1500);
-  expect(screen.getByText('Finished')).toBeOnTheScreen();
 
   await pressButton('Back to start');
 
