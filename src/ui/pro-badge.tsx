@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
-import { colors, MAX_CONTROL_FONT_SCALE, radii } from './theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from './theme';
 
 export function ProBadge(): ReactElement {
   return (
@@ -17,7 +17,7 @@ export function ProBadge(): ReactElement {
 const styles = StyleSheet.create({
   badge: {
     paddingHorizontal: 6,
-    paddingVertical: 2,
+    paddingVertical: spacing.xxs,
     borderRadius: radii.badge,
     backgroundColor: colors.accentMuted,
   },

@@ -5,9 +5,6 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, radii } from './theme';
 
-const GLASS_TINT = 'rgba(10,10,12,0.45)';
-const GLASS_EDGE_COLOR = 'rgba(255,255,255,0.22)';
-
 /** Whether the user has turned on the glass look. */
 export const GlassContext = createContext(false);
 
@@ -21,7 +18,7 @@ export function Scrim({ style, ...viewProps }: ViewProps): ReactElement {
       <GlassView
         {...viewProps}
         colorScheme="dark"
-        tintColor={GLASS_TINT}
+        tintColor={colors.glassTint}
         style={[styles.shape, style]}
       />
     );
@@ -46,6 +43,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 1,
     outlineOffset: -1,
-    outlineColor: GLASS_EDGE_COLOR,
+    outlineColor: colors.glassEdge,
   },
 });

@@ -72,7 +72,7 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', alignSelf: 'center', paddingHorizontal: 2 },
+  group: { flexDirection: 'row', alignSelf: 'center', paddingHorizontal: spacing.xxs },
   // The track is drawn shorter than the 44-point touch targets that lie on it.
   track: {
     position: 'absolute',

@@ -26,10 +26,9 @@ export function DialCaption({ kind }: { kind: DialKind }): ReactElement {
   return (
     <View style={styles.caption}>
       <AppText
-        variant="monitorLabel"
+        variant="dialTitle"
         color="textOnScrim"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.title}
       >
         {DIAL_TITLES[kind]}
       </AppText>
@@ -44,5 +43,4 @@ export function DialCaption({ kind }: { kind: DialKind }): ReactElement {
 
 const styles = StyleSheet.create({
   caption: { paddingLeft: spacing.xs },
-  title: { fontSize: 11, lineHeight: 14 },
 });

@@ -8,7 +8,7 @@ import type { DialKind } from '@/domain/exposure/manual-values';
 import { AppText } from '@/ui/app-text';
 import { IconButton } from '@/ui/icon-button';
 import { Scrim } from '@/ui/scrim';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 
 import { DialCaption } from './dial-caption';
 import { DialWheel } from './dial-wheel';
@@ -37,10 +37,9 @@ export function DialPanel({ kind, format, onClose }: DialPanelProps): ReactEleme
           <DialCaption kind={kind} />
         </View>
         <AppText
-          variant="timer"
+          variant="dialValue"
           color={manualValue === null ? 'text' : 'accent'}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.value}
         >
           {valueText}
         </AppText>
@@ -67,10 +66,9 @@ const styles = StyleSheet.create({
     flex: 1,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderRadius: spacing.xl,
+    borderRadius: radii.panel,
   },
-  header: { height: 44, flexDirection: 'row', alignItems: 'center' },
+  header: { height: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
   headerSide: { flex: 1 },
-  value: { fontSize: 22, lineHeight: 28 },
   controls: { flex: 1, flexDirection: 'row', alignItems: 'center' },
 });

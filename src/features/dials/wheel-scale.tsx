@@ -34,7 +34,7 @@ function Tick({ index, label, position, stepWidth, visibleRadius }: TickProps): 
       <View style={label === null ? styles.minorMark : styles.majorMark} />
       {label !== null && (
         <AppText
-          variant="monoSmall"
+          variant="dialTick"
           color="textOnScrim"
           allowFontScaling={false}
           style={styles.label}
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textOnScrim,
   },
   majorMark: { width: 2, height: 22, marginTop: 4, borderRadius: 1, backgroundColor: colors.text },
-  label: { marginTop: 6, letterSpacing: -0.4 },
+  label: { marginTop: 6 },
   needle: {
     width: NEEDLE_WIDTH,
     height: NEEDLE_HEIGHT,

@@ -10,7 +10,6 @@ import Animated, {
 
 import { AppText } from '@/ui/app-text';
 import { Scrim } from '@/ui/scrim';
-import { fonts } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 const DISC_SIZE = 148;
@@ -34,7 +33,7 @@ export function CountdownDigits({ remainingSec }: { remainingSec: number }): Rea
       style={[styles.countdown, pulseStyle]}
     >
       <Scrim style={styles.disc}>
-        <AppText allowFontScaling={false} style={styles.digits}>
+        <AppText variant="countdown" allowFontScaling={false}>
           {remainingSec}
         </AppText>
       </Scrim>
@@ -51,5 +50,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: DISC_SIZE / 2,
   },
-  digits: { fontFamily: fonts.monoSemibold, fontSize: 88, lineHeight: 112 },
 });

@@ -6,7 +6,7 @@ import { useServices } from '@/services/services-context';
 import { updateSettings, useSetting } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
 import { AppText } from '@/ui/app-text';
-import { colors, fonts, radii, spacing } from '@/ui/theme';
+import { colors, radii, spacing } from '@/ui/theme';
 
 import { CameraIconButton } from '../camera/controls/camera-icon-button';
 import { CameraRegion } from '../camera/layout/camera-region';
@@ -34,12 +34,7 @@ export function SelfTimerButton(): ReactElement {
       />
       {isOn && (
         <View aria-hidden style={styles.badge}>
-          <AppText
-            variant="monoSmall"
-            color="onAccent"
-            allowFontScaling={false}
-            style={styles.text}
-          >
+          <AppText variant="monoSmallStrong" color="onAccent" allowFontScaling={false}>
             {durationSec}s
           </AppText>
         </View>
@@ -58,5 +53,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
     pointerEvents: 'none',
   },
-  text: { fontFamily: fonts.monoSemibold },
 });

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Scrim } from '@/ui/scrim';
 import { StateMessage } from '@/ui/state-message';
+import { colors } from '@/ui/theme';
 
-import { MIN_FULL_COLUMN_HEIGHT, TEXT_BACKGROUND_COLOR } from './panel-style';
+import { MIN_FULL_COLUMN_HEIGHT } from './panel-metrics';
 import { CameraRegion } from '../camera/layout/camera-region';
 import { useCameraLayout } from '../camera/layout/use-camera-layout';
 
@@ -34,5 +35,5 @@ export function NoScriptPanel({ onOpenScripts }: { onOpenScripts: () => void }):
 
 const styles = StyleSheet.create({
   panel: { flex: 1, overflow: 'hidden' },
-  message: { backgroundColor: TEXT_BACKGROUND_COLOR },
+  message: { backgroundColor: colors.teleprompterTextArea },
 });

@@ -2,12 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Scrim } from '@/ui/scrim';
+import { colors } from '@/ui/theme';
 
 import { FallbackNotice } from './controls/fallback-notice';
 import { OptionSliders } from './controls/option-sliders';
 import { PanelFooter } from './controls/panel-footer';
 import { TitleBar } from './controls/title-bar';
-import { BAR_COLOR, FOOTER_HEIGHT, MIN_FULL_COLUMN_HEIGHT } from './panel-style';
+import { FOOTER_HEIGHT, MIN_FULL_COLUMN_HEIGHT } from './panel-metrics';
 import { ScrollingScript } from './text/scrolling-script';
 import { useReadingLineY } from './use-reading-line-y';
 import { useTeleprompterState } from './use-teleprompter-state';
@@ -70,7 +71,7 @@ export function ScriptPanel({ scriptId, onOpenScripts }: ScriptPanelProps): Reac
 const styles = StyleSheet.create({
   panel: { position: 'absolute', overflow: 'hidden' },
   fill: { flex: 1 },
-  bar: { backgroundColor: BAR_COLOR },
+  bar: { backgroundColor: colors.teleprompterBar },
   hidden: { display: 'none' },
   reversed: { flexDirection: 'column-reverse' },
 });

@@ -2,7 +2,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useSetting } from '@/store/settings';
 
-import { getLineHeight, HEADER_HEIGHT } from './panel-style';
+import { getLineHeight, HEADER_HEIGHT } from './panel-metrics';
 import { useTeleprompterState } from './use-teleprompter-state';
 import { useCameraLayout } from '../camera/layout/use-camera-layout';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { computeCropWidth, computeCropX } from '@/domain/crop/crop-geometry';
-import { colors } from '@/ui/theme';
+import { colors, radii } from '@/ui/theme';
 
 import { INTERPOLATION, type PictureSize } from './use-marker-style';
 
@@ -37,6 +37,6 @@ export function CropRectangle({ centerX, pictureSize }: CropRectangleProps): Rea
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden', pointerEvents: 'none' },
   row: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
-  dimmed: { backgroundColor: 'rgba(0,0,0,0.4)' },
-  outline: { borderWidth: 2, borderRadius: 10, borderColor: colors.accent },
+  dimmed: { backgroundColor: colors.cropMask },
+  outline: { borderWidth: 2, borderRadius: radii.selection, borderColor: colors.accent },
 });

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { VisiblePerson } from '@/domain/tracking/visible-person';
-import { colors, radii, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { colors, radii, shadows, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { type Marker, type PictureSize, useMarkerStyle } from './use-marker-style';
@@ -58,13 +58,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1.5,
     borderColor: colors.text,
-    boxShadow: '0 0 0 1px rgba(0,0,0,0.3)',
+    boxShadow: shadows.marker,
   },
   targetRing: {
     borderRadius: radii.full,
     borderWidth: 2.5,
     borderColor: colors.accent,
-    boxShadow: '0 0 0 5px rgba(212,255,79,0.2)',
+    boxShadow: shadows.targetRing,
     pointerEvents: 'none',
   },
 });

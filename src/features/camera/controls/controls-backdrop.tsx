@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { colors } from '@/ui/theme';
+
 import { useCameraLayout } from '../layout/use-camera-layout';
 
 /** Pure black rather than a `Scrim`, so that it shows only where it overlaps the picture. */
@@ -9,5 +11,5 @@ export function ControlsBackdrop(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', backgroundColor: 'rgba(0,0,0,0.78)' },
+  backdrop: { position: 'absolute', backgroundColor: colors.controlsBackdrop },
 });

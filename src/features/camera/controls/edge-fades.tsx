@@ -2,10 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Rect } from '../layout/camera-layout';
+import { colors } from '@/ui/theme';
 
-const DARK = 'rgba(0,0,0,0.9)';
-const CLEAR = 'rgba(0,0,0,0)';
+import type { Rect } from '../layout/camera-layout';
 
 /** Darkens `fadeWidth` points at both ends of `rect`, to show that the row under it scrolls. */
 export function EdgeFades({ rect, fadeWidth }: { rect: Rect; fadeWidth: number }): ReactElement {
@@ -13,7 +12,7 @@ export function EdgeFades({ rect, fadeWidth }: { rect: Rect; fadeWidth: number }
 
   return (
     <LinearGradient
-      colors={[DARK, CLEAR, CLEAR, DARK]}
+      colors={[colors.edgeFade, 'transparent', 'transparent', colors.edgeFade]}
       locations={[0, fadeFraction, 1 - fadeFraction, 1]}
       start={{ x: 0, y: 0.5 }}
       end={{ x: 1, y: 0.5 }}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { useServices } from '@/services/services-context';
 import { AppText } from '@/ui/app-text';
-import { colors, fonts, radii } from '@/ui/theme';
+import { colors, radii } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { Lens } from '@capture-engine/contract';
 
@@ -42,10 +42,9 @@ export function LensButton({ lens, isSelected }: LensButtonProps): ReactElement 
     >
       <View style={[styles.centered, isSelected && styles.selected]}>
         <AppText
-          variant="monoSmall"
+          variant="lensLabel"
           color={isSelected ? 'accent' : 'text'}
           allowFontScaling={false}
-          style={styles.label}
         >
           {isSelected ? `${magnification}×` : magnification}
         </AppText>
@@ -57,5 +56,4 @@ export function LensButton({ lens, isSelected }: LensButtonProps): ReactElement 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   selected: { width: 38, height: 38, borderRadius: radii.full, backgroundColor: colors.highlight },
-  label: { fontFamily: fonts.monoSemibold, fontSize: 12, letterSpacing: -0.5 },
 });

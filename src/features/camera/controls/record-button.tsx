@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { MODES } from '@/domain/modes/modes';
 import { useWorkflows } from '@/features/root/workflows-context';
-import { colors, radii } from '@/ui/theme';
+import { colors, radii, shadows } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { RecorderPhase } from '@/workflows/recording/recorder-state';
 import { isStorageNearlyFull } from '@/workflows/storage/storage-monitor';
@@ -69,8 +69,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.text,
     backgroundColor: colors.scrim,
-    // Keeps the ring visible on a white sky.
-    boxShadow: '0 0 2px rgba(0,0,0,0.6)',
+    boxShadow: shadows.recordButton,
   },
   disabledRing: { borderColor: colors.textDisabled },
   shape: { backgroundColor: colors.danger },

@@ -5,12 +5,9 @@ import { useStore } from 'zustand';
 import { formatTimecode } from '@/domain/text/format-duration';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { AppText } from '@/ui/app-text';
-import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
 
 import { useRecorderPhase } from '../use-recorder-phase';
-
-/** Darker than `colors.danger`, on which the digits would have a contrast of only 3.1. */
-const TIMER_COLOR = '#D7261C';
 
 export function RecordingTimer(): ReactElement | null {
   const phase = useRecorderPhase();
@@ -33,7 +30,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
-    backgroundColor: TIMER_COLOR,
+    backgroundColor: colors.dangerDark,
     pointerEvents: 'none',
   },
 });

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors, radii } from '@/ui/theme';
+import { colors, radii, shadows } from '@/ui/theme';
 
 import { createCenteredSquare } from '../layout/rect';
 import { useCameraLayout } from '../layout/use-camera-layout';
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     borderWidth: 1.5,
     borderColor: colors.text,
-    boxShadow: '0 0 0 1px rgba(0,0,0,0.3)',
+    boxShadow: shadows.marker,
   },
   dot: { width: 4, height: 4, borderRadius: radii.full, backgroundColor: colors.text },
 });

@@ -6,7 +6,7 @@ import { useServices } from '@/services/services-context';
 import { useIsPro } from '@/store/entitlement';
 import { AppText } from '@/ui/app-text';
 import { Icon, type IconComponent } from '@/ui/icon';
-import { colors, fonts, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 interface OptionButtonProps {
@@ -50,12 +50,7 @@ export function OptionButton({
     >
       <View style={[styles.option, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
-        <AppText
-          variant="monitorValue"
-          color={color}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.label}
-        >
+        <AppText variant="modeOption" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {label}
         </AppText>
       </View>
@@ -75,5 +70,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   selected: { backgroundColor: colors.highlight },
-  label: { fontFamily: fonts.monoSemibold, fontSize: 12, letterSpacing: -0.3 },
 });

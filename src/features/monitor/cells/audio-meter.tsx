@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     maxWidth: 54,
     marginRight: spacing.xs,
     justifyContent: 'center',
-    gap: 2,
+    gap: spacing.xxs,
   },
   bar: { flexDirection: 'row', gap: 1 },
   segment: { flex: 1, height: 5, borderRadius: 1 },

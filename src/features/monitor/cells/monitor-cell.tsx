@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/services-context';
 import { AppText } from '@/ui/app-text';
-import { type ColorName, colors, MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { type ColorName, colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 /** Stands for a value that the camera has not reported. */
@@ -73,9 +73,9 @@ export function MonitorCell({
       </AppText>
       {graphic ?? (
         <AppText
-          variant="monitorValue"
+          variant={isCompact ? 'monitorCompact' : 'monitorValue'}
           color={valueColor}
-          style={isCompact ? styles.compactValue : styles.value}
+
           {...SINGLE_LINE_PROPS}
         >
           {value}
@@ -86,7 +86,7 @@ export function MonitorCell({
 }
 
 const styles = StyleSheet.create({
-  cell: { justifyContent: 'center', paddingLeft: spacing.sm, paddingTop: 2 },
+  cell: { justifyContent: 'center', paddingLeft: spacing.sm, paddingTop: spacing.xxs },
   compactCell: { paddingLeft: 5 },
   selection: {
     position: 'absolute',
@@ -94,11 +94,9 @@ const styles = StyleSheet.create({
     right: 0,
     top: spacing.xs,
     bottom: spacing.xs,
-    borderRadius: 10,
+    borderRadius: radii.selection,
     borderWidth: 1,
     borderColor: colors.highlight,
     backgroundColor: colors.surface,
   },
-  value: { letterSpacing: -0.2 },
-  compactValue: { fontSize: 12, letterSpacing: -0.3 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSetting } from '@/store/settings';
+import { colors, shadows } from '@/ui/theme';
 
 const THIRDS = ['33.333%', '66.667%'] as const;
 
@@ -22,11 +23,10 @@ export function GridOverlay(): ReactElement | null {
 
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
-  // The shadow keeps a line visible on a white sky.
   line: {
     position: 'absolute',
-    backgroundColor: 'rgba(255,255,255,0.32)',
-    boxShadow: '0 0 0 0.5px rgba(0,0,0,0.3)',
+    backgroundColor: colors.gridLine,
+    boxShadow: shadows.gridLine,
   },
   vertical: { top: 0, bottom: 0, width: 1 },
   horizontal: { left: 0, right: 0, height: 1 },

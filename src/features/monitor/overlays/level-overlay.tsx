@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useSetting } from '@/store/settings';
-import { colors, spacing } from '@/ui/theme';
+import { colors, shadows, spacing } from '@/ui/theme';
 
 import { useHorizonListener } from '../use-horizon-listener';
 
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'none',
   },
-  line: { height: 2, borderRadius: 1, boxShadow: '0 0 0 1px rgba(0,0,0,0.35)' },
+  line: { height: 2, borderRadius: 1, boxShadow: shadows.horizonLine },
   referenceMark: { width: 20 },
   horizon: { width: 136 },
 });

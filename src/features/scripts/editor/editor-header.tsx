@@ -28,7 +28,7 @@ export function EditorHeader({ script, onBack, onShow }: EditorHeaderProps): Rea
     <View style={[styles.header, isLandscape && styles.landscapeHeader]}>
       <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       <View style={styles.length}>
-        <ScriptLength body={body} speedWpm={lastSpeedWpm} variant="monitorValue" />
+        <ScriptLength body={body} speedWpm={lastSpeedWpm} variant="mono" />
       </View>
       {isKeyboardVisible ? (
         <Button

@@ -8,7 +8,7 @@ import { useWorkflows } from '@/features/root/workflows-context';
 import { useServices } from '@/services/services-context';
 import { useScript } from '@/store/scripts';
 import { Screen } from '@/ui/screen';
-import { fonts, spacing } from '@/ui/theme';
+import { spacing, textStyles } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 import { createScriptDraft } from '@/workflows/scripts/script-draft';
 
@@ -67,7 +67,7 @@ export function ScriptEditorScreen({
             submitBehavior="submit"
             onSubmitEditing={() => bodyRef.current?.focus()}
             containerStyle={isLandscape && styles.landscapeTitle}
-            style={styles.title}
+            style={textStyles.titleInput}
           />
           <ScriptField
             ref={bodyRef}
@@ -79,7 +79,7 @@ export function ScriptEditorScreen({
             multiline
             textAlignVertical="top"
             containerStyle={styles.fill}
-            style={styles.body}
+            style={[textStyles.bodyInput, styles.fill]}
           />
         </View>
       </KeyboardAvoidingView>
@@ -93,6 +93,4 @@ const styles = StyleSheet.create({
   fields: { flex: 1, gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.sm },
   landscapeFields: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
   landscapeTitle: { width: '32%' },
-  title: { fontFamily: fonts.semibold, fontSize: 18 },
-  body: { flex: 1, fontFamily: fonts.regular, fontSize: 17, lineHeight: 26 },
 });

@@ -7,7 +7,7 @@ import { normalizeDisplayText } from '@/domain/script-text/normalize-text';
 import { useScript } from '@/store/scripts';
 import { AppText } from '@/ui/app-text';
 import { Icon } from '@/ui/icon';
-import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { colors, radii, shadows, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { ShowScriptButton } from './show-script-button';
@@ -103,7 +103,7 @@ export function ScriptCard(props: ScriptCardProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.surface },
-  draggedCard: { backgroundColor: colors.outline, boxShadow: `0 8px 24px ${colors.backdrop}` },
+  draggedCard: { backgroundColor: colors.outline, boxShadow: shadows.draggedCard },
   content: { paddingTop: spacing.lg, paddingLeft: spacing.lg, paddingRight: TOUCH_TARGET_SIZE },
   preview: { marginTop: spacing.xs },
   footer: { maxWidth: '70%', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },

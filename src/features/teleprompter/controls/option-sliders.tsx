@@ -8,7 +8,7 @@ import { updateSettings, useSetting } from '@/store/settings';
 import { AppText } from '@/ui/app-text';
 import { colors, MAX_CONTROL_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 
-import { TEXT_MARGIN } from '../panel-style';
+import { TEXT_MARGIN } from '../panel-metrics';
 import { useTeleprompterState } from '../use-teleprompter-state';
 
 const MIN_FONT_SIZE = 16;
@@ -36,7 +36,7 @@ function OptionSlider({ label, unit, value, ...sliderProps }: OptionSliderProps)
         >
           {label}
         </AppText>
-        <AppText variant="monitorValue" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <AppText variant="mono" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {valueText}
         </AppText>
       </View>

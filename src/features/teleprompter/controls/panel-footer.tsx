@@ -7,7 +7,7 @@ import { spacing } from '@/ui/theme';
 import { PanelButton } from './panel-button';
 import { ReadyControls } from './ready-controls';
 import { RunControls } from './run-controls';
-import { FOOTER_HEIGHT } from '../panel-style';
+import { FOOTER_HEIGHT } from '../panel-metrics';
 import { useTeleprompterState } from '../use-teleprompter-state';
 
 const MIN_REGULAR_WIDTH = 296;

@@ -15,7 +15,7 @@ export function RemainingTime(): ReactElement {
   return (
     <AppText
       aria-label={`${label} left to read`}
-      variant="monitorValue"
+      variant="mono"
       color="textOnScrim"
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
     >

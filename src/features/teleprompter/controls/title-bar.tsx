@@ -11,7 +11,7 @@ import { useIsLandscape } from '@/ui/use-is-landscape';
 
 import { RemainingTime } from './remaining-time';
 import { RestartButton } from './restart-button';
-import { HEADER_HEIGHT, TEXT_MARGIN } from '../panel-style';
+import { HEADER_HEIGHT, TEXT_MARGIN } from '../panel-metrics';
 import { useTeleprompterState } from '../use-teleprompter-state';
 
 interface TitleBarProps {

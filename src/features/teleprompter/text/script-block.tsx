@@ -13,7 +13,7 @@ import { colors, fonts } from '@/ui/theme';
 import { convertCoordinate } from './line-coordinates';
 import { splitSpans } from './split-spans';
 import type { BlockMeasurement, LineStart } from './text-layout';
-import { TEXT_MARGIN } from '../panel-style';
+import { TEXT_MARGIN } from '../panel-metrics';
 import { useTeleprompterState } from '../use-teleprompter-state';
 
 /** Android ignores `writingDirection`, and takes the direction of the first strong character. */

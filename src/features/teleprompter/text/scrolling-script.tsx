@@ -18,12 +18,7 @@ import { ScriptBlock } from './script-block';
 import { useScriptGesture } from './use-script-gesture';
 import { useScrollPosition } from './use-scroll-position';
 import { useTextLayout } from './use-text-layout';
-import {
-  BAR_COLOR,
-  getLineHeight,
-  TEXT_BACKGROUND_COLOR,
-  TRANSPARENT_BAR_COLOR,
-} from '../panel-style';
+import { getLineHeight } from '../panel-metrics';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
 
@@ -87,8 +82,14 @@ export function ScrollingScript({
             />
           ))}
         </View>
-        <LinearGradient colors={[BAR_COLOR, TRANSPARENT_BAR_COLOR]} style={styles.topFade} />
-        <LinearGradient colors={[TRANSPARENT_BAR_COLOR, BAR_COLOR]} style={styles.bottomFade} />
+        <LinearGradient
+          colors={[colors.teleprompterBar, colors.teleprompterBarTransparent]}
+          style={styles.topFade}
+        />
+        <LinearGradient
+          colors={[colors.teleprompterBarTransparent, colors.teleprompterBar]}
+          style={styles.bottomFade}
+        />
         <View
           testID="reading-line"
           style={[styles.readingMark, { top: readingLineY - fontSize / 2, height: fontSize }]}
@@ -99,7 +100,7 @@ export function ScrollingScript({
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden', backgroundColor: TEXT_BACKGROUND_COLOR },
+  viewport: { overflow: 'hidden', backgroundColor: colors.teleprompterTextArea },
   blocks: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   topFade: { position: 'absolute', left: 0, right: 0, top: 0, height: 28 },
   bottomFade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 28 },

@@ -10,9 +10,3 @@ export const TEXT_MARGIN = 20;
 export function getLineHeight(fontSize: number): number {
   return Math.round(fontSize * 1.27);
 }
-
-/** Added to the scrim, so that the words already read keep their contrast over a white picture. */
-export const TEXT_BACKGROUND_COLOR = 'rgba(10,10,12,0.56)';
-/** Behind the controls. The text fades into it at both ends. */
-export const BAR_COLOR = 'rgba(10,10,12,0.9)';
-export const TRANSPARENT_BAR_COLOR = 'rgba(10,10,12,0)';
