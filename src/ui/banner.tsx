@@ -2,10 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from './app-text';
 import { Button, type ButtonAction } from './button';
+import { ControlText } from './control-text';
 import { Icon, type IconComponent } from './icon';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from './theme';
+import { colors, radii, spacing } from './theme';
 import { Touchable } from './touchable';
 
 interface BannerProps {
@@ -31,13 +31,9 @@ export function Banner({
   return (
     <View style={[styles.banner, isWarning && styles.warning, style]}>
       <Icon icon={icon} color={isWarning ? 'warning' : 'text'} />
-      <AppText
-        variant="caption"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={[styles.message, !action && styles.lastChild]}
-      >
+      <ControlText variant="caption" style={[styles.message, !action && styles.lastChild]}>
         {message}
-      </AppText>
+      </ControlText>
       {action && <Button {...action} variant="link" size="compact" />}
       {onDismiss && (
         <Touchable aria-label="Dismiss" onPress={onDismiss} style={styles.dismissButton}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { AppText } from './app-text';
+import { ControlText } from './control-text';
 import { Icon, type IconComponent } from './icon';
-import { type ColorName, colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from './theme';
+import { type ColorName, colors, radii, spacing } from './theme';
 import { Touchable } from './touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'link';
@@ -66,14 +66,13 @@ export function Button({
       {!isLoading && icon && (
         <Icon icon={icon} size={size === 'large' ? 20 : 18} color={contentColor} />
       )}
-      <AppText
+      <ControlText
         variant={size === 'large' ? 'heading' : 'label'}
         color={contentColor}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}
-      </AppText>
+      </ControlText>
     </Touchable>
   );
 }

@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
+import { ControlText } from './control-text';
 import { FeatureList, type FeatureListItem } from './feature-list';
 import { Illustration } from './illustration';
-import { MAX_CONTROL_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from './theme';
+import { spacing, TOUCH_TARGET_SIZE } from './theme';
 import { useIsLandscape } from './use-is-landscape';
 
 interface HeroLayoutProps {
@@ -30,13 +31,9 @@ export function HeroLayout({
   const illustrationStyle = [styles.illustration, isInSheet && styles.sheetIllustration];
   const description = (
     <View>
-      <AppText
-        accessibilityRole="header"
-        variant="title"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <ControlText accessibilityRole="header" variant="title">
         {title}
-      </AppText>
+      </ControlText>
       <AppText color="textSecondary" style={styles.text}>
         {text}
       </AppText>

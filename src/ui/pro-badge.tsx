@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './app-text';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from './theme';
+import { ControlText } from './control-text';
+import { colors, radii, spacing } from './theme';
 
 export function ProBadge(): ReactElement {
   return (
     <View style={styles.badge}>
-      <AppText variant="monitorLabel" color="accent" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <ControlText variant="monitorLabel" color="accent">
         Pro
-      </AppText>
+      </ControlText>
     </View>
   );
 }

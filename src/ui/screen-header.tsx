@@ -2,9 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './app-text';
+import { ControlText } from './control-text';
 import { IconButton } from './icon-button';
-import { MAX_CONTROL_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from './theme';
+import { spacing, TOUCH_TARGET_SIZE } from './theme';
 import { useIsLandscape } from './use-is-landscape';
 
 interface ScreenHeaderProps {
@@ -33,23 +33,21 @@ export function ScreenHeader({
 
   const titles = (
     <>
-      <AppText
+      <ControlText
         accessibilityRole="header"
         variant={isTitleInline ? inlineTitleVariant : 'title'}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         {title}
-      </AppText>
+      </ControlText>
       {subtitle !== undefined && (
-        <AppText
+        <ControlText
           variant={isTitleInline ? 'caption' : 'callout'}
           color="textSecondary"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
           {subtitle}
-        </AppText>
+        </ControlText>
       )}
     </>
   );

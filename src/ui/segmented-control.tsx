@@ -1,9 +1,9 @@
 import { createContext, type ReactElement, use } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from './app-text';
+import { ControlText } from './control-text';
 import { Icon, type IconComponent } from './icon';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from './theme';
+import { colors, radii, spacing } from './theme';
 import { Touchable } from './touchable';
 
 /** Plays the haptic of a selection. */
@@ -60,9 +60,9 @@ export function SegmentedControl<Value>({
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {option.icon && <Icon icon={option.icon} size={16} color={color} />}
-              <AppText variant="chip" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+              <ControlText variant="chip" color={color}>
                 {option.label}
-              </AppText>
+              </ControlText>
             </View>
           </Touchable>
         );

@@ -71,7 +71,7 @@ export const radii = {
 /** The minimum width and height of anything tappable, in points. */
 export const TOUCH_TARGET_SIZE = 44;
 
-/** Limits the system text size in controls whose container cannot grow or scroll. */
+/** The largest system text scale that `ControlText` follows. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 /** Each weight is its own family, so styles set `fontFamily` and never `fontWeight`. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/ui/app-text';
-import { colors, MAX_CONTROL_FONT_SCALE, radii } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
+import { colors, radii } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 interface AutoButtonProps {
@@ -18,13 +18,9 @@ export function AutoButton({ isSelected, onPress }: AutoButtonProps): ReactEleme
       onPress={onPress}
       style={[styles.button, isSelected && styles.selected]}
     >
-      <AppText
-        variant="label"
-        color={isSelected ? 'background' : 'text'}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <ControlText variant="label" color={isSelected ? 'background' : 'text'}>
         A
-      </AppText>
+      </ControlText>
     </Touchable>
   );
 }

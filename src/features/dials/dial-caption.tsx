@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { formatExposureOffset } from '@/domain/exposure/format-dial-value';
 import type { DialKind } from '@/domain/exposure/manual-values';
-import { AppText } from '@/ui/app-text';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
+import { spacing } from '@/ui/theme';
 
 import { DIAL_TITLES } from './dial-titles';
 import { useCameraState } from '../camera/use-camera-state';
@@ -25,18 +25,10 @@ export function DialCaption({ kind }: { kind: DialKind }): ReactElement {
 
   return (
     <View style={styles.caption}>
-      <AppText
-        variant="dialTitle"
-        color="textOnScrim"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <ControlText variant="dialTitle" color="textOnScrim">
         {DIAL_TITLES[kind]}
-      </AppText>
-      {meterText !== null && (
-        <AppText variant="monoSmall" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {meterText}
-        </AppText>
-      )}
+      </ControlText>
+      {meterText !== null && <ControlText variant="monoSmall">{meterText}</ControlText>}
     </View>
   );
 }

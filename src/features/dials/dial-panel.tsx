@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import { formatDialValue } from '@/domain/exposure/format-dial-value';
 import type { DialKind } from '@/domain/exposure/manual-values';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { IconButton } from '@/ui/icon-button';
 import { Scrim } from '@/ui/scrim';
-import { MAX_CONTROL_FONT_SCALE, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 
 import { DialCaption } from './dial-caption';
 import { DialWheel } from './dial-wheel';
@@ -36,13 +36,9 @@ export function DialPanel({ kind, format, onClose }: DialPanelProps): ReactEleme
         <View style={styles.headerSide}>
           <DialCaption kind={kind} />
         </View>
-        <AppText
-          variant="dialValue"
-          color={manualValue === null ? 'text' : 'accent'}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
+        <ControlText variant="dialValue" color={manualValue === null ? 'text' : 'accent'}>
           {valueText}
-        </AppText>
+        </ControlText>
         <View style={styles.headerSide}>
           {kind === 'shutter' && <ShutterOptions format={format} />}
         </View>

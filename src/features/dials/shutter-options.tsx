@@ -7,10 +7,10 @@ import { supportsLongShutter } from '@/domain/exposure/exposure-limits';
 import type { ShutterUnit } from '@/domain/exposure/shutter-angle';
 import { updateSettings, useSetting } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
 import { SegmentedControl, type SegmentOption } from '@/ui/segmented-control';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 
 import { useIsShutterStacked } from './use-dial-values';
 
@@ -40,9 +40,7 @@ export function ShutterOptions({ format }: { format: CaptureFormat }): ReactElem
   return (
     <View style={[styles.trailing, styles.stackedLabel]}>
       <Icon icon={Layers} size={16} />
-      <AppText variant="chip" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        Stacked
-      </AppText>
+      <ControlText variant="chip">Stacked</ControlText>
     </View>
   );
 }

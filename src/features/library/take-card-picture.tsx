@@ -7,9 +7,9 @@ import { computeCropWidth, computeCropX } from '@/domain/crop/crop-geometry';
 import type { Take } from '@/domain/take/take';
 import { formatDuration } from '@/domain/text/format-duration';
 import { TakeThumbnail } from '@/features/takes/take-thumbnail';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { colors, radii, spacing } from '@/ui/theme';
 
 function CropOutline({ take }: { take: Take }): ReactElement | null {
   if (take.thumbnailCropCenterX === null) return null;
@@ -40,9 +40,7 @@ export function TakeCardPicture({
       )}
       {take.durationSec > 0 && (
         <View style={[styles.badge, styles.durationBadge]}>
-          <AppText variant="monoSmall" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-            {formatDuration(take.durationSec * 1000)}
-          </AppText>
+          <ControlText variant="monoSmall">{formatDuration(take.durationSec * 1000)}</ControlText>
         </View>
       )}
       {children}

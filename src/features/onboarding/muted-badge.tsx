@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useWorkflows } from '@/features/root/workflows-context';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
 import { Scrim } from '@/ui/scrim';
-import { MAX_CONTROL_FONT_SCALE, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 const BADGE_HEIGHT = 28;
@@ -27,9 +27,7 @@ export function MutedBadge({ isAudioLost = false }: MutedBadgeProps): ReactEleme
   const badge = (
     <Scrim style={styles.badge}>
       <Icon icon={MicOff} size={14} color="warning" />
-      <AppText variant="chip" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        Muted
-      </AppText>
+      <ControlText variant="chip">Muted</ControlText>
     </Scrim>
   );
 

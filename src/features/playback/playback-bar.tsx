@@ -5,10 +5,10 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
 import { Scrim } from '@/ui/scrim';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { ScrubArea } from './scrub-area';
@@ -42,13 +42,9 @@ export function PlaybackBar({ playback, durationMs, style }: PlaybackBarProps): 
           <Animated.View style={[styles.played, playedStyle]} />
         </View>
       </ScrubArea>
-      <AppText
-        variant="monoSmall"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.time}
-      >
+      <ControlText variant="monoSmall" style={styles.time}>
         {timeLabel}
-      </AppText>
+      </ControlText>
     </Scrim>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/ui/app-text';
 import { Button } from '@/ui/button';
+import { ControlText } from '@/ui/control-text';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Scrim } from '@/ui/scrim';
-import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { radii, spacing } from '@/ui/theme';
 import type { RetargetSession } from '@/workflows/retarget/retarget-session';
 
 const LABEL = 'Tracking object';
@@ -17,9 +17,7 @@ export function ObjectProgress({ session }: { session: RetargetSession }): React
 
   return (
     <Scrim style={styles.bar}>
-      <AppText variant="chip" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        {LABEL}
-      </AppText>
+      <ControlText variant="chip">{LABEL}</ControlText>
       <ProgressBar label={LABEL} progress={progress} style={styles.progress} />
       <Button label="Stop" variant="link" size="compact" onPress={session.cancelUpdate} />
     </Scrim>

@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 
 import type { Take } from '@/domain/take/take';
 import { usePlayback } from '@/features/playback/use-playback';
-import { AppText } from '@/ui/app-text';
 import { Button } from '@/ui/button';
+import { ControlText } from '@/ui/control-text';
 import { IconButton } from '@/ui/icon-button';
 import { SegmentedControl, type SegmentOption } from '@/ui/segmented-control';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 
 import { RetargetPictures } from './retarget-pictures';
@@ -53,20 +53,12 @@ export function RetargetEditor({ take, onClose }: RetargetEditorProps): ReactEle
       <View style={styles.header}>
         <IconButton icon={X} label="Cancel" onPress={onClose} />
         <View style={styles.titles}>
-          <AppText
-            accessibilityRole="header"
-            variant="heading"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
+          <ControlText accessibilityRole="header" variant="heading">
             Retarget
-          </AppText>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
+          </ControlText>
+          <ControlText variant="caption" color="textSecondary">
             Tap a person or hold an object
-          </AppText>
+          </ControlText>
         </View>
         {isLandscape && scopeControl}
         <Button

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon, type IconComponent } from '@/ui/icon';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 interface ActionButtonProps {
@@ -28,9 +28,9 @@ export function ActionButton({
       style={styles.button}
     >
       <Icon icon={icon} size={22} color={color} />
-      <AppText variant="footnote" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <ControlText variant="footnote" color={color}>
         {label}
-      </AppText>
+      </ControlText>
     </Touchable>
   );
 }

@@ -6,10 +6,10 @@ import { useStore } from 'zustand';
 import type { Take } from '@/domain/take/take';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { useTakeProgressPercent } from '@/features/takes/use-take-progress';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
 import { ProgressBar } from '@/ui/progress-bar';
-import { MAX_CONTROL_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 const POWER_LIMIT_LABELS = { low_battery: 'Charge to continue', critical_heat: 'Cooling down' };
@@ -24,17 +24,11 @@ export function ProcessingProgress({ take }: { take: Take }): ReactElement {
 
   return (
     <View style={styles.row}>
-      <AppText
-        variant="caption"
-        color={powerLimit ? 'warning' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <ControlText variant="caption" color={powerLimit ? 'warning' : 'textSecondary'}>
         {label}
-      </AppText>
+      </ControlText>
       <ProgressBar label={label} progress={percent / 100} style={styles.bar} />
-      <AppText variant="monoSmall" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        {percent}%
-      </AppText>
+      <ControlText variant="monoSmall">{percent}%</ControlText>
       {isMakingVertical && (
         <Touchable
           aria-label="Cancel vertical"

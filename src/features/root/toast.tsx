@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { AppText } from '@/ui/app-text';
 import { Button } from '@/ui/button';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
-import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { radii, spacing } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { Notice } from '@/workflows/notices/notices';
 
@@ -37,13 +37,9 @@ export function Toast({ notice, onDismiss }: ToastProps): ReactElement {
       <View style={styles.row}>
         {tone === 'success' && <Icon icon={CircleCheck} color="accent" />}
         {tone === 'warning' && <Icon icon={TriangleAlert} color="warning" />}
-        <AppText
-          variant="callout"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.message}
-        >
+        <ControlText variant="callout" style={styles.message}>
           {message}
-        </AppText>
+        </ControlText>
         {action && (
           <Button
             label={action.label}

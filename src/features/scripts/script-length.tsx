@@ -4,8 +4,8 @@ import { createWordCounter } from '@/domain/script-text/word-counter';
 import { computeReadTimeMs } from '@/domain/script-text/words';
 import { formatCount } from '@/domain/text/format-count';
 import { formatDuration } from '@/domain/text/format-duration';
-import { AppText } from '@/ui/app-text';
-import { MAX_CONTROL_FONT_SCALE, type TextVariant } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
+import type { TextVariant } from '@/ui/theme';
 
 interface ScriptLengthProps {
   body: string;
@@ -21,8 +21,8 @@ export function ScriptLength({ body, speedWpm, variant }: ScriptLengthProps): Re
   const timeLabel = formatDuration(computeReadTimeMs(wordCount, speedWpm));
 
   return (
-    <AppText variant={variant} color="textSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+    <ControlText variant={variant} color="textSecondary">
       {`${countLabel} · ${timeLabel}`}
-    </AppText>
+    </ControlText>
   );
 }

@@ -8,9 +8,9 @@ import { useServices } from '@/services/services-context';
 import { useIsPro } from '@/store/entitlement';
 import { updateSettings } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { ProBadge } from '@/ui/pro-badge';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { colors, radii, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 interface ModeChipProps {
@@ -41,13 +41,9 @@ export function ModeChip({ mode, isSelected, onLayout }: ModeChipProps): ReactEl
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <AppText
-          variant="chip"
-          color={isSelected ? 'onAccent' : 'text'}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
+        <ControlText variant="chip" color={isSelected ? 'onAccent' : 'text'}>
           {label}
-        </AppText>
+        </ControlText>
         {isLocked && <ProBadge />}
       </View>
     </Touchable>

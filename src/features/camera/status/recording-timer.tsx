@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { formatTimecode } from '@/domain/text/format-duration';
 import { useWorkflows } from '@/features/root/workflows-context';
-import { AppText } from '@/ui/app-text';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
+import { colors, radii, spacing } from '@/ui/theme';
 
 import { useRecorderPhase } from '../use-recorder-phase';
 
@@ -18,9 +18,7 @@ export function RecordingTimer(): ReactElement | null {
   if (phase !== 'recording' && phase !== 'stopping') return null;
   return (
     <View accessible role="timer" aria-label={`Recording time ${timecode}`} style={styles.timer}>
-      <AppText variant="timer" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        {timecode}
-      </AppText>
+      <ControlText variant="timer">{timecode}</ControlText>
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon, type IconComponent } from '@/ui/icon';
 import { Scrim } from '@/ui/scrim';
-import { type ColorName, colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { type ColorName, colors, radii, spacing } from '@/ui/theme';
 
 interface StatusPillProps {
   message: string;
@@ -31,17 +31,11 @@ export function StatusPill({
         <View style={[styles.dot, { backgroundColor: colors[markColor] }]} />
       )}
       <View accessible style={styles.texts}>
-        <AppText variant="chip" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {message}
-        </AppText>
+        <ControlText variant="chip">{message}</ControlText>
         {detail !== undefined && (
-          <AppText
-            variant="caption"
-            color="textOnScrim"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
+          <ControlText variant="caption" color="textOnScrim">
             {detail}
-          </AppText>
+          </ControlText>
         )}
       </View>
     </Scrim>

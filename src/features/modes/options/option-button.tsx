@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useRequirePro } from '@/features/pro/use-require-pro';
 import { useServices } from '@/services/services-context';
 import { useIsPro } from '@/store/entitlement';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon, type IconComponent } from '@/ui/icon';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { colors, radii, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 interface OptionButtonProps {
@@ -50,9 +50,9 @@ export function OptionButton({
     >
       <View style={[styles.option, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
-        <AppText variant="modeOption" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <ControlText variant="modeOption" color={color}>
           {label}
-        </AppText>
+        </ControlText>
       </View>
     </Touchable>
   );

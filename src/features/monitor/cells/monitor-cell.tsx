@@ -2,8 +2,8 @@ import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/services-context';
-import { AppText } from '@/ui/app-text';
-import { type ColorName, colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
+import { type ColorName, colors, radii, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 /** Stands for a value that the camera has not reported. */
@@ -14,7 +14,6 @@ export const IsCompactContext = createContext(false);
 const SINGLE_LINE_PROPS = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
 };
 
 interface MonitorCellProps {
@@ -64,22 +63,22 @@ export function MonitorCell({
       style={[styles.cell, isCompact && styles.compactCell]}
     >
       {isSelected && <View style={styles.selection} />}
-      <AppText
+      <ControlText
         variant="monitorLabel"
         color={isSelected ? 'accent' : 'textOnScrim'}
         {...SINGLE_LINE_PROPS}
       >
         {label}
-      </AppText>
+      </ControlText>
       {graphic ?? (
-        <AppText
+        <ControlText
           variant={isCompact ? 'monitorCompact' : 'monitorValue'}
           color={valueColor}
 
           {...SINGLE_LINE_PROPS}
         >
           {value}
-        </AppText>
+        </ControlText>
       )}
     </Touchable>
   );

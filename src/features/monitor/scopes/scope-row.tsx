@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/services/services-context';
 import { updateSettings, useSetting } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
-import { AppText } from '@/ui/app-text';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
+import { spacing } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
 
 interface ScopeRowProps {
@@ -26,14 +26,9 @@ export function ScopeRow({ label, settingKey, isDisabled }: ScopeRowProps): Reac
 
   return (
     <View style={styles.row}>
-      <AppText
-        aria-hidden
-        variant="callout"
-        color={isDisabled ? 'textDisabled' : 'text'}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <ControlText aria-hidden variant="callout" color={isDisabled ? 'textDisabled' : 'text'}>
         {label}
-      </AppText>
+      </ControlText>
       <Toggle label={label} value={isEnabled} isDisabled={isDisabled} onChange={toggleScope} />
     </View>
   );

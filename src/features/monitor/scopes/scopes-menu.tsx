@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
 import { useCameraState } from '@/features/camera/use-camera-state';
 import { useBackHandler } from '@/features/root/use-back-handler';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { DismissArea } from '@/ui/dismiss-area';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { colors, radii, spacing } from '@/ui/theme';
 
 import { ScopeRow } from './scope-row';
 
@@ -29,14 +29,9 @@ export function ScopesMenu({ onClose }: { onClose: () => void }): ReactElement {
           <ScopeRow label="Zebras" settingKey="isZebraEnabled" isDisabled={!isSupported} />
           <ScopeRow label="Histogram" settingKey="isHistogramEnabled" isDisabled={!isSupported} />
           {!isSupported && (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              style={styles.note}
-            >
+            <ControlText variant="caption" color="textSecondary" style={styles.note}>
               Not available in this format
-            </AppText>
+            </ControlText>
           )}
         </View>
       </View>

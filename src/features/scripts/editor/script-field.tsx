@@ -13,8 +13,8 @@ import { useStore } from 'zustand';
 import { countCharacters } from '@/domain/script-text/characters';
 import { MAX_CHARACTER_COUNTS, type ScriptText } from '@/domain/script-text/script';
 import { formatCount } from '@/domain/text/format-count';
-import { AppText } from '@/ui/app-text';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
+import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { ScriptDraft } from '@/workflows/scripts/script-draft';
 
@@ -56,16 +56,12 @@ export function ScriptField({
   return (
     <View style={[styles.field, containerStyle]}>
       <View style={styles.labels}>
-        <AppText
-          variant="chip"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
+        <ControlText variant="chip" color="textSecondary">
           {label}
-        </AppText>
-        <AppText variant="monoSmall" color="warning" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        </ControlText>
+        <ControlText variant="monoSmall" color="warning">
           {formatRemainingCount(text, maxCount)}
-        </AppText>
+        </ControlText>
       </View>
       <TextInput
         {...inputProps}
@@ -86,15 +82,9 @@ export function ScriptField({
         ]}
       />
       {warning !== undefined && (
-        <AppText
-          role="alert"
-          variant="caption"
-          color="warning"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.warning}
-        >
+        <ControlText role="alert" variant="caption" color="warning" style={styles.warning}>
           {warning}
-        </AppText>
+        </ControlText>
       )}
     </View>
   );

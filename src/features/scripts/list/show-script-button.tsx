@@ -7,10 +7,10 @@ import type { Script } from '@/domain/script-text/script';
 import { useTeleprompterState } from '@/features/teleprompter/use-teleprompter-state';
 import { useIsPro } from '@/store/entitlement';
 import { useActiveScriptId } from '@/store/scripts';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
 import { ProBadge } from '@/ui/pro-badge';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 interface ShowScriptButtonProps {
@@ -33,9 +33,9 @@ export function ShowScriptButton({ script, onPress, style }: ShowScriptButtonPro
       style={[styles.button, style]}
     >
       <Icon icon={isShown ? Check : ScrollText} size={16} color={color} />
-      <AppText variant="chip" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <ControlText variant="chip" color={color}>
         {isShown ? 'In use' : 'Use'}
-      </AppText>
+      </ControlText>
       {!isPro && <ProBadge />}
     </Touchable>
   );

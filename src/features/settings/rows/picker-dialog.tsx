@@ -4,8 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { IconButton } from '@/ui/icon-button';
-import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/ui/theme';
+import { colors, radii, spacing } from '@/ui/theme';
 
 import { PickerOption } from './picker-option';
 import type { RowOption } from './row-option';
@@ -41,13 +42,9 @@ export function PickerDialog<Value>({
         contentContainerStyle={styles.card}
       >
         <View style={styles.header}>
-          <AppText
-            accessibilityRole="header"
-            variant="subtitle"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
+          <ControlText accessibilityRole="header" variant="subtitle">
             {title}
-          </AppText>
+          </ControlText>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
         <ScrollView accessibilityRole="radiogroup" alwaysBounceVertical={false}>

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_SPEED_WPM, MIN_SPEED_WPM } from '@/domain/script-text/script';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { updateSettings, useSetting } from '@/store/settings';
-import { AppText } from '@/ui/app-text';
-import { colors, MAX_CONTROL_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
+import { colors, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 
 import { TEXT_MARGIN } from '../panel-metrics';
 import { useTeleprompterState } from '../use-teleprompter-state';
@@ -29,16 +29,10 @@ function OptionSlider({ label, unit, value, ...sliderProps }: OptionSliderProps)
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
-        <AppText
-          variant="monitorLabel"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
+        <ControlText variant="monitorLabel" color="textSecondary">
           {label}
-        </AppText>
-        <AppText variant="mono" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {valueText}
-        </AppText>
+        </ControlText>
+        <ControlText variant="mono">{valueText}</ControlText>
       </View>
       <Slider
         {...sliderProps}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { computeRemainingTimeMs } from '@/domain/script-text/pace-timeline';
 import { formatDuration } from '@/domain/text/format-duration';
-import { AppText } from '@/ui/app-text';
-import { MAX_CONTROL_FONT_SCALE } from '@/ui/theme';
+import { ControlText } from '@/ui/control-text';
 
 import { useTeleprompterState } from '../use-teleprompter-state';
 
@@ -13,13 +12,8 @@ export function RemainingTime(): ReactElement {
   );
 
   return (
-    <AppText
-      aria-label={`${label} left to read`}
-      variant="mono"
-      color="textOnScrim"
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-    >
+    <ControlText aria-label={`${label} left to read`} variant="mono" color="textOnScrim">
       {label}
-    </AppText>
+    </ControlText>
   );
 }

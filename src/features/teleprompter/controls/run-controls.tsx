@@ -9,9 +9,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWorkflows } from '@/features/root/workflows-context';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 import { isAtScriptEnd, type TeleprompterState } from '@/workflows/teleprompter/teleprompter-state';
 
@@ -47,9 +47,9 @@ export function RunControls(): ReactElement {
     <>
       <View style={styles.status}>
         <Icon icon={icon} size={16} color={color} />
-        <AppText variant="chip" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <ControlText variant="chip" color={color}>
           {label}
-        </AppText>
+        </ControlText>
         {!isLandscape && status !== 'finished' && <RemainingTime />}
       </View>
       {status === 'finished' && <RestartButton />}

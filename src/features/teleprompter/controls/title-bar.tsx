@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useScript } from '@/store/scripts';
-import { AppText } from '@/ui/app-text';
+import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 
@@ -36,15 +36,9 @@ export function TitleBar({ scriptId, onOpenScripts }: TitleBarProps): ReactEleme
         onPress={() => onOpenScripts()}
         style={styles.link}
       >
-        <AppText
-          variant="chip"
-          color="textOnScrim"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.title}
-        >
+        <ControlText variant="chip" color="textOnScrim" numberOfLines={1} style={styles.title}>
           {title}
-        </AppText>
+        </ControlText>
         {!isTake && <Icon icon={ChevronRight} size={14} color="textOnScrim" />}
       </Touchable>
       <RemainingTime />
