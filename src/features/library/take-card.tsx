@@ -7,7 +7,7 @@ import { formatSize } from '@/domain/text/format-size';
 import { useTakeUri } from '@/features/playback/use-take-uri';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { getModeLabel } from '@/features/takes/take-labels';
-import { useTakeProgressPercent } from '@/features/takes/use-take-progress';
+import { useTakeProgressPercent } from '@/features/takes/use-take-progress-percent';
 import { AppText } from '@/ui/app-text';
 import { ProgressBar } from '@/ui/progress-bar';
 import { spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';

@@ -4,10 +4,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { computeCropWidth, computeCropX } from '@/domain/crop/crop-geometry';
 import { type CropPath, sampleCropPath } from '@/domain/crop/crop-path';
+import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 import type { ImageSize } from '@capture-engine/contract';
 
 import type { Playback } from './use-playback';
-import { usePlaybackValue } from './use-playback-value';
 
 interface CropWindowProps {
   sourceSize: ImageSize;
@@ -25,7 +25,7 @@ export function CropWindow({
   children,
 }: CropWindowProps): ReactElement {
   const cropWidth = computeCropWidth(sourceSize);
-  const cropX = usePlaybackValue(playback, (tMs) =>
+  const cropX = useStoreSharedValue(playback.state, ({ tMs }) =>
     computeCropX(sampleCropPath(cropPath, tMs), cropWidth),
   );
   const panStyle = useAnimatedStyle(() => ({

@@ -14,7 +14,7 @@ import { Touchable } from '@/ui/touchable';
 import { ScrubArea } from './scrub-area';
 import type { Playback } from './use-playback';
 import { usePlaybackTimeLabel } from './use-playback-time-label';
-import { usePlaybackValue } from './use-playback-value';
+import { usePlayedFraction } from './use-played-fraction';
 
 interface PlaybackBarProps {
   playback: Playback;
@@ -25,7 +25,7 @@ interface PlaybackBarProps {
 export function PlaybackBar({ playback, durationMs, style }: PlaybackBarProps): ReactElement {
   const isPaused = useStore(playback.state, (state) => state.isPaused);
   const timeLabel = usePlaybackTimeLabel(playback);
-  const playedFraction = usePlaybackValue(playback, (tMs) => tMs / Math.max(durationMs, 1));
+  const playedFraction = usePlayedFraction(playback, durationMs);
   const playedStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: playedFraction.get() }] }));
 
   return (

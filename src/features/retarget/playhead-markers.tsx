@@ -7,11 +7,11 @@ import { clampNumber } from '@/domain/clamp-number';
 import { sampleCropPath } from '@/domain/crop/crop-path';
 import { getPlayheadFrame } from '@/domain/tracking/playhead-frame';
 import type { Playback } from '@/features/playback/use-playback';
-import { usePlaybackValue } from '@/features/playback/use-playback-value';
 import { assignRingSlots, type RingSlots } from '@/features/tracking/assign-ring-slots';
 import { CropRectangle } from '@/features/tracking/crop-rectangle';
 import { ObjectBrackets } from '@/features/tracking/object-brackets';
 import { PersonRings } from '@/features/tracking/person-rings';
+import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 import type { RetargetPreview } from '@/workflows/retarget/retarget-session';
 import type { NormalizedRect } from '@capture-engine/contract';
 
@@ -27,7 +27,9 @@ interface PlayheadMarkersProps {
 export function PlayheadMarkers({ preview, playback, choice }: PlayheadMarkersProps): ReactElement {
   const { tracks, plan } = preview;
   const [pictureSize, setPictureSize] = useState({ width: 1, height: 1 });
-  const cropCenterX = usePlaybackValue(playback, (tMs) => sampleCropPath(plan.cropPath, tMs));
+  const cropCenterX = useStoreSharedValue(playback.state, ({ tMs }) =>
+    sampleCropPath(plan.cropPath, tMs),
+  );
   const ringSlots = useSharedValue<RingSlots>([]);
   const objectBox = useSharedValue<NormalizedRect | null>(null);
 

@@ -9,7 +9,7 @@ import type { Take } from '@/domain/take/take';
 import type { TargetSegment } from '@/domain/tracking/target-segment';
 import { ScrubArea } from '@/features/playback/scrub-area';
 import type { Playback } from '@/features/playback/use-playback';
-import { usePlaybackValue } from '@/features/playback/use-playback-value';
+import { usePlayedFraction } from '@/features/playback/use-played-fraction';
 import { IconButton } from '@/ui/icon-button';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 
@@ -31,7 +31,7 @@ export function RetargetTimeline({
 }: RetargetTimelineProps): ReactElement {
   const durationMs = take.durationSec * 1000;
   const isPaused = useStore(playback.state, (state) => state.isPaused);
-  const playedFraction = usePlaybackValue(playback, (tMs) => tMs / durationMs);
+  const playedFraction = usePlayedFraction(playback, durationMs);
   const playheadStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${100 * (playedFraction.get() - 1)}%` as const }],
   }));

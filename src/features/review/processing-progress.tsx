@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import type { Take } from '@/domain/take/take';
 import { useWorkflows } from '@/features/root/workflows-context';
-import { useTakeProgressPercent } from '@/features/takes/use-take-progress';
+import { useTakeProgressPercent } from '@/features/takes/use-take-progress-percent';
 import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
 import { ProgressBar } from '@/ui/progress-bar';

@@ -6,7 +6,6 @@ export const RING_SLOT_COUNT = 12;
 export type RingSlots = (VisiblePerson | null)[];
 
 function compareProminence(first: VisiblePerson, second: VisiblePerson): number {
-  'worklet';
   return Number(second.isTarget) - Number(first.isTarget) || second.box.height - first.box.height;
 }
 
@@ -15,7 +14,6 @@ function compareProminence(first: VisiblePerson, second: VisiblePerson): number 
  * in the order of `people`. In a crowd, the target and the tallest people get the slots.
  */
 export function assignRingSlots(previousSlots: RingSlots, people: VisiblePerson[]): RingSlots {
-  'worklet';
   const prominentPeople = [...people].sort(compareProminence).slice(0, RING_SLOT_COUNT);
   const newcomers = people.filter(
     (person) =>

@@ -11,9 +11,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { LiveTrackingFrame, LiveTrackingStatus } from '@/domain/tracking/live-tracker';
+import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 
 import { useIsTrackingActive } from './use-is-tracking-active';
-import { useLiveTrackingValue } from './use-live-tracking-value';
 import { StatusPill } from '../camera/status/status-pill';
 import { useWorkflows } from '../root/workflows-context';
 
@@ -31,7 +31,7 @@ interface StatusFadeProps {
 
 /** Shows `children` while the tracker has `status`, without a render. */
 function StatusFade({ status, delayMs, children }: StatusFadeProps): ReactElement {
-  const currentStatus = useLiveTrackingValue('following', selectStatus);
+  const currentStatus = useStoreSharedValue(useWorkflows().liveTracking.state, selectStatus);
   const opacity = useDerivedValue(() =>
     currentStatus.get() === status ? withDelay(delayMs, withTiming(1), ReduceMotion.Never) : 0,
   );

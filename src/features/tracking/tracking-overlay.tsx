@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LiveTrackingFrame } from '@/domain/tracking/live-tracker';
 import type { VisiblePerson } from '@/domain/tracking/visible-person';
 import { useServices } from '@/services/services-context';
+import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 import type { NormalizedRect } from '@capture-engine/contract';
 
 import { assignRingSlots, type RingSlots } from './assign-ring-slots';
@@ -11,16 +12,13 @@ import { CropRectangle } from './crop-rectangle';
 import { ObjectBrackets } from './object-brackets';
 import { PersonRings } from './person-rings';
 import { useIsTrackingActive } from './use-is-tracking-active';
-import { useLiveTrackingValue } from './use-live-tracking-value';
 import { useCameraLayout } from '../camera/layout/use-camera-layout';
 import { useIsPreviewMirrored } from '../camera/use-camera-state';
 import { useWorkflows } from '../root/workflows-context';
 
-const NO_SLOTS: RingSlots = [];
-
 const selectCropCenterX = (frame: LiveTrackingFrame): number => frame.cropCenterX;
 const selectObjectBox = (frame: LiveTrackingFrame): NormalizedRect | null => frame.objectBox;
-const selectRingSlots = (frame: LiveTrackingFrame, previousSlots: RingSlots): RingSlots =>
+const selectRingSlots = (frame: LiveTrackingFrame, previousSlots: RingSlots = []): RingSlots =>
   assignRingSlots(previousSlots, frame.people);
 
 function TrackingMarkers(): ReactElement {
@@ -28,9 +26,9 @@ function TrackingMarkers(): ReactElement {
   const { liveTracking } = useWorkflows();
   const { preview } = useCameraLayout().regions;
   const isMirrored = useIsPreviewMirrored();
-  const cropCenterX = useLiveTrackingValue(0.5, selectCropCenterX);
-  const objectBox = useLiveTrackingValue(null, selectObjectBox);
-  const ringSlots = useLiveTrackingValue(NO_SLOTS, selectRingSlots);
+  const cropCenterX = useStoreSharedValue(liveTracking.state, selectCropCenterX);
+  const objectBox = useStoreSharedValue(liveTracking.state, selectObjectBox);
+  const ringSlots = useStoreSharedValue(liveTracking.state, selectRingSlots);
 
   function selectPerson({ id }: VisiblePerson): void {
     haptics.playHaptic('tick');

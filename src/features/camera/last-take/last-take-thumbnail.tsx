@@ -4,11 +4,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import type { Take } from '@/domain/take/take';
-import { useWorkflows } from '@/features/root/workflows-context';
-import { useServices } from '@/services/services-context';
+import { TakeThumbnail } from '@/features/takes/take-thumbnail';
+import { useTakeProgressPercent } from '@/features/takes/use-take-progress-percent';
 import { Icon } from '@/ui/icon';
 import { colors, radii } from '@/ui/theme';
 
@@ -27,9 +26,7 @@ function ProblemBadge({ take }: { take: Take }): ReactElement | null {
 }
 
 export function LastTakeThumbnail({ take }: { take: Take }): ReactElement {
-  const { StillImage, files } = useServices();
-  const { processing } = useWorkflows();
-  const progress = useStore(processing.state, ({ progressByTakeId }) => progressByTakeId[take.id]);
+  const percent = useTakeProgressPercent(take.id);
   const arrivalStyle = useArrivalStyle(take.thumbnailPath !== null);
 
   return (
@@ -39,14 +36,14 @@ export function LastTakeThumbnail({ take }: { take: Take }): ReactElement {
       </View>
       {take.thumbnailPath !== null && (
         <Animated.View style={[StyleSheet.absoluteFill, styles.frame, arrivalStyle]}>
-          <StillImage uri={files.getUri(take.thumbnailPath)} style={styles.image} />
+          <TakeThumbnail take={take} />
         </Animated.View>
       )}
       {take.status === 'processing' && (
         <ProgressOutline
           size={LAST_TAKE_BUTTON_SIZE}
           cornerRadius={radii.overlay}
-          progress={progress ?? 0}
+          progress={percent / 100}
         />
       )}
       <ProblemBadge take={take} />
@@ -64,7 +61,6 @@ const styles = StyleSheet.create({
     borderColor: colors.textDisabled,
     backgroundColor: colors.surfaceRaised,
   },
-  image: { width: '100%', height: '100%' },
   badge: {
     position: 'absolute',
     top: -6,

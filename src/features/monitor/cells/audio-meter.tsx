@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { useWorkflows } from '@/features/root/workflows-context';
 import { colors, spacing, textStyles } from '@/ui/theme';
-
-import { useMonitorSharedValue } from '../use-monitor-shared-value';
+import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 
 const SILENCE_DB = -160;
 const UNLIT_OPACITY = 0.25;
@@ -31,9 +31,9 @@ function Segment({ levelDb, minDb, color }: SegmentProps): ReactElement {
 
 function ChannelBar({ channelIndex }: { channelIndex: number }): ReactElement {
   // A mono input drives both bars.
-  const levelDb = useMonitorSharedValue(
-    ({ audioLevelsDb }) => audioLevelsDb[channelIndex] ?? audioLevelsDb[0] ?? SILENCE_DB,
-    SILENCE_DB,
+  const levelDb = useStoreSharedValue(
+    useWorkflows().monitor.state,
+    ({ values }) => values?.audioLevelsDb[channelIndex] ?? values?.audioLevelsDb[0] ?? SILENCE_DB,
   );
   return (
     <View style={styles.bar}>

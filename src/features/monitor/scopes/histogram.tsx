@@ -4,11 +4,12 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
 
 import { useCameraState } from '@/features/camera/use-camera-state';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { Scrim } from '@/ui/scrim';
 import { colors, radii, spacing } from '@/ui/theme';
+import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 
 import { buildHistogramPath } from './build-histogram-path';
-import { useMonitorSharedValue } from '../use-monitor-shared-value';
 
 const PLOT_SIZE = { width: 112, height: 36 };
 const QUARTER_LINE_XS = [0.25, 0.5, 0.75].map((fraction) => fraction * PLOT_SIZE.width);
@@ -16,9 +17,8 @@ const QUARTER_LINE_XS = [0.25, 0.5, 0.75].map((fraction) => fraction * PLOT_SIZE
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function HistogramPlot(): ReactElement {
-  const path = useMonitorSharedValue(
-    ({ histogram }) => buildHistogramPath(histogram, PLOT_SIZE),
-    buildHistogramPath([], PLOT_SIZE),
+  const path = useStoreSharedValue(useWorkflows().monitor.state, ({ values }) =>
+    buildHistogramPath(values?.histogram ?? [], PLOT_SIZE),
   );
   const pathProps = useAnimatedProps(() => ({ d: path.get() }));
 
