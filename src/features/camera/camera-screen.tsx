@@ -20,8 +20,8 @@ import { RecordingBackGuard } from './recording-back-guard';
 import { CameraHints } from './status/camera-hints';
 import { CameraStatusMessage } from './status/camera-status-message';
 import { FreeFollowPill } from './status/free-follow-pill';
+import { MutedBadge } from './status/muted-badge';
 import { RecordingTimer } from './status/recording-timer';
-import { SoundBadge } from './status/sound-badge';
 import { StartingCover } from './status/starting-cover';
 import { FocusReticle } from './viewfinder/focus-reticle';
 import { Viewfinder } from './viewfinder/viewfinder';
@@ -87,7 +87,7 @@ export function CameraScreen({
           <WhileIdle>
             <FreeFollowPill />
           </WhileIdle>
-          <SoundBadge />
+          <MutedBadge />
         </CameraRegion>
         <CameraHints />
       </WhileAvailable>

@@ -6,6 +6,7 @@ import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import { findNearestStepIndex, listDialSteps } from '@/domain/exposure/dial-steps';
 import type { DialKind } from '@/domain/exposure/manual-values';
 import { useServices } from '@/services/services-context';
+import { getStepDirection, STEP_ACTIONS } from '@/ui/step-actions';
 
 import { AutoButton } from './auto-button';
 import { DIAL_TITLES } from './dial-titles';
@@ -17,7 +18,6 @@ import { useWorkflows } from '../root/workflows-context';
 
 /** In points. The scales with over 100 steps are denser. */
 const STEP_WIDTHS: Record<DialKind, number> = { shutter: 17, iso: 16, whiteBalance: 8, focus: 8 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface DialWheelProps {
   kind: DialKind;
@@ -54,8 +54,8 @@ export function DialWheel({ kind, format, valueText }: DialWheelProps): ReactEle
     onTurn: selectStep,
   });
 
-  function selectAdjacentStep({ nativeEvent }: AccessibilityActionEvent): void {
-    selectStep(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1), 1);
+  function selectAdjacentStep(event: AccessibilityActionEvent): void {
+    selectStep(selectedIndex + getStepDirection(event), 1);
   }
 
   function selectAutomatic(): void {
@@ -73,7 +73,7 @@ export function DialWheel({ kind, format, valueText }: DialWheelProps): ReactEle
           accessibilityRole="adjustable"
           aria-label={`${DIAL_TITLES[kind]} dial`}
           aria-valuetext={valueText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={STEP_ACTIONS}
           onAccessibilityAction={selectAdjacentStep}
           style={styles.wheel}
         >

@@ -1,3 +1,5 @@
+import { clampNumber } from '@/domain/clamp-number';
+
 /** In steps per second. A slower release is a careful adjustment, which must not drift. */
 const MIN_FLICK_VELOCITY = 18;
 /** A flick travels as far as its release velocity would carry it in this time. */
@@ -20,7 +22,7 @@ export function planWheelRelease(
     return { targetIndex: Math.round(position), durationMs: SNAP_DURATION_MS };
   }
   const projectedIndex = Math.round(position + velocity * PROJECTION_SEC);
-  const targetIndex = Math.min(Math.max(projectedIndex, 0), maxIndex);
+  const targetIndex = clampNumber(projectedIndex, 0, maxIndex);
   // A cubic ease-out starts at three times its mean speed, which then equals `velocity`.
   const durationMs = Math.round(3000 * Math.abs((targetIndex - position) / velocity));
   return { targetIndex, durationMs: Math.max(durationMs, SNAP_DURATION_MS) };

@@ -10,6 +10,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
+import { clampNumber } from '@/domain/clamp-number';
+
 import { planWheelRelease } from './plan-wheel-release';
 
 interface WheelMotionOptions {
@@ -87,7 +89,7 @@ export function useWheelMotion(options: WheelMotionOptions): WheelMotion {
     },
     onUpdate: ({ changeX }) => {
       'worklet';
-      position.set(Math.min(Math.max(position.get() - changeX / stepWidth, 0), maxIndex));
+      position.set(clampNumber(position.get() - changeX / stepWidth, 0, maxIndex));
     },
     onDeactivate: ({ velocityX }) => {
       'worklet';

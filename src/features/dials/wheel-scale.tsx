@@ -1,10 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { clampNumber } from '@/domain/clamp-number';
 import type { DialStep } from '@/domain/exposure/dial-steps';
 import { AppText } from '@/ui/app-text';
 import { colors } from '@/ui/theme';
+import { useLayoutSize } from '@/ui/use-layout-size';
 
 const SCALE_HEIGHT = 48;
 const NEEDLE_HEIGHT = 30;
@@ -26,7 +28,7 @@ interface TickProps {
 function Tick({ index, label, position, stepWidth, visibleRadius }: TickProps): ReactElement {
   const fadeStyle = useAnimatedStyle(() => {
     const distance = Math.abs(index - position.get()) * stepWidth;
-    return { opacity: Math.min(Math.max((visibleRadius - distance) / FADE_WIDTH, 0), 1) };
+    return { opacity: clampNumber((visibleRadius - distance) / FADE_WIDTH, 0, 1) };
   });
 
   return (
@@ -60,7 +62,7 @@ export function WheelScale({
   stepWidth,
   isManual,
 }: WheelScaleProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [{ width }, measureScale] = useLayoutSize();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -position.get() * stepWidth }],
   }));
@@ -70,11 +72,7 @@ export function WheelScale({
   };
 
   return (
-    <View
-      aria-hidden
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={styles.scale}
-    >
+    <View aria-hidden onLayout={measureScale} style={styles.scale}>
       <Animated.View style={[styles.track, trackBounds, slideStyle]}>
         {steps.map(({ value, label }, index) => (
           <Tick

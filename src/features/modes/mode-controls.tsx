@@ -8,6 +8,7 @@ import type { ComponentProps, ComponentType, ReactElement } from 'react';
 import { MODES } from '@/domain/modes/modes';
 import type { CaptureMode } from '@/domain/take/take';
 import { useSetting } from '@/store/settings';
+import { StatusPill } from '@/ui/status-pill';
 
 import { ExposureStatus } from './hints/exposure-status';
 import { TimelapseStatus } from './hints/timelapse-status';
@@ -18,7 +19,6 @@ import { ReactionOptions } from './options/reaction-options';
 import { SlowMotionOptions } from './options/slow-motion-options';
 import { TimelapseOptions } from './options/timelapse-options';
 import { useReactionClip } from './use-reaction-clip';
-import { StatusPill } from '../camera/status/status-pill';
 import { useCameraMode } from '../camera/use-camera-mode';
 import { useRecorderPhase } from '../camera/use-recorder-phase';
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { CountdownDigits } from './countdown-digits';
+import { CountdownDigits } from '@/ui/countdown-digits';
+
 import { CameraRegion } from '../camera/layout/camera-region';
 import { useWorkflows } from '../root/workflows-context';
 

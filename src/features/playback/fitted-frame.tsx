@@ -1,7 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { fitSize } from '@/ui/rect';
 import { colors, radii } from '@/ui/theme';
+import { useLayoutSize } from '@/ui/use-layout-size';
 
 interface FittedFrameProps {
   /** Width divided by height. Null fills the available space. */
@@ -12,24 +14,18 @@ interface FittedFrameProps {
 
 /** The largest rounded frame of `aspectRatio` that fits the available space, centered in it. */
 export function FittedFrame({ aspectRatio, children, style }: FittedFrameProps): ReactElement {
-  const [available, setAvailable] = useState({ width: 0, height: 0 });
-  const width = aspectRatio
-    ? Math.min(available.width, available.height * aspectRatio)
-    : available.width;
-  const height = aspectRatio ? width / aspectRatio : available.height;
+  const [availableSize, measureContainer] = useLayoutSize();
+  const frameSize = aspectRatio ? fitSize(availableSize, aspectRatio) : availableSize;
 
   return (
-    <View
-      style={[styles.space, style]}
-      onLayout={(event) => setAvailable(event.nativeEvent.layout)}
-    >
-      <View style={[styles.frame, { width, height }]}>{children}</View>
+    <View style={[styles.container, style]} onLayout={measureContainer}>
+      <View style={[styles.frame, frameSize]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  space: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   frame: {
     position: 'absolute',
     overflow: 'hidden',

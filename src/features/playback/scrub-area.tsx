@@ -1,13 +1,14 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityActionEvent, type StyleProp, View, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { clampNumber } from '@/domain/clamp-number';
+import { getStepDirection, STEP_ACTIONS } from '@/ui/step-actions';
+import { useLayoutSize } from '@/ui/use-layout-size';
 
 import type { Playback } from './use-playback';
 import { usePlaybackTimeLabel } from './use-playback-time-label';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_FRACTION = 0.05;
 
 interface ScrubAreaProps {
@@ -19,15 +20,15 @@ interface ScrubAreaProps {
 
 /** A timeline whose width spans the video: touching or dragging it seeks. */
 export function ScrubArea({ playback, durationMs, children, style }: ScrubAreaProps): ReactElement {
-  const [width, setWidth] = useState(1);
+  const [{ width }, measureArea] = useLayoutSize();
   const timeLabel = usePlaybackTimeLabel(playback);
 
   function scrubToFraction(fraction: number): void {
     playback.scrubTo(clampNumber(fraction, 0, 1) * durationMs);
   }
 
-  function stepPosition({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+  function stepPosition(event: AccessibilityActionEvent): void {
+    const direction = getStepDirection(event);
     scrubToFraction(
       playback.state.getState().tMs / durationMs + direction * ACCESSIBILITY_STEP_FRACTION,
     );
@@ -49,9 +50,9 @@ export function ScrubArea({ playback, durationMs, children, style }: ScrubAreaPr
         accessibilityRole="adjustable"
         aria-label="Position"
         aria-valuetext={timeLabel}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={stepPosition}
-        onLayout={(event) => setWidth(Math.max(event.nativeEvent.layout.width, 1))}
+        onLayout={measureArea}
         style={style}
       >
         {children}

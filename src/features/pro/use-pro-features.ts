@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
+import { useCameraState } from '@/features/camera/use-camera-state';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { useServices } from '@/services/services-context';
 import type { FeatureListItem } from '@/ui/feature-list';
@@ -9,8 +9,8 @@ import { listProFeatures } from './list-pro-features';
 
 export function useProFeatures(): FeatureListItem[] {
   const { speechRecognizer, system } = useServices();
-  const { cameraSession, diagnosticsLog } = useWorkflows();
-  const capabilities = useStore(cameraSession.state, (state) => state.capabilities);
+  const { diagnosticsLog } = useWorkflows();
+  const capabilities = useCameraState((state) => state.capabilities);
   const [isVoiceAvailable, setIsVoiceAvailable] = useState(false);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { assignRingSlots, type RingSlots } from '@/features/tracking/assign-ring
 import { CropRectangle } from '@/features/tracking/crop-rectangle';
 import { ObjectBrackets } from '@/features/tracking/object-brackets';
 import { PersonRings } from '@/features/tracking/person-rings';
+import { useLayoutSize } from '@/ui/use-layout-size';
 import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 import type { RetargetPreview } from '@/workflows/retarget/retarget-session';
 import type { NormalizedRect } from '@capture-engine/contract';
@@ -26,7 +27,7 @@ interface PlayheadMarkersProps {
 /** Fills its parent with the crop, rings and object brackets of the frame at the playhead. */
 export function PlayheadMarkers({ preview, playback, choice }: PlayheadMarkersProps): ReactElement {
   const { tracks, plan } = preview;
-  const [pictureSize, setPictureSize] = useState({ width: 1, height: 1 });
+  const [pictureSize, measurePicture] = useLayoutSize();
   const cropCenterX = useStoreSharedValue(playback.state, ({ tMs }) =>
     sampleCropPath(plan.cropPath, tMs),
   );
@@ -56,13 +57,7 @@ export function PlayheadMarkers({ preview, playback, choice }: PlayheadMarkersPr
   });
 
   return (
-    <View
-      testID="retarget-picture"
-      style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setPictureSize({ width: layout.width, height: layout.height })
-      }
-    >
+    <View testID="retarget-picture" style={StyleSheet.absoluteFill} onLayout={measurePicture}>
       <GestureDetector gesture={holdGesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>

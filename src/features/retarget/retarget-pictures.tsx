@@ -9,8 +9,8 @@ import { CropWindow } from '@/features/playback/crop-window';
 import { FittedFrame } from '@/features/playback/fitted-frame';
 import { PlaybackVideo } from '@/features/playback/playback-video';
 import type { Playback } from '@/features/playback/use-playback';
-import { useTakeUri } from '@/features/playback/use-take-uri';
-import { StageMessage } from '@/features/review/stage-message';
+import { DriveAbsentMessage } from '@/features/takes/drive-absent-message';
+import { useTakeUri } from '@/features/takes/use-take-uri';
 import { StateMessage } from '@/ui/state-message';
 import { colors, spacing } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
@@ -45,7 +45,7 @@ export function RetargetPictures({
     void session.previewSelections(session.state.getState().draftSelections);
   }
 
-  if (file.status === 'drive_absent') return <StageMessage stage="drive_absent" take={take} />;
+  if (file.status === 'drive_absent') return <DriveAbsentMessage />;
   if (file.status === 'missing' || hasLoadFailed || hasPlaybackFailed) {
     return (
       <StateMessage

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CROP_ASPECT_RATIO } from '@/domain/crop/crop-geometry';
 import type { Take, TakeVersion } from '@/domain/take/take';
 import { type Playback, usePlayback } from '@/features/playback/use-playback';
+import { DriveAbsentMessage } from '@/features/takes/drive-absent-message';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 import { useIsTextLarge } from '@/ui/use-is-text-large';
 
@@ -38,8 +39,9 @@ export function ReviewPicture({ take, version, stage }: ReviewPictureProps): Rea
   const isLandscape = useIsLandscape();
   const isTextLarge = useIsTextLarge();
   const aspectRatio = version === 'vertical' ? CROP_ASPECT_RATIO : take.width / take.height;
-  // Text does not fit a frame that lies across the screen's orientation.
-  const messageAspectRatio = aspectRatio > 1 === isLandscape && !isTextLarge ? aspectRatio : null;
+  const isFrameLandscape = aspectRatio > 1;
+  // Text does not fit a frame whose orientation differs from the screen's.
+  const messageAspectRatio = isFrameLandscape === isLandscape && !isTextLarge ? aspectRatio : null;
 
   switch (stage) {
     case 'ready':
@@ -50,6 +52,12 @@ export function ReviewPicture({ take, version, stage }: ReviewPictureProps): Rea
       return <VerticalPreview take={take} playback={playback} />;
     case 'preparing':
       return <MessageFrame take={take} aspectRatio={aspectRatio} />;
+    case 'drive_absent':
+      return (
+        <MessageFrame take={take} aspectRatio={messageAspectRatio}>
+          <DriveAbsentMessage />
+        </MessageFrame>
+      );
     default:
       return (
         <MessageFrame take={take} aspectRatio={messageAspectRatio}>

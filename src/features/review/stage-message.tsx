@@ -1,4 +1,3 @@
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Lock from 'lucide-react-native/icons/lock';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -14,7 +13,7 @@ import { StateMessage } from '@/ui/state-message';
 
 import type { ReviewStage } from './review-stage';
 
-type MessageStage = Exclude<ReviewStage, 'ready' | 'preview' | 'preparing'>;
+type MessageStage = Exclude<ReviewStage, 'ready' | 'preview' | 'preparing' | 'drive_absent'>;
 
 const NOT_MADE_TEXTS: Record<FollowChargeDecision, string> = {
   free: 'Make a 9:16 version that keeps the person in frame.',
@@ -40,12 +39,6 @@ function getMessage(
         title: 'Follow used today:\nPro or tomorrow',
         text: 'Your horizontal take is safe. You can make its vertical later.',
       };
-    case 'drive_absent':
-      return {
-        icon: HardDrive,
-        title: 'Connect the drive',
-        text: 'This take is on an external drive. It opens as soon as you plug that in.',
-      };
     case 'failed':
       return {
         icon: TriangleAlert,
@@ -61,7 +54,7 @@ export function StageMessage({ stage, take }: { stage: MessageStage; take: Take 
   const isPro = useIsPro();
   const isQuotaUsed = !useIsFreeFollowAvailable();
   const chargeDecision = decideFollowCharge({ take, hasTarget: true, isPro, isQuotaUsed });
-  const hasEarlierVertical = stage !== 'drive_absent' && take.verticalPath !== null;
+  const hasEarlierVertical = take.verticalPath !== null;
 
   return (
     <StateMessage {...getMessage(stage, take, chargeDecision)} textColor="textOnScrim">

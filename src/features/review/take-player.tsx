@@ -9,7 +9,7 @@ import { FittedFrame } from '@/features/playback/fitted-frame';
 import { PlaybackBar } from '@/features/playback/playback-bar';
 import { PlaybackVideo } from '@/features/playback/playback-video';
 import type { Playback } from '@/features/playback/use-playback';
-import { useTakeUri } from '@/features/playback/use-take-uri';
+import { useTakeUri } from '@/features/takes/use-take-uri';
 import { useServices } from '@/services/services-context';
 import { StateMessage } from '@/ui/state-message';
 import { spacing } from '@/ui/theme';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Take, TakeVersion } from '@/domain/take/take';
 import { getVerticalPolicy } from '@/domain/take/vertical-policy';
 import { PhotosDeniedBanner } from '@/features/onboarding/photos-denied-banner';
-import { useTakeUri } from '@/features/playback/use-take-uri';
+import { useTakeUri } from '@/features/takes/use-take-uri';
 import { useIsPro } from '@/store/entitlement';
 import { useIsFreeFollowAvailable } from '@/store/follow-quota';
 import { SegmentedControl, type SegmentOption } from '@/ui/segmented-control';

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import type { CaptureRequest } from '@/domain/capture-format/capture-request';
 import { useCameraState } from '@/features/camera/use-camera-state';
-import { useWorkflows } from '@/features/root/workflows-context';
+import { useIsPermissionGranted } from '@/features/onboarding/use-is-permission-granted';
 import { useIsPro } from '@/store/entitlement';
 import { useSettings } from '@/store/settings';
 
@@ -14,10 +13,7 @@ export function useCaptureRequest(): CaptureRequest | null {
   const capabilities = useCameraState((state) => state.capabilities);
   const lensPreference = useCameraState((state) => state.lensPreference);
   const reactionClipUri = useCameraState((state) => state.reactionClipUri);
-  const isMicrophoneGranted = useStore(
-    useWorkflows().permissions.state,
-    ({ microphone }) => microphone === 'granted',
-  );
+  const isMicrophoneGranted = useIsPermissionGranted('microphone');
 
   return useMemo(
     () =>

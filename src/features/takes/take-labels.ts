@@ -1,12 +1,7 @@
 import { MODES } from '@/domain/modes/modes';
-import type { Resolution, Take } from '@/domain/take/take';
+import { RESOLUTION_LABELS } from '@/domain/settings/format-labels';
+import type { Take } from '@/domain/take/take';
 import { formatDuration } from '@/domain/text/format-duration';
-
-const RESOLUTION_LABELS: Record<Resolution, string> = {
-  hd: 'HD',
-  '4k': '4K',
-  full_sensor: 'Open Gate',
-};
 
 export function getModeLabel({ mode }: Take): string {
   return mode === 'imported' ? 'Imported' : MODES[mode].label;

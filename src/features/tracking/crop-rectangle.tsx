@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { computeCropWidth, computeCropX } from '@/domain/crop/crop-geometry';
+import type { Size } from '@/ui/rect';
 import { colors, radii } from '@/ui/theme';
 
-import { INTERPOLATION, type PictureSize } from './use-marker-style';
+import { INTERPOLATION } from './use-marker-style';
 
 interface CropRectangleProps {
   /** A fraction of the picture's width. */
   centerX: DerivedValue<number>;
-  pictureSize: PictureSize;
+  pictureSize: Size;
 }
 
 /** Outlines the 9:16 crop in a parent of `pictureSize`, and dims the picture beside it. */

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import type { Size } from '@/ui/rect';
 import { colors } from '@/ui/theme';
 import type { NormalizedRect } from '@capture-engine/contract';
 
-import { type Marker, type PictureSize, useMarkerStyle } from './use-marker-style';
+import { type Marker, useMarkerStyle } from './use-marker-style';
 
 const CORNER_SIZE = 20;
 const CORNER_PATH = 'M2 18V9a7 7 0 0 1 7-7h9';
@@ -20,10 +21,10 @@ const CORNER_STYLES = [
 
 interface ObjectBracketsProps {
   box: DerivedValue<NormalizedRect | null>;
-  pictureSize: PictureSize;
+  pictureSize: Size;
 }
 
-function computeBracketsMarker(box: NormalizedRect, pictureSize: PictureSize): Marker {
+function computeBracketsMarker(box: NormalizedRect, pictureSize: Size): Marker {
   'worklet';
   const width = Math.max(box.width * pictureSize.width, MIN_SIDE);
   const height = Math.max(box.height * pictureSize.height, MIN_SIDE);

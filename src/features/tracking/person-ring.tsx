@@ -8,21 +8,22 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { VisiblePerson } from '@/domain/tracking/visible-person';
+import type { Size } from '@/ui/rect';
 import { colors, radii, shadows, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { type Marker, type PictureSize, useMarkerStyle } from './use-marker-style';
+import { type Marker, useMarkerStyle } from './use-marker-style';
 
 const SELECTION_TIMING = { duration: 160 };
 
 interface PersonRingProps {
   person: DerivedValue<VisiblePerson | null>;
-  pictureSize: PictureSize;
+  pictureSize: Size;
   label: string;
   onPress: () => void;
 }
 
-function computeRingMarker({ id, ring }: VisiblePerson, pictureSize: PictureSize): Marker {
+function computeRingMarker({ id, ring }: VisiblePerson, pictureSize: Size): Marker {
   'worklet';
   const diameter = Math.max(2 * ring.radius * pictureSize.height, TOUCH_TARGET_SIZE);
   const left = ring.centerX * pictureSize.width - diameter / 2;

@@ -3,15 +3,15 @@ import { AccessibilityInfo } from 'react-native';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import type { VisiblePerson } from '@/domain/tracking/visible-person';
+import type { Size } from '@/ui/rect';
 
 import { RING_SLOT_COUNT, type RingSlots } from './assign-ring-slots';
 import { PersonRing } from './person-ring';
-import type { PictureSize } from './use-marker-style';
 
 interface PersonRingsProps {
   /** The result of `assignRingSlots`. */
   slots: DerivedValue<RingSlots>;
-  pictureSize: PictureSize;
+  pictureSize: Size;
   onSelectPerson: (person: VisiblePerson) => void;
 }
 

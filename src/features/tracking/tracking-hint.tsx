@@ -11,10 +11,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { LiveTrackingFrame, LiveTrackingStatus } from '@/domain/tracking/live-tracker';
+import { StatusPill } from '@/ui/status-pill';
 import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 
 import { useIsTrackingActive } from './use-is-tracking-active';
-import { StatusPill } from '../camera/status/status-pill';
 import { useWorkflows } from '../root/workflows-context';
 
 const TARGET_LOST_MESSAGE = 'Target lost';

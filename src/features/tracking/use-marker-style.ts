@@ -10,6 +10,8 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
+import type { Rect } from '@/ui/rect';
+
 /** Spans the interval between two detections. Without it, reduced motion would be a 10 Hz jitter. */
 export const INTERPOLATION = {
   duration: 110,
@@ -19,17 +21,10 @@ export const INTERPOLATION = {
 
 const FADE = { duration: 180 };
 
-/** The size of the picture that an overlay covers, in points. */
-export interface PictureSize {
-  width: number;
-  height: number;
-}
-
 export interface Marker {
-  /** The marker glides while this stays the same, and otherwise fades in at its new position. */
+  /** `rect` is interpolated while this is unchanged. With a new `id`, the marker fades in. */
   id: number;
-  /** In points. */
-  rect: { left: number; top: number; width: number; height: number };
+  rect: Rect;
 }
 
 /** Returns the style of a view that follows `marker`, and takes no touch or focus while it is null. */

@@ -7,7 +7,7 @@ import type { PermissionStatus } from '@capture-engine/contract';
 /** In the order in which the first launch requests them. */
 const PERMISSION_NAMES = ['camera', 'microphone', 'photoLibrary'] as const;
 
-type PermissionName = (typeof PERMISSION_NAMES)[number];
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 interface PermissionsState extends Record<PermissionName, PermissionStatus> {
   /** False until the statuses have been read from the system once. */

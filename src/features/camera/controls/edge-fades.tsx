@@ -2,9 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Rect } from '@/ui/rect';
 import { colors } from '@/ui/theme';
-
-import type { Rect } from '../layout/camera-layout';
 
 /** Darkens `fadeWidth` points at both ends of `rect`, to show that the row under it scrolls. */
 export function EdgeFades({ rect, fadeWidth }: { rect: Rect; fadeWidth: number }): ReactElement {

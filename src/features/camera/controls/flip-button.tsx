@@ -6,9 +6,9 @@ import { useWorkflows } from '@/features/root/workflows-context';
 import { useServices } from '@/services/services-context';
 
 import { CameraIconButton } from './camera-icon-button';
-import { useModeLenses } from './use-mode-lenses';
 import { CameraRegion } from '../layout/camera-region';
 import { useCameraMode } from '../use-camera-mode';
+import { useModeLenses } from '../use-mode-lenses';
 import { useRecorderPhase } from '../use-recorder-phase';
 
 export function FlipButton(): ReactElement | null {

@@ -10,25 +10,25 @@ import type { Lens } from '@capture-engine/contract';
 
 import { formatMagnification } from './format-magnification';
 import { useCameraState } from '../use-camera-state';
-
-export const TOGGLED_ZOOM_FACTOR = 2;
+import { useToggleZoom } from '../use-toggle-zoom';
 
 interface LensButtonProps {
   lens: Lens;
   isSelected: boolean;
 }
 
-/** Selects `lens`. Once selected, it shows the zoom and toggles it, as an alternative to a pinch. */
+/** Selects `lens`. Once selected, it shows the zoom and toggles it. */
 export function LensButton({ lens, isSelected }: LensButtonProps): ReactElement {
   const { haptics } = useServices();
   const { cameraSession } = useWorkflows();
+  const toggleZoom = useToggleZoom();
   const zoomFactor = useCameraState(({ controls }) => (isSelected ? controls.zoomFactor : 1));
   const magnification = formatMagnification(lens.magnification * zoomFactor);
   const zoomHint = zoomFactor > 1 ? 'Resets the zoom' : 'Zooms in';
 
   function handlePress(): void {
     haptics.playHaptic('tick');
-    if (isSelected) cameraSession.setZoomFactor(zoomFactor > 1 ? 1 : TOGGLED_ZOOM_FACTOR);
+    if (isSelected) toggleZoom();
     else cameraSession.selectLens(lens);
   }
 

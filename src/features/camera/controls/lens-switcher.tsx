@@ -5,11 +5,11 @@ import { Scrim } from '@/ui/scrim';
 import { TOUCH_TARGET_SIZE } from '@/ui/theme';
 
 import { LensButton } from './lens-button';
-import { useSelectableLenses } from './use-selectable-lenses';
 import { CameraRegion } from '../layout/camera-region';
 import { useCameraLayout } from '../layout/use-camera-layout';
 import { useCameraState } from '../use-camera-state';
 import { useRecorderPhase } from '../use-recorder-phase';
+import { useSelectableLenses } from '../use-selectable-lenses';
 
 export function LensSwitcher(): ReactElement | null {
   const { isLandscape } = useCameraLayout();

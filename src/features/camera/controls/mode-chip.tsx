@@ -3,9 +3,8 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { MODES } from '@/domain/modes/modes';
 import type { CaptureMode } from '@/domain/take/take';
-import { useRequirePro } from '@/features/pro/use-require-pro';
+import { useProGate } from '@/features/pro/use-pro-gate';
 import { useServices } from '@/services/services-context';
-import { useIsPro } from '@/store/entitlement';
 import { updateSettings } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
 import { ControlText } from '@/ui/control-text';
@@ -22,8 +21,7 @@ interface ModeChipProps {
 export function ModeChip({ mode, isSelected, onLayout }: ModeChipProps): ReactElement {
   const { haptics } = useServices();
   const store = useAppStore();
-  const requirePro = useRequirePro();
-  const isLocked = !useIsPro() && MODES[mode].isPro;
+  const { isLocked, runUnlocked } = useProGate(MODES[mode].isPro);
   const { label } = MODES[mode];
 
   function selectMode(): void {
@@ -37,7 +35,7 @@ export function ModeChip({ mode, isSelected, onLayout }: ModeChipProps): ReactEl
       aria-label={isLocked ? `${label}, Pro` : label}
       aria-selected={isSelected}
       onLayout={onLayout}
-      onPress={isLocked ? () => requirePro(selectMode) : selectMode}
+      onPress={() => runUnlocked(selectMode)}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>

@@ -7,6 +7,7 @@ import { CAPTURE_MODES } from '@/domain/modes/modes';
 import type { CaptureMode } from '@/domain/take/take';
 import { Scrim } from '@/ui/scrim';
 import { TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { useLayoutSize } from '@/ui/use-layout-size';
 
 import { EdgeFades } from './edge-fades';
 import { ModeChip } from './mode-chip';
@@ -38,7 +39,7 @@ export function ModeChips(): ReactElement | null {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const centeredModeRef = useRef(selectedMode);
   const [centerXByMode, setCenterXByMode] = useState<Partial<Record<CaptureMode, number>>>({});
-  const [rowWidth, setRowWidth] = useState(0);
+  const [{ width: rowWidth }, measureRow] = useLayoutSize();
   const isCapsuleScrollable = isLandscape && rowWidth + 2 * CAPSULE_PADDING > width;
   const capsulePadding = isCapsuleScrollable ? CAPSULE_FADE_WIDTH : CAPSULE_PADDING;
   const selectedCenterX = centerXByMode[selectedMode];
@@ -69,11 +70,7 @@ export function ModeChips(): ReactElement | null {
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={{ paddingHorizontal: sidePadding }}
           >
-            <View
-              role="tablist"
-              onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
-              style={styles.row}
-            >
+            <View role="tablist" onLayout={measureRow} style={styles.row}>
               {modes.map((mode) => (
                 <ModeChip
                   key={mode}

@@ -1,13 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** In points, from the screen's top-left corner. */
-export interface Rect extends Size {
-  left: number;
-  top: number;
-}
+import type { Rect, Size } from '@/ui/rect';
 
 export interface CameraLayoutInput {
   screen: Size;
@@ -21,6 +12,7 @@ export interface CameraLayoutInput {
   isDialOpen?: boolean;
 }
 
+/** In screen coordinates. */
 export interface CameraRegions {
   /** The whole captured frame. */
   preview: Rect;

@@ -2,10 +2,10 @@ import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsDialOpen } from '@/features/dials/use-is-dial-open';
+import { doRectsOverlap } from '@/ui/rect';
 
 import type { CameraRegions } from './camera-layout';
 import { GAP } from './layout-metrics';
-import { doRectsOverlap } from './rect';
 import { useCameraLayout } from './use-camera-layout';
 
 /** Whether the enclosing `CameraRegion` lies directly on the picture. */

@@ -1,6 +1,7 @@
-import type { CameraLayoutInput, CameraRegions, Rect } from './camera-layout';
+import { doRectsOverlap, type Rect } from '@/ui/rect';
+
+import type { CameraLayoutInput, CameraRegions } from './camera-layout';
 import { computeCameraLayout } from './compute-camera-layout';
-import { doRectsOverlap } from './rect';
 
 type RegionName = keyof CameraRegions;
 

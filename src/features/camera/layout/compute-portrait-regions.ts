@@ -1,6 +1,7 @@
 import { clampNumber } from '@/domain/clamp-number';
+import { createCenteredSquare, createRect, fitSize, type Rect } from '@/ui/rect';
 
-import type { CameraLayoutInput, CameraRegions, Rect } from './camera-layout';
+import type { CameraLayoutInput, CameraRegions } from './camera-layout';
 import {
   BUTTON_SIZE,
   DIAL_HEIGHT,
@@ -10,7 +11,6 @@ import {
   RECORD_BUTTON_SIZE,
   TIMER_HEIGHT,
 } from './layout-metrics';
-import { createCenteredSquare, createRect, fitSize } from './rect';
 
 /** A larger bottom inset is a bar of navigation buttons. */
 const MAX_HOME_INDICATOR_INSET = 34;

@@ -6,9 +6,9 @@ import { useRequirePro } from '@/features/pro/use-require-pro';
 import { useIsPro } from '@/store/entitlement';
 import { useIsFreeFollowAvailable } from '@/store/follow-quota';
 import { useIsLibraryLoaded, useLatestTakeId, useTake } from '@/store/takes';
+import { StatusPill } from '@/ui/status-pill';
 import { Touchable } from '@/ui/touchable';
 
-import { StatusPill } from './status-pill';
 import { useCameraMode } from '../use-camera-mode';
 
 const DETAIL = 'Under 10 s is still free';

@@ -4,9 +4,8 @@ import { useStore } from 'zustand';
 
 import { useWorkflows } from '@/features/root/workflows-context';
 import { useSetting } from '@/store/settings';
+import { StatusPill } from '@/ui/status-pill';
 import { isStorageNearlyFull } from '@/workflows/storage/storage-monitor';
-
-import { StatusPill } from './status-pill';
 
 export function StorageHint(): ReactElement | null {
   const { storageMonitor } = useWorkflows();

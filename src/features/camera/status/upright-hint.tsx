@@ -2,8 +2,8 @@ import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import type { ReactElement } from 'react';
 
 import { MODES } from '@/domain/modes/modes';
+import { StatusPill } from '@/ui/status-pill';
 
-import { StatusPill } from './status-pill';
 import { useCameraLayout } from '../layout/use-camera-layout';
 import { useCameraMode } from '../use-camera-mode';
 

@@ -9,9 +9,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { createCenteredSquare } from '@/ui/rect';
 import { colors, radii, shadows } from '@/ui/theme';
 
-import { createCenteredSquare } from '../layout/rect';
 import { useCameraLayout } from '../layout/use-camera-layout';
 import { useCameraState, useIsPreviewMirrored } from '../use-camera-state';
 

@@ -2,9 +2,9 @@ import Aperture from 'lucide-react-native/icons/aperture';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { StatusPill } from '@/features/camera/status/status-pill';
 import { useCameraState } from '@/features/camera/use-camera-state';
 import { useWorkflows } from '@/features/root/workflows-context';
+import { StatusPill } from '@/ui/status-pill';
 
 /** The time that is left of a photo's long exposure. */
 export function ExposureStatus(): ReactElement {

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { computeTimelapseDurationMs } from '@/domain/modes/timelapse';
 import { formatDuration } from '@/domain/text/format-duration';
-import { StatusPill } from '@/features/camera/status/status-pill';
 import { useWorkflows } from '@/features/root/workflows-context';
+import { StatusPill } from '@/ui/status-pill';
 
 import { useTimelapseSchedule } from '../use-timelapse-schedule';
 

@@ -2,7 +2,7 @@ import { clampNumber } from '@/domain/clamp-number';
 import { computeInsetGeometry } from '@/domain/modes/inset-geometry';
 import type { InsetLayout } from '@/domain/take/take-events';
 import type { CameraLayout } from '@/features/camera/layout/camera-layout';
-import { doRectsOverlap } from '@/features/camera/layout/rect';
+import { doRectsOverlap } from '@/ui/rect';
 import type { NormalizedPoint } from '@capture-engine/contract';
 
 /** Returns a center that is clear of the teleprompter, or null when the inset already is. */

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRequirePro } from '@/features/pro/use-require-pro';
+import { useProGate } from '@/features/pro/use-pro-gate';
 import { useServices } from '@/services/services-context';
-import { useIsPro } from '@/store/entitlement';
 import { ControlText } from '@/ui/control-text';
 import { Icon, type IconComponent } from '@/ui/icon';
 import { colors, radii, spacing } from '@/ui/theme';
@@ -31,8 +30,7 @@ export function OptionButton({
   onPress,
 }: OptionButtonProps): ReactElement {
   const { haptics } = useServices();
-  const requirePro = useRequirePro();
-  const isLocked = !useIsPro() && requiresPro;
+  const { isLocked, runUnlocked } = useProGate(requiresPro);
   const color = isSelected ? 'accent' : 'text';
 
   function selectOption(): void {
@@ -45,7 +43,7 @@ export function OptionButton({
       accessibilityRole={role}
       aria-label={isLocked ? `${accessibilityLabel}, Pro` : accessibilityLabel}
       aria-checked={isSelected}
-      onPress={isLocked ? () => requirePro(selectOption) : selectOption}
+      onPress={() => runUnlocked(selectOption)}
       style={styles.target}
     >
       <View style={[styles.option, isSelected && styles.selected]}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { TIMELAPSE_INTERVAL_CHOICES_MS } from '@/domain/modes/timelapse';
-import { StatusPill } from '@/features/camera/status/status-pill';
 import { updateSettings } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
+import { StatusPill } from '@/ui/status-pill';
 
 import { OptionBar, OptionDivider } from './option-bar';
 import { OptionButton } from './option-button';

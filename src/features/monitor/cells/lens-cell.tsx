@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { TOGGLED_ZOOM_FACTOR } from '@/features/camera/controls/lens-button';
-import { useSelectableLenses } from '@/features/camera/controls/use-selectable-lenses';
 import { useCameraState } from '@/features/camera/use-camera-state';
+import { useSelectableLenses } from '@/features/camera/use-selectable-lenses';
+import { useToggleZoom } from '@/features/camera/use-toggle-zoom';
 import { useWorkflows } from '@/features/root/workflows-context';
 
 import { MISSING_VALUE, MonitorCell } from './monitor-cell';
@@ -10,9 +10,9 @@ import { MISSING_VALUE, MonitorCell } from './monitor-cell';
 /** Shows the equivalent focal length, with the zoom included. */
 export function LensCell(): ReactElement {
   const { cameraSession } = useWorkflows();
+  const toggleZoom = useToggleZoom();
   const lenses = useSelectableLenses();
   const lensId = useCameraState(({ format }) => format?.lens.id);
-  const isZoomed = useCameraState(({ controls }) => controls.zoomFactor > 1);
   const text = useCameraState(({ format, controls }) =>
     format ? `${Math.round(format.lens.focalLengthMm * controls.zoomFactor)}mm` : MISSING_VALUE,
   );
@@ -21,7 +21,7 @@ export function LensCell(): ReactElement {
 
   function changeFocalLength(): void {
     if (nextLens) cameraSession.selectLens(nextLens);
-    else cameraSession.setZoomFactor(isZoomed ? 1 : TOGGLED_ZOOM_FACTOR);
+    else toggleZoom();
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { Size } from '@/features/camera/layout/camera-layout';
+import type { Size } from '@/ui/rect';
 
 /** Returns the SVG path of the area under `bins`, each from 0 to 1, with black on the left. */
 export function buildHistogramPath(bins: number[], { width, height }: Size): string {

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
+import { useProGate } from '@/features/pro/use-pro-gate';
 import { useServices } from '@/services/services-context';
 import { Icon } from '@/ui/icon';
 
 import type { RowOption } from './row-option';
 import { SettingsRow } from './settings-row';
-import { useProGate } from './use-pro-gate';
 
 interface PickerOptionProps {
   option: RowOption<unknown>;

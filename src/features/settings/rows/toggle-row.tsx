@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useProGate } from '@/features/pro/use-pro-gate';
 import { useServices } from '@/services/services-context';
 import { ToggleTrack } from '@/ui/toggle';
 
 import type { RowLabelProps } from './row-label';
 import { SettingsRow } from './settings-row';
-import { useProGate } from './use-pro-gate';
 
 interface ToggleRowProps extends Pick<RowLabelProps, 'title' | 'note'> {
   value: boolean;

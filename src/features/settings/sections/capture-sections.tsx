@@ -1,9 +1,9 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useCameraState } from '@/features/camera/use-camera-state';
+import { useIsPermissionGranted } from '@/features/onboarding/use-is-permission-granted';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { Banner } from '@/ui/banner';
 import { colors, spacing } from '@/ui/theme';
@@ -15,7 +15,7 @@ import { useCaptureRequest } from '../use-capture-request';
 
 function MissingFormatsMessage(): ReactElement {
   const { permissions, cameraSession } = useWorkflows();
-  const isGranted = useStore(permissions.state, ({ camera }) => camera === 'granted');
+  const isGranted = useIsPermissionGranted('camera');
   const hasFailed = useCameraState(({ status }) => status === 'failed');
 
   if (!isGranted) {

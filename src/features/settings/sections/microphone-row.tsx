@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
+import { useIsPermissionGranted } from '@/features/onboarding/use-is-permission-granted';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { updateSettings, useSetting } from '@/store/settings';
 import type { AudioInput, AudioInputKind } from '@capture-engine/contract';
@@ -25,7 +25,7 @@ function buildOption({ id, name, kind }: AudioInput): RowOption<string | null> {
 
 export function MicrophoneRow(): ReactElement {
   const { store, permissions } = useWorkflows();
-  const isGranted = useStore(permissions.state, ({ microphone }) => microphone === 'granted');
+  const isGranted = useIsPermissionGranted('microphone');
   const storedInputId = useSetting('audioInputId');
   const lockReason = useLockReason();
   const inputs = useAudioInputs();

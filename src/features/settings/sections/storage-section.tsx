@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import type { Settings } from '@/domain/settings/settings';
+import { useIsPermissionGranted } from '@/features/onboarding/use-is-permission-granted';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { updateSettings, useSetting } from '@/store/settings';
 
@@ -15,10 +15,7 @@ import { useLockReason } from '../use-lock-reason';
 
 export function StorageSection(): ReactElement {
   const { store, permissions } = useWorkflows();
-  const isPhotoLibraryGranted = useStore(
-    permissions.state,
-    ({ photoLibrary }) => photoLibrary === 'granted',
-  );
+  const isPhotoLibraryGranted = useIsPermissionGranted('photoLibrary');
   const savesVideos = useSetting('savesVideosToPhotoLibrary');
   const slowMotionAudio = useSetting('slowmoAudio');
   const lockReason = useLockReason();

@@ -12,6 +12,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { ParsedScript } from '@/domain/script-text/parse-script';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { useSetting } from '@/store/settings';
+import { getStepDirection, STEP_ACTIONS } from '@/ui/step-actions';
 import { colors, radii } from '@/ui/theme';
 
 import { ScriptBlock } from './script-block';
@@ -20,7 +21,7 @@ import { useScrollPosition } from './use-scroll-position';
 import { useTextLayout } from './use-text-layout';
 import { getLineHeight } from '../panel-metrics';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, ...STEP_ACTIONS];
 
 interface ScrollingScriptProps {
   /** Its text must not change while mounted, as measurements are kept by character offset. */
@@ -47,12 +48,12 @@ export function ScrollingScript({
   useEffect(() => () => teleprompter.setDragging(false), [teleprompter]);
 
   /** A screen reader reads the current block, and steps to the next or previous one. */
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'activate') {
+  function handleAccessibilityAction(event: AccessibilityActionEvent): void {
+    if (event.nativeEvent.actionName === 'activate') {
       teleprompter.togglePlayback();
       return;
     }
-    const indexChange = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const indexChange = getStepDirection(event);
     const block = script.blocks[layout.currentIndex + indexChange];
     if (block) teleprompter.seekTo(block.start);
   }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ControlText } from '@/ui/control-text';
-import { Icon, type IconComponent } from '@/ui/icon';
-import { Scrim } from '@/ui/scrim';
-import { type ColorName, colors, radii, spacing } from '@/ui/theme';
+import { ControlText } from './control-text';
+import { Icon, type IconComponent } from './icon';
+import { Scrim } from './scrim';
+import { type ColorName, colors, radii, spacing } from './theme';
 
 interface StatusPillProps {
   message: string;

@@ -1,4 +1,13 @@
-import type { Rect, Size } from './camera-layout';
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** In points, from the top-left corner of the parent view. */
+export interface Rect extends Size {
+  left: number;
+  top: number;
+}
 
 interface Edges {
   left: number;

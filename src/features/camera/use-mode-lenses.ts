@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { listModeLenses } from '@/domain/capture-format/format-groups';
 import type { Lens } from '@capture-engine/contract';
 
-import { useCameraState } from '../use-camera-state';
+import { useCameraState } from './use-camera-state';
 
 /** Returns the lenses, on both sides of the phone, that the applied mode can use. */
 export function useModeLenses(): Lens[] {

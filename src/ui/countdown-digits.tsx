@@ -8,9 +8,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { AppText } from '@/ui/app-text';
-import { Scrim } from '@/ui/scrim';
-import { useAnnouncement } from '@/ui/use-announcement';
+import { AppText } from './app-text';
+import { Scrim } from './scrim';
+import { useAnnouncement } from './use-announcement';
 
 const DISC_SIZE = 148;
 const PULSE = { duration: 400, easing: Easing.out(Easing.cubic) };

@@ -1,5 +1,6 @@
-import { useRequirePro } from '@/features/pro/use-require-pro';
 import { useIsPro } from '@/store/entitlement';
+
+import { useRequirePro } from './use-require-pro';
 
 interface ProGate {
   isLocked: boolean;

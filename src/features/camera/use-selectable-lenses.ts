@@ -1,9 +1,9 @@
 import { resolveSwitchedFormat } from '@/domain/capture-format/resolve-switched-format';
 import type { Lens } from '@capture-engine/contract';
 
+import { useCameraState } from './use-camera-state';
 import { useModeLenses } from './use-mode-lenses';
-import { useCameraState } from '../use-camera-state';
-import { useRecorderPhase } from '../use-recorder-phase';
+import { useRecorderPhase } from './use-recorder-phase';
 
 /**
  * Returns the lenses on the active side of the phone, widest first. During a take, only those on

@@ -1,8 +1,9 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { MODES } from '@/domain/modes/modes';
+import { useIsPermissionGranted } from '@/features/onboarding/use-is-permission-granted';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { ControlText } from '@/ui/control-text';
 import { Icon } from '@/ui/icon';
@@ -10,19 +11,20 @@ import { Scrim } from '@/ui/scrim';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
+import { useCameraMode } from '../use-camera-mode';
+import { useCameraState } from '../use-camera-state';
+import { useRecorderPhase } from '../use-recorder-phase';
+
 const BADGE_HEIGHT = 28;
 
-interface MutedBadgeProps {
-  /** Whether a call or another app has taken the microphone. */
-  isAudioLost?: boolean;
-}
-
 /** Shows that takes have no sound, and offers microphone access when that is the cause. */
-export function MutedBadge({ isAudioLost = false }: MutedBadgeProps): ReactElement | null {
-  const { permissions, recorder } = useWorkflows();
-  const isGranted = useStore(permissions.state, ({ microphone }) => microphone === 'granted');
-  const isIdle = useStore(recorder.state, ({ phase }) => phase === 'idle');
-  if (isGranted && !isAudioLost) return null;
+export function MutedBadge(): ReactElement | null {
+  const { permissions } = useWorkflows();
+  const isGranted = useIsPermissionGranted('microphone');
+  const isIdle = useRecorderPhase() === 'idle';
+  const isInterrupted = useCameraState(({ interruption }) => interruption.isAudioInterrupted);
+  const { recordsAudio } = MODES[useCameraMode()];
+  if (!recordsAudio || (isGranted && !isInterrupted)) return null;
 
   const badge = (
     <Scrim style={styles.badge}>
