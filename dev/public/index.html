@@ -30,6 +30,10 @@
         display: flex;
         height: 100%;
       }
+      /* A phone draws no focus ring around a text field. */
+      #root :is(input, textarea) {
+        outline: none;
+      }
       #panel {
         display: none;
         flex: none;

@@ -8,8 +8,11 @@ import { colors, radii } from './theme';
 /** Whether the user has turned on the glass look. */
 export const GlassContext = createContext(false);
 
+/** No `aria-*` props: `View` translates them for the platform, and `GlassView` does not. */
+type ScrimProps = Pick<ViewProps, 'children' | 'style' | 'testID'>;
+
 /** The surface of anything that lies over the picture. */
-export function Scrim({ style, ...viewProps }: ViewProps): ReactElement {
+export function Scrim({ style, ...viewProps }: ScrimProps): ReactElement {
   const isGlassEnabled = use(GlassContext);
 
   if (!isGlassEnabled) return <View {...viewProps} style={[styles.shape, styles.fill, style]} />;

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { createFakeServices } from '../fakes/create-fake-services';
@@ -178,6 +179,15 @@ describe('status', () => {
     await act(() => services.camera.setCameraInterruption('in_use_by_other_app'));
 
     expect(screen.getByText('Another app has the camera')).toBeOnTheScreen();
+  });
+
+  it('announces an interruption to screen readers', async () => {
+    const { services } = await renderApp();
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await act(() => services.camera.setCameraInterruption('in_use_by_other_app'));
+
+    expect(announce).toHaveBeenCalledWith('Another app has the camera');
   });
 
   it('restarts a failed camera with "Try again"', async () => {

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatCount } from '@/domain/text/format-count';
@@ -13,8 +13,9 @@ import { Button } from '@/ui/button';
 import { Illustration } from '@/ui/illustration';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
+import { Spinner } from '@/ui/spinner';
 import { StateMessage } from '@/ui/state-message';
-import { colors, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 
 import { ImportButton } from './import-button';
@@ -74,9 +75,7 @@ export function LibraryScreen({
       />
       <StoreFailureBanner storeName="library" style={styles.banner} />
       <PhotosDeniedBanner style={styles.banner} />
-      {!isLoaded && (
-        <ActivityIndicator aria-label="Loading" color={colors.text} style={styles.spinner} />
-      )}
+      {!isLoaded && <Spinner label="Loading" style={styles.spinner} />}
       {isLoaded && !hasTakes && (
         <StateMessage
           illustration={<Illustration width={isLandscape ? 128 : 168} />}

@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CROP_ASPECT_RATIO } from '@/domain/crop/crop-geometry';
@@ -11,8 +11,9 @@ import { PlaybackVideo } from '@/features/playback/playback-video';
 import type { Playback } from '@/features/playback/use-playback';
 import { DriveAbsentMessage } from '@/features/takes/drive-absent-message';
 import { useTakeUri } from '@/features/takes/use-take-uri';
+import { Spinner } from '@/ui/spinner';
 import { StateMessage } from '@/ui/state-message';
-import { colors, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 import type { RetargetSession } from '@/workflows/retarget/retarget-session';
 
@@ -57,7 +58,7 @@ export function RetargetPictures({
     );
   }
   if (file.status !== 'available' || !preview) {
-    return <ActivityIndicator aria-label="Loading" color={colors.text} style={styles.pictures} />;
+    return <Spinner label="Loading" style={styles.pictures} />;
   }
 
   const aspectRatio = take.width / take.height;

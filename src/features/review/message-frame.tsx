@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Take } from '@/domain/take/take';
 import { FittedFrame } from '@/features/playback/fitted-frame';
 import { TakeThumbnail } from '@/features/takes/take-thumbnail';
+import { Spinner } from '@/ui/spinner';
 import { colors } from '@/ui/theme';
 
 const BLUR_RADIUS = 28;
@@ -21,9 +22,7 @@ export function MessageFrame({ take, aspectRatio, children }: MessageFrameProps)
   return (
     <FittedFrame aspectRatio={aspectRatio}>
       <TakeThumbnail take={take} blurRadius={BLUR_RADIUS} />
-      <View style={styles.content}>
-        {children ?? <ActivityIndicator aria-label="Loading" color={colors.text} />}
-      </View>
+      <View style={styles.content}>{children ?? <Spinner label="Loading" />}</View>
     </FittedFrame>
   );
 }

@@ -24,7 +24,8 @@ const FADE = { duration: 180 };
 export interface Marker {
   /** `rect` is interpolated while this is unchanged. With a new `id`, the marker fades in. */
   id: number;
-  rect: Rect;
+  /** A record, because `withTiming` does not accept an interface type. */
+  rect: Record<keyof Rect, number>;
 }
 
 /** Returns the style of a view that follows `marker`, and takes no touch or focus while it is null. */

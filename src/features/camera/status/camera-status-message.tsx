@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { StateMessage } from '@/ui/state-message';
 import { colors } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
 import type { CameraInterruption } from '@capture-engine/contract';
 
 import { useCameraState } from '../use-camera-state';
@@ -48,12 +49,16 @@ const FAILURE_MESSAGE: Message = {
 /** Covers the viewfinder while the camera is interrupted or has failed. */
 export function CameraStatusMessage(): ReactElement | null {
   const { cameraSession } = useWorkflows();
+  const isVisible = useCameraState((state) => state.isVisible);
   const hasFailed = useCameraState(({ status }) => status === 'failed');
   const interruption = useCameraState((state) => state.interruption.cameraInterruption);
 
   const message = hasFailed
     ? { ...FAILURE_MESSAGE, action: { label: 'Try again', onPress: cameraSession.retryCamera } }
     : interruption && INTERRUPTION_MESSAGES[interruption];
+  // On a phone, the role `alert` announces nothing.
+  useAnnouncement(isVisible ? message?.title : undefined);
+
   if (!message) return null;
 
   return (

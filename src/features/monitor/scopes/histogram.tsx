@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
 
@@ -23,13 +23,15 @@ function HistogramPlot(): ReactElement {
   const pathProps = useAnimatedProps(() => ({ d: path.get() }));
 
   return (
-    <Scrim accessible role="img" aria-label="Brightness histogram" style={styles.frame}>
-      <Svg {...PLOT_SIZE}>
-        {QUARTER_LINE_XS.map((x) => (
-          <Line key={x} x1={x} x2={x} y1={0} y2={PLOT_SIZE.height} stroke={colors.highlight} />
-        ))}
-        <AnimatedPath animatedProps={pathProps} fill={colors.text} fillOpacity={0.85} />
-      </Svg>
+    <Scrim style={styles.frame}>
+      <View accessible role="img" aria-label="Brightness histogram">
+        <Svg {...PLOT_SIZE}>
+          {QUARTER_LINE_XS.map((x) => (
+            <Line key={x} x1={x} x2={x} y1={0} y2={PLOT_SIZE.height} stroke={colors.highlight} />
+          ))}
+          <AnimatedPath animatedProps={pathProps} fill={colors.text} fillOpacity={0.85} />
+        </Svg>
+      </View>
     </Scrim>
   );
 }

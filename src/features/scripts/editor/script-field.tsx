@@ -106,8 +106,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.card,
     borderColor: colors.surface,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     backgroundColor: colors.surface,
     color: colors.text,
   },

@@ -1,12 +1,13 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useCameraState } from '@/features/camera/use-camera-state';
 import { useIsPermissionGranted } from '@/features/onboarding/use-is-permission-granted';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { Banner } from '@/ui/banner';
-import { colors, spacing } from '@/ui/theme';
+import { Spinner } from '@/ui/spinner';
+import { spacing } from '@/ui/theme';
 
 import { PhotoSection } from './photo-section';
 import { FormatSection } from '../format/format-section';
@@ -28,13 +29,7 @@ function MissingFormatsMessage(): ReactElement {
     const action = { label: 'Retry', onPress: cameraSession.retryCamera };
     return <Banner icon={CameraOff} message="Couldn’t read this phone’s formats" action={action} />;
   }
-  return (
-    <ActivityIndicator
-      aria-label="Reading formats"
-      color={colors.textSecondary}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner label="Reading formats" color="textSecondary" style={styles.spinner} />;
 }
 
 /** The sections that depend on what the camera reports. */
