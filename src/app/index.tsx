@@ -1,21 +1,11 @@
 import { router, usePathname } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { DialKind } from '@/domain/exposure/manual-values';
 import { CameraScreen } from '@/features/camera/camera-screen';
 import { HardwareButtonCapture } from '@/features/camera/hardware-button-capture';
 import { OnboardingGate } from '@/features/onboarding/onboarding-gate';
-
-/** Routes through which the screen under them stays visible. */
-const TRANSPARENT_PATHNAMES = ['/pro', '/dial'];
-
-function useIsCameraVisible(): boolean {
-  const pathname = usePathname();
-  const [wasVisible, setWasVisible] = useState(true);
-  const isVisible = TRANSPARENT_PATHNAMES.includes(pathname) ? wasVisible : pathname === '/';
-  if (isVisible !== wasVisible) setWasVisible(isVisible);
-  return isVisible;
-}
+import { useIsCameraVisible } from '@/features/root/use-is-camera-visible';
 
 function openDial(kind: DialKind): void {
   router.navigate({ pathname: '/dial', params: { kind } });

@@ -7,27 +7,24 @@ import { Button } from './button';
 import { spacing } from './theme';
 
 interface ConfirmDialogProps {
-  isVisible: boolean;
   title: string;
   message: string;
   confirmLabel: string;
-  isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
+/** Asks before a destructive action. It is visible for as long as it is mounted. */
 export function ConfirmDialog({
-  isVisible,
   title,
   message,
   confirmLabel,
-  isDestructive = false,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   return (
     <Portal>
-      <Dialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
           <AppText accessibilityRole="header" variant="subtitle">
             {title}
@@ -46,7 +43,7 @@ export function ConfirmDialog({
           />
           <Button
             label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
+            variant="danger"
             size="compact"
             onPress={onConfirm}
             style={styles.action}

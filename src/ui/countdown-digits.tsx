@@ -13,7 +13,7 @@ import { Scrim } from './scrim';
 import { useAnnouncement } from './use-announcement';
 
 const DISC_SIZE = 148;
-const PULSE = { duration: 400, easing: Easing.out(Easing.cubic) };
+const PULSE_TIMING = { duration: 400, easing: Easing.out(Easing.cubic) };
 
 /** Large enough to be read from where the user stands in the shot. */
 export function CountdownDigits({ remainingSec }: { remainingSec: number }): ReactElement {
@@ -22,7 +22,7 @@ export function CountdownDigits({ remainingSec }: { remainingSec: number }): Rea
   useAnnouncement(String(remainingSec));
 
   useEffect(() => {
-    scale.set(withSequence(withTiming(1.15, { duration: 0 }), withTiming(1, PULSE)));
+    scale.set(withSequence(withTiming(1.15, { duration: 0 }), withTiming(1, PULSE_TIMING)));
   }, [remainingSec, scale]);
 
   return (

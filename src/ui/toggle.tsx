@@ -17,7 +17,7 @@ interface ToggleProps {
   isDisabled?: boolean;
 }
 
-/** The picture of a toggle, for a row that is itself the switch. */
+/** The track and thumb alone, for a row that is itself the switch. */
 export function ToggleTrack({
   value,
   isDisabled,

@@ -44,7 +44,7 @@ export function DialPanel({ kind, format, onClose }: DialPanelProps): ReactEleme
         </View>
       </View>
       <View style={styles.controls}>
-        {/* A different scale starts at rest: a flick on one must not continue on the next. */}
+        {/* A different scale starts at rest: a fling on one must not continue on the next. */}
         <DialWheel
           key={`${kind} ${notation.unit} ${format.lens.id}`}
           kind={kind}

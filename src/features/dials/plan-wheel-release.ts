@@ -1,8 +1,8 @@
 import { clampNumber } from '@/domain/clamp-number';
 
 /** In steps per second. A slower release is a careful adjustment, which must not drift. */
-const MIN_FLICK_VELOCITY = 18;
-/** A flick travels as far as its release velocity would carry it in this time. */
+const MIN_FLING_VELOCITY = 18;
+/** A fling travels as far as its release velocity would carry it in this time. */
 const PROJECTION_SEC = 0.2;
 const SNAP_DURATION_MS = 140;
 
@@ -18,7 +18,7 @@ export function planWheelRelease(
   maxIndex: number,
 ): WheelRelease {
   'worklet';
-  if (Math.abs(velocity) < MIN_FLICK_VELOCITY) {
+  if (Math.abs(velocity) < MIN_FLING_VELOCITY) {
     return { targetIndex: Math.round(position), durationMs: SNAP_DURATION_MS };
   }
   const projectedIndex = Math.round(position + velocity * PROJECTION_SEC);

@@ -27,7 +27,7 @@ export interface WheelMotion {
   /** In steps; fractional while the wheel moves. */
   position: SharedValue<number>;
   gesture: PanGesture;
-  /** Ends a flick, after which the wheel follows `selectedIndex` again. */
+  /** Ends a fling, after which the wheel follows `selectedIndex` again. */
   stopTurning: () => void;
 }
 
@@ -76,7 +76,7 @@ export function useWheelMotion(options: WheelMotionOptions): WheelMotion {
     minDistance: 2,
     onBegin: () => {
       'worklet';
-      // A touch catches a wheel that is still moving from a flick.
+      // A touch catches a wheel that is still moving from a fling.
       if (isTurning.get()) releaseWheel(0);
     },
     onActivate: () => {

@@ -12,7 +12,7 @@ import { StatusPill } from '@/ui/status-pill';
 
 import { ExposureStatus } from './hints/exposure-status';
 import { TimelapseStatus } from './hints/timelapse-status';
-import { useIsHintDue } from './hints/use-is-hint-due';
+import { useIsHintPending } from './hints/use-is-hint-pending';
 import { ApertureOptions } from './options/aperture-options';
 import { PhotoOptions } from './options/photo-options';
 import { ReactionOptions } from './options/reaction-options';
@@ -54,13 +54,13 @@ export function ModeControls(): ReactElement | null {
   const { label, output, supportsDrive } = MODES[mode];
   const { hint, Options, Status } = MODE_INTERFACES[mode];
   const needsClip = output === 'reaction' && !clip;
-  const isHintDue = useIsHintDue(needsClip ? null : mode);
+  const isHintPending = useIsHintPending(needsClip ? null : mode);
 
   if (phase === 'recording' && Status) return <Status />;
   if (phase !== 'idle' || needsClip) return null;
   return (
     <>
-      {hint && isHintDue && <StatusPill markColor="accent" {...hint} />}
+      {hint && isHintPending && <StatusPill markColor="accent" {...hint} />}
       {isDriveSelected && !supportsDrive && (
         <StatusPill icon={Smartphone} message={`${label} saves to the phone, not the drive`} />
       )}

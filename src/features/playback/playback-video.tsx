@@ -26,7 +26,10 @@ export function PlaybackVideo({
 }: PlaybackVideoProps): ReactElement {
   const { VideoPlayer } = useServices();
   const [initialTimeMs] = useState(() => playback.state.getState().tMs);
-  const isHeld = useStore(playback.state, ({ isPaused, isScrubbing }) => isPaused || isScrubbing);
+  const isSuspended = useStore(
+    playback.state,
+    ({ isPaused, isScrubbing }) => isPaused || isScrubbing,
+  );
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const { attachPlayer, reportTime } = playback;
@@ -36,7 +39,7 @@ export function PlaybackVideo({
       ref={attachPlayer}
       uri={uri}
       initialTimeMs={initialTimeMs}
-      isPlaying={isFocused && isInForeground && !isHeld}
+      isPlaying={isFocused && isInForeground && !isSuspended}
       isMuted={isSecondary}
       onTimeUpdate={isSecondary ? undefined : reportTime}
       onError={onError}

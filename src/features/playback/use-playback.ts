@@ -15,7 +15,7 @@ export interface Playback {
   /** A ref callback. Every attached player follows `scrubTo`. */
   attachPlayer: (player: VideoPlayerHandle) => () => void;
   togglePause: () => void;
-  /** Holds playback at `tMs` until `endScrubbing`. */
+  /** Suspends playback at `tMs` until `endScrubbing`. */
   scrubTo: (tMs: number) => void;
   endScrubbing: () => void;
   reportTime: (tMs: number) => void;

@@ -17,7 +17,7 @@ interface MessageFrameProps {
   children?: ReactNode;
 }
 
-/** Stands in for a picture that cannot be shown, over the take's blurred thumbnail. */
+/** Replaces a picture that cannot be shown, over the take's blurred thumbnail. */
 export function MessageFrame({ take, aspectRatio, children }: MessageFrameProps): ReactElement {
   return (
     <FittedFrame aspectRatio={aspectRatio}>

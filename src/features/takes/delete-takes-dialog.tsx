@@ -28,8 +28,6 @@ export function DeleteTakesDialog({
 
   return (
     <ConfirmDialog
-      isVisible
-      isDestructive
       title={`Delete ${subject}?`}
       message={describeDeletion(takes)}
       confirmLabel={takes.length === 1 ? 'Delete take' : 'Delete takes'}

@@ -23,7 +23,7 @@ function describeSingleDeletion(take: SavedCopies): string {
     : 'Copies in Photos are kept.';
 }
 
-/** Says what deleting `takes` loses for good. */
+/** Describes what deleting `takes` removes permanently. */
 export function describeDeletion(takes: SavedCopies[]): string {
   const [firstTake] = takes;
   if (firstTake && takes.length === 1) return describeSingleDeletion(firstTake);

@@ -32,7 +32,7 @@ export function ScriptPanel({ scriptId, onOpenScripts }: ScriptPanelProps): Reac
   const script = useTeleprompterState((state) => state.script);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
-  // The options give way to the text and the recording timer when a take starts.
+  // The options close when a take starts or ends, as they reduce the space for the text and timer.
   const isTake = useTeleprompterState((state) => state.isTake);
   const [wasTake, setWasTake] = useState(isTake);
   if (isTake !== wasTake) {

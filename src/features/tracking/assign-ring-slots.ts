@@ -10,12 +10,12 @@ function compareProminence(first: VisiblePerson, second: VisiblePerson): number 
 }
 
 /**
- * Gives each person a slot that stays the same while they are visible. Newcomers take the free slots
- * in the order of `people`. In a crowd, the target and the tallest people get the slots.
+ * Gives each person a slot that stays the same while they are visible. Free slots are assigned in
+ * the order of `people`. With more people than slots, the target and the tallest have priority.
  */
 export function assignRingSlots(previousSlots: RingSlots, people: VisiblePerson[]): RingSlots {
   const prominentPeople = [...people].sort(compareProminence).slice(0, RING_SLOT_COUNT);
-  const newcomers = people.filter(
+  const unassignedPeople = people.filter(
     (person) =>
       prominentPeople.includes(person) && !previousSlots.some((slot) => slot?.id === person.id),
   );
@@ -23,7 +23,7 @@ export function assignRingSlots(previousSlots: RingSlots, people: VisiblePerson[
     { length: RING_SLOT_COUNT },
     (_, index) =>
       prominentPeople.find(({ id }) => id === previousSlots[index]?.id) ??
-      newcomers.shift() ??
+      unassignedPeople.shift() ??
       null,
   );
 }

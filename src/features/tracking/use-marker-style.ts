@@ -19,7 +19,7 @@ export const INTERPOLATION = {
   reduceMotion: ReduceMotion.Never,
 };
 
-const FADE = { duration: 180 };
+const FADE_TIMING = { duration: 180 };
 
 export interface Marker {
   /** `rect` is interpolated while this is unchanged. With a new `id`, the marker fades in. */
@@ -37,13 +37,13 @@ export function useMarkerStyle(marker: DerivedValue<Marker | null>): AnimatedSty
     () => marker.get(),
     (current, previous) => {
       if (!current) {
-        if (previous) opacity.set(withTiming(0, FADE));
+        if (previous) opacity.set(withTiming(0, FADE_TIMING));
       } else if (current.id === previous?.id) {
         rect.set(withTiming(current.rect, INTERPOLATION));
       } else {
         rect.set(current.rect);
         opacity.set(0);
-        opacity.set(withTiming(1, FADE));
+        opacity.set(withTiming(1, FADE_TIMING));
       }
     },
   );

@@ -18,7 +18,7 @@ import { useRecorderPhase } from '../use-recorder-phase';
 
 const CIRCLE = { size: 58, radius: 29 };
 const SQUARE = { size: 28, radius: 7 };
-const MORPH = { duration: 240, easing: Easing.out(Easing.cubic) };
+const SHAPE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 const LABELS: Record<RecorderPhase, string> = {
   idle: 'Record',
@@ -39,10 +39,10 @@ export function RecordButton(): ReactElement {
   const shape = phase === 'idle' ? CIRCLE : SQUARE;
 
   const shapeStyle = useAnimatedStyle(() => ({
-    width: withTiming(shape.size, MORPH),
-    height: withTiming(shape.size, MORPH),
-    borderRadius: withTiming(shape.radius, MORPH),
-    opacity: withTiming(isDisabled ? 0.35 : 1, MORPH),
+    width: withTiming(shape.size, SHAPE_TIMING),
+    height: withTiming(shape.size, SHAPE_TIMING),
+    borderRadius: withTiming(shape.radius, SHAPE_TIMING),
+    opacity: withTiming(isDisabled ? 0.35 : 1, SHAPE_TIMING),
   }));
 
   return (

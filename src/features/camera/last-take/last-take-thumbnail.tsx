@@ -12,10 +12,10 @@ import { Icon } from '@/ui/icon';
 import { colors, radii } from '@/ui/theme';
 
 import { ProgressOutline } from './progress-outline';
-import { useArrivalStyle } from './use-arrival-style';
+import { useEnteringStyle } from './use-entering-style';
 import { LAST_TAKE_BUTTON_SIZE } from '../layout/layout-metrics';
 
-function ProblemBadge({ take }: { take: Take }): ReactElement | null {
+function WarningBadge({ take }: { take: Take }): ReactElement | null {
   const hasFailed = take.status === 'failed' || take.verticalStatus === 'failed';
   if (!hasFailed && take.verticalStatus !== 'blocked') return null;
   return (
@@ -27,7 +27,7 @@ function ProblemBadge({ take }: { take: Take }): ReactElement | null {
 
 export function LastTakeThumbnail({ take }: { take: Take }): ReactElement {
   const percent = useTakeProgressPercent(take.id);
-  const arrivalStyle = useArrivalStyle(take.thumbnailPath !== null);
+  const enteringStyle = useEnteringStyle(take.thumbnailPath !== null);
 
   return (
     <View style={styles.thumbnail}>
@@ -35,7 +35,7 @@ export function LastTakeThumbnail({ take }: { take: Take }): ReactElement {
         <Icon icon={Film} color="textSecondary" />
       </View>
       {take.thumbnailPath !== null && (
-        <Animated.View style={[StyleSheet.absoluteFill, styles.frame, arrivalStyle]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.frame, enteringStyle]}>
           <TakeThumbnail take={take} />
         </Animated.View>
       )}
@@ -46,7 +46,7 @@ export function LastTakeThumbnail({ take }: { take: Take }): ReactElement {
           progress={percent / 100}
         />
       )}
-      <ProblemBadge take={take} />
+      <WarningBadge take={take} />
     </View>
   );
 }

@@ -86,7 +86,7 @@ export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions
   const contentTop = monitorBottom + GAP;
   const dialTop = bottom - DIAL_HEIGHT;
   const contentBottom = (isDialOpen ? dialTop : chipsTop) - GAP;
-  const lensSwitcherReach = Math.min(middleY - contentTop, contentBottom - middleY);
+  const lensSwitcherHalfHeight = Math.min(middleY - contentTop, contentBottom - middleY);
   const dialMargin = Math.max(right - left - MAX_DIAL_WIDTH, 0) / 2;
   const contentEdges = { right: lensSwitcherLeft - GAP, top: contentTop, bottom: contentBottom };
   const centeredContent = createRect({
@@ -115,8 +115,8 @@ export function computeLandscapeRegions(input: CameraLayoutInput): CameraRegions
     lensSwitcher: createRect({
       left: lensSwitcherLeft,
       right,
-      top: middleY - lensSwitcherReach,
-      bottom: middleY + lensSwitcherReach,
+      top: middleY - lensSwitcherHalfHeight,
+      bottom: middleY + lensSwitcherHalfHeight,
     }),
     modeChips: createRect({ left: contentLeft, right, top: chipsTop, bottom }),
     monitor: createRect({ left, right, top, bottom: monitorBottom }),

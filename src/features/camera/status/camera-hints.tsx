@@ -11,8 +11,8 @@ import { WhileIdle } from '../controls/while-idle';
 import { CameraRegion } from '../layout/camera-region';
 
 /**
- * The hints and mode options at the bottom of the picture. Advice that can wait gives way to a dial
- * and to the teleprompter, which leave a small phone no room for it.
+ * The hints and mode options at the bottom of the picture. Optional hints are hidden while a dial or
+ * the teleprompter is open, because a small screen has no space for both.
  */
 export function CameraHints(): ReactElement | null {
   const isTeleprompterEnabled = useTeleprompterState(({ isEnabled }) => isEnabled);

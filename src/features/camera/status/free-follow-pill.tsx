@@ -11,7 +11,7 @@ import { Touchable } from '@/ui/touchable';
 
 import { useCameraMode } from '../use-camera-mode';
 
-const DETAIL = 'Under 10 s is still free';
+const SHORT_TAKE_NOTE = 'Under 10 s is still free';
 
 /** Tells the free tier, before recording, whether today's Follow is left. Once used, it offers Pro. */
 export function FreeFollowPill(): ReactElement | null {
@@ -30,12 +30,12 @@ export function FreeFollowPill(): ReactElement | null {
     : 'No free Follow left today';
   return (
     <Touchable
-      aria-label={`${message}. ${DETAIL}`}
+      aria-label={`${message}. ${SHORT_TAKE_NOTE}`}
       accessibilityHint="Opens Pro"
       onPress={() => requirePro()}
       style={styles.target}
     >
-      <StatusPill markColor="warning" message={message} detail={DETAIL} />
+      <StatusPill markColor="warning" message={message} detail={SHORT_TAKE_NOTE} />
     </Touchable>
   );
 }

@@ -7,7 +7,7 @@ import { colors, spacing } from '@/ui/theme';
 
 import { useCameraState } from '../use-camera-state';
 
-/** Longer than an ordinary change of mode or lens, which then shows only as a brief dip. */
+/** Longer than an ordinary change of mode or lens, which then shows only as a brief fade. */
 const INDICATOR_DELAY_MS = 800;
 
 function DelayedIndicator(): ReactElement | null {

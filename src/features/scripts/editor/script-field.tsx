@@ -20,7 +20,7 @@ import type { ScriptDraft } from '@/workflows/scripts/script-draft';
 
 import { describeOverflow } from './describe-overflow';
 
-/** The share of the limit from which the remaining characters are shown. */
+/** The fraction of the limit from which the remaining characters are shown. */
 const COUNTER_THRESHOLD = 0.9;
 
 interface ScriptFieldProps extends TextInputProps {
@@ -38,7 +38,7 @@ function formatRemainingCount(text: string, maxCount: number): string | null {
   return count < minCount ? null : formatCount(maxCount - count, 'left', 'left');
 }
 
-/** `maxLength` is not used, because it counts code units and drops the excess without a word. */
+/** `maxLength` is not used, because it counts code units and silently drops the excess. */
 export function ScriptField({
   draft,
   fieldName,

@@ -17,7 +17,7 @@ import { ScriptLength } from '../script-length';
 /** More than fills two lines of the widest card. */
 const PREVIEW_CHARACTER_COUNT = 320;
 const CARD_DRAG_DELAY_MS = 300;
-/** Just long enough for a swipe that starts on the handle to win. */
+/** Just long enough for a swipe that starts on the handle to activate first. */
 const HANDLE_DRAG_DELAY_MS = 80;
 
 interface ScriptCardProps {
@@ -35,13 +35,22 @@ interface ScriptCardProps {
 }
 
 function createPreview(body: string): string {
-  const opening = truncateCharacters(body.trimStart(), PREVIEW_CHARACTER_COUNT);
-  return normalizeDisplayText(opening).replace(/\n/g, ' ');
+  const prefix = truncateCharacters(body.trimStart(), PREVIEW_CHARACTER_COUNT);
+  return normalizeDisplayText(prefix).replace(/\n/g, ' ');
 }
 
-export function ScriptCard(props: ScriptCardProps): ReactElement | null {
-  const { scriptId, isFirst, isLast, isDragging, isSwiped } = props;
-  const { onEdit, onShow, onDragStart, onMove, onDelete } = props;
+export function ScriptCard({
+  scriptId,
+  isFirst,
+  isLast,
+  isDragging,
+  isSwiped,
+  onEdit,
+  onShow,
+  onDragStart,
+  onMove,
+  onDelete,
+}: ScriptCardProps): ReactElement | null {
   const script = useScript(scriptId);
   if (!script) return null;
 

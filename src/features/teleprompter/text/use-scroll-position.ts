@@ -23,7 +23,7 @@ import { useTeleprompterState } from '../use-teleprompter-state';
 
 const LINE_TRANSITION = { duration: 400, easing: Easing.out(Easing.cubic) };
 /** A view that was resting on a line start joins the exact position within this many words. */
-const CATCH_UP_WORD_COUNT = 2;
+const CONVERGENCE_WORD_COUNT = 2;
 
 /** The scrolling is the function of a teleprompter, so it also runs under Reduce Motion. */
 function createFixedPaceAnimation(start: number, end: number, speedWpm: number): number {
@@ -33,7 +33,7 @@ function createFixedPaceAnimation(start: number, end: number, speedWpm: number):
       easing: Easing.linear,
       reduceMotion: ReduceMotion.Never,
     });
-  const middle = Math.min(start + CATCH_UP_WORD_COUNT, end);
+  const middle = Math.min(start + CONVERGENCE_WORD_COUNT, end);
   return withSequence(ReduceMotion.Never, scrollBetween(start, middle), scrollBetween(middle, end));
 }
 

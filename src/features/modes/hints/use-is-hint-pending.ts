@@ -5,18 +5,18 @@ import type { CaptureMode } from '@/domain/take/take';
 const VISIBLE_DURATION_MS = 6000;
 
 /** Returns true until `mode` has once been open for long enough to read its hint. */
-export function useIsHintDue(mode: CaptureMode | null): boolean {
+export function useIsHintPending(mode: CaptureMode | null): boolean {
   const [seenModes, setSeenModes] = useState<CaptureMode[]>([]);
-  const isDue = mode !== null && !seenModes.includes(mode);
+  const isPending = mode !== null && !seenModes.includes(mode);
 
   useEffect(() => {
-    if (!isDue) return;
+    if (!isPending) return;
     const timeout = setTimeout(
       () => setSeenModes((modes) => [...modes, mode]),
       VISIBLE_DURATION_MS,
     );
     return () => clearTimeout(timeout);
-  }, [mode, isDue]);
+  }, [mode, isPending]);
 
-  return isDue;
+  return isPending;
 }
