@@ -5,23 +5,23 @@ const tseslint = require('typescript-eslint');
 const PRODUCTION_FILES = ['index.ts', 'src/**/*.{ts,tsx}', 'modules/**/*.ts'];
 const UNIT_TEST_FILES = ['**/*.test.{ts,tsx}'];
 
-/** The directories of `src/` that each one may import, besides `lib`. */
+/** The directories of `src/` that each one may import. */
 const ALLOWED_IMPORTS = {
-  app: ['features', 'ui', 'domain'],
-  features: ['workflows', 'store', 'services', 'ui', 'domain'],
-  workflows: ['store', 'services', 'domain'],
-  store: ['services', 'domain'],
-  services: ['domain'],
-  device: ['services', 'domain'],
-  ui: [],
-  domain: [],
+  app: ['features', 'ui', 'domain', 'lib'],
+  features: ['workflows', 'store', 'services', 'ui', 'domain', 'lib'],
+  workflows: ['store', 'services', 'domain', 'lib'],
+  store: ['services', 'domain', 'lib'],
+  services: ['domain', 'lib'],
+  device: ['services', 'domain', 'lib'],
+  ui: ['lib'],
+  domain: ['lib'],
   lib: [],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
   target: `./src/${layer}`,
   from: './src',
-  except: [layer, 'lib', ...allowedLayers].map((name) => `./${name}`),
+  except: [layer, ...allowedLayers].map((name) => `./${name}`),
 }));
 
 const NETWORK_MESSAGE = 'The app makes no network request.';
