@@ -110,7 +110,7 @@ it('offers the earlier vertical after a failed render', async () => {
   await pressButton('Done');
   await advanceTime(FULL_PROCESSING_MS);
 
-  const getCenterX = await closeRetarget(services, 'Keep the earlier vertical');
+  const getCenterX = await closeRetarget(services, 'Undo Retarget');
   expect(getCenterX(1000)).toBeCloseTo(0.25, 1);
 });
 

@@ -60,7 +60,7 @@ export function StageMessage({ stage, take }: { stage: MessageStage; take: Take 
     <StateMessage {...getMessage(stage, take, chargeDecision)} textColor="textOnScrim">
       {hasEarlierVertical && (
         <Button
-          label="Keep the earlier vertical"
+          label="Undo Retarget"
           variant="secondary"
           size="compact"
           onPress={() => void processing.cancelVertical(take.id)}

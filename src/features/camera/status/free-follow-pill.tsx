@@ -13,7 +13,7 @@ import { useCameraMode } from '../use-camera-mode';
 
 const SHORT_TAKE_NOTE = 'Under 10 s is still free';
 
-/** Tells the free tier, before recording, whether today's Follow is left. Once used, it offers Pro. */
+/** Tells the free tier whether today's Follow is left, and offers Pro after a blocked take. */
 export function FreeFollowPill(): ReactElement | null {
   const usesQuota = MODES[useCameraMode()].vertical === 'automatic';
   const isPro = useIsPro();
@@ -24,18 +24,18 @@ export function FreeFollowPill(): ReactElement | null {
 
   if (!usesQuota || isPro || !isQuotaKnown) return null;
   if (isAvailable) return <StatusPill markColor="accent" message="1 free Follow left today" />;
-
-  const message = isLatestTakeBlocked
-    ? 'Follow used today: Pro or tomorrow'
-    : 'No free Follow left today';
+  if (!isLatestTakeBlocked) {
+    return (
+      <StatusPill
+        markColor="warning"
+        message="No free Follow left today"
+        detail="Under 10 s is still free"
+      />
+    );
+  }
   return (
-    <Touchable
-      aria-label={`${message}. ${SHORT_TAKE_NOTE}`}
-      accessibilityHint="Opens Pro"
-      onPress={() => requirePro()}
-      style={styles.target}
-    >
-      <StatusPill markColor="warning" message={message} detail={SHORT_TAKE_NOTE} />
+    <Touchable accessibilityHint="Opens Pro" onPress={() => requirePro()} style={styles.target}>
+      <StatusPill markColor="warning" message="Follow used today: Pro or tomorrow" />
     </Touchable>
   );
 }
