@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { openAppStore } from '@/store/app-store';
 import { getEntitlement, setEntitlement } from '@/store/entitlement';
+import { getSettings, updateSettings } from '@/store/settings';
 import { createNotices } from '@/workflows/notices/notices';
 
 import { createEntitlement } from './entitlement';
@@ -214,4 +215,14 @@ describe('closeOffer', () => {
 
     expect(onUnlocked).not.toHaveBeenCalled();
   });
+});
+
+it('leaves a Pro mode when Pro is revoked', async () => {
+  const { store, purchases } = await startEntitlement();
+  purchases.setOwnership('purchase');
+  updateSettings(store, { mode: 'cinematic' });
+
+  purchases.setOwnership('not_owned');
+
+  expect(getSettings(store).mode).toBe('video');
 });

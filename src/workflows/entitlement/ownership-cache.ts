@@ -1,9 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { MODES } from '@/domain/modes/modes';
 import type { Ownership } from '@/services/purchases';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/app-store';
 import { getEntitlement, setEntitlement } from '@/store/entitlement';
+import { getSettings, updateSettings } from '@/store/settings';
 import type { Notices } from '@/workflows/notices/notices';
 
 export interface OwnershipCacheDependencies {
@@ -45,6 +47,8 @@ export function createOwnershipCache({
       verifiedAt: services.clock.getTimeMs(),
     });
     if (isRevocation) {
+      // A stored Pro mode would replace the one on screen after a later purchase.
+      if (MODES[getSettings(store).mode].isPro) updateSettings(store, { mode: 'video' });
       notices.showNotice({ tone: 'warning', message: 'Pro is no longer on this store account' });
     }
   }
