@@ -2,6 +2,20 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FlipArea } from '@/features/modes/flip-area';
+import { ModeInset } from '@/features/modes/inset/mode-inset';
+import { PhotoFlash } from '@/features/modes/photo-flash';
+import { ReactionPrompt } from '@/features/modes/reaction-prompt';
+import { RecorderCountdown } from '@/features/modes/recorder-countdown';
+import { SelfTimerButton } from '@/features/modes/self-timer-button';
+import type { MonitorStripProps } from '@/features/monitor/monitor-strip';
+import { GridOverlay } from '@/features/monitor/overlays/grid-overlay';
+import { LevelOverlay } from '@/features/monitor/overlays/level-overlay';
+import { Histogram } from '@/features/monitor/scopes/histogram';
+import { useWorkflows } from '@/features/root/workflows-context';
+import { TeleprompterButton } from '@/features/teleprompter/teleprompter-button';
+import { TeleprompterOverlay } from '@/features/teleprompter/teleprompter-overlay';
+import { TrackingOverlay } from '@/features/tracking/tracking-overlay';
 import { colors } from '@/ui/theme';
 
 import { ControlsBackdrop } from './controls/controls-backdrop';
@@ -25,20 +39,6 @@ import { RecordingTimer } from './status/recording-timer';
 import { StartingCover } from './status/starting-cover';
 import { FocusReticle } from './viewfinder/focus-reticle';
 import { Viewfinder } from './viewfinder/viewfinder';
-import { FlipArea } from '../modes/flip-area';
-import { ModeInset } from '../modes/inset/mode-inset';
-import { PhotoFlash } from '../modes/photo-flash';
-import { ReactionPrompt } from '../modes/reaction-prompt';
-import { RecorderCountdown } from '../modes/recorder-countdown';
-import { SelfTimerButton } from '../modes/self-timer-button';
-import type { MonitorStripProps } from '../monitor/monitor-strip';
-import { GridOverlay } from '../monitor/overlays/grid-overlay';
-import { LevelOverlay } from '../monitor/overlays/level-overlay';
-import { Histogram } from '../monitor/scopes/histogram';
-import { useWorkflows } from '../root/workflows-context';
-import { TeleprompterButton } from '../teleprompter/teleprompter-button';
-import { TeleprompterOverlay } from '../teleprompter/teleprompter-overlay';
-import { TrackingOverlay } from '../tracking/tracking-overlay';
 
 interface CameraScreenProps extends MonitorStripProps {
   /** False while another screen hides this one, which releases the camera. */

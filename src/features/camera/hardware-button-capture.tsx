@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useWorkflows } from '../root/workflows-context';
+import { useWorkflows } from '@/features/root/workflows-context';
 
 /** The camera and volume buttons shoot or zoom for as long as this is mounted. */
 export function HardwareButtonCapture(): null {

@@ -1,5 +1,6 @@
+import { useBackHandler } from '@/features/root/use-back-handler';
+
 import { useRecorderPhase } from './use-recorder-phase';
-import { useBackHandler } from '../root/use-back-handler';
 
 /** Ignores Android's back gesture during a take, which leaving the app would end. */
 export function RecordingBackGuard(): null {

@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
+import { useWorkflows } from '@/features/root/workflows-context';
 import type { CameraSessionState } from '@/workflows/camera-session/camera-session-state';
-
-import { useWorkflows } from '../root/workflows-context';
 
 /** Renders again only when the selected value changes. */
 export function useCameraState<Value>(selector: (state: CameraSessionState) => Value): Value {

@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
+import { useWorkflows } from '@/features/root/workflows-context';
 import type { RecorderPhase } from '@/workflows/recording/recorder-state';
-
-import { useWorkflows } from '../root/workflows-context';
 
 export function useRecorderPhase(): RecorderPhase {
   return useStore(useWorkflows().recorder.state, ({ phase }) => phase);

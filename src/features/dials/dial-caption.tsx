@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 
 import { formatExposureOffset } from '@/domain/exposure/format-dial-value';
 import type { DialKind } from '@/domain/exposure/manual-values';
+import { useCameraState } from '@/features/camera/use-camera-state';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { ControlText } from '@/ui/control-text';
 import { spacing } from '@/ui/theme';
 
 import { DIAL_TITLES } from './dial-titles';
-import { useCameraState } from '../camera/use-camera-state';
-import { useWorkflows } from '../root/workflows-context';
 
 /** The name of the dial and, under a manual exposure, the light meter's reading. */
 export function DialCaption({ kind }: { kind: DialKind }): ReactElement {

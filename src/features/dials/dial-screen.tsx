@@ -3,16 +3,16 @@ import { type ReactElement, useCallback, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DialKind } from '@/domain/exposure/manual-values';
+import { ShootingControls } from '@/features/camera/controls/shooting-controls';
+import { CameraRegion } from '@/features/camera/layout/camera-region';
+import { useCameraState, useIsCameraAvailable } from '@/features/camera/use-camera-state';
+import type { MonitorStripProps } from '@/features/monitor/monitor-strip';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { useIsPro } from '@/store/entitlement';
 import { DismissArea } from '@/ui/dismiss-area';
 
 import { DialPanel } from './dial-panel';
 import { useDialRestriction } from './use-dial-restriction';
-import { ShootingControls } from '../camera/controls/shooting-controls';
-import { CameraRegion } from '../camera/layout/camera-region';
-import { useCameraState, useIsCameraAvailable } from '../camera/use-camera-state';
-import type { MonitorStripProps } from '../monitor/monitor-strip';
-import { useWorkflows } from '../root/workflows-context';
 
 interface DialScreenProps extends MonitorStripProps {
   kind: DialKind;

@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { CaptureFormat } from '@/domain/capture-format/capture-format';
 import { findNearestStepIndex, listDialSteps } from '@/domain/exposure/dial-steps';
 import type { DialKind } from '@/domain/exposure/manual-values';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { useServices } from '@/services/services-context';
 import { getStepDirection, STEP_ACTIONS } from '@/ui/step-actions';
 
@@ -14,7 +15,6 @@ import { useManualValue, useReportedValue } from './use-dial-values';
 import { useShutterNotation } from './use-shutter-notation';
 import { useWheelMotion } from './use-wheel-motion';
 import { WheelScale } from './wheel-scale';
-import { useWorkflows } from '../root/workflows-context';
 
 /** In points. The scales with over 100 steps are denser. */
 const STEP_WIDTHS: Record<DialKind, number> = { shutter: 17, iso: 16, whiteBalance: 8, focus: 8 };

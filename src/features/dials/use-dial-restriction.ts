@@ -1,9 +1,9 @@
 import { type DialKind, isDialSupported } from '@/domain/exposure/manual-values';
+import { useCameraState } from '@/features/camera/use-camera-state';
+import { useRecorderPhase } from '@/features/camera/use-recorder-phase';
 import { useIsPro } from '@/store/entitlement';
 
 import { DIAL_TITLES } from './dial-titles';
-import { useCameraState } from '../camera/use-camera-state';
-import { useRecorderPhase } from '../camera/use-recorder-phase';
 
 /** Returns why the dial of `kind` cannot open now, in the user's words, or null when it can. */
 export function useDialRestriction(kind: DialKind): string | null {

@@ -2,10 +2,9 @@ import { useStore } from 'zustand';
 
 import { isShutterStacked } from '@/domain/exposure/exposure-limits';
 import type { DialKind } from '@/domain/exposure/manual-values';
+import { useCameraState } from '@/features/camera/use-camera-state';
+import { useWorkflows } from '@/features/root/workflows-context';
 import type { MonitorValues } from '@capture-engine/contract';
-
-import { useCameraState } from '../camera/use-camera-state';
-import { useWorkflows } from '../root/workflows-context';
 
 const READING_KEYS = {
   shutter: 'shutterSec',

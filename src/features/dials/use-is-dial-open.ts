@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useWorkflows } from '../root/workflows-context';
+import { useWorkflows } from '@/features/root/workflows-context';
 
 export function useIsDialOpen(): boolean {
   return useStore(useWorkflows().manualControls.state, ({ openDial }) => openDial !== null);

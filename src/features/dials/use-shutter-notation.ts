@@ -1,9 +1,8 @@
 import type { ShutterNotation } from '@/domain/exposure/format-dial-value';
 import { resolveShutterUnit } from '@/domain/exposure/shutter-angle';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
+import { useCameraState } from '@/features/camera/use-camera-state';
 import { useSetting } from '@/store/settings';
-
-import { useCameraState } from '../camera/use-camera-state';
 
 export function useShutterNotation(): ShutterNotation {
   const chosenUnit = useSetting('shutterUnit');

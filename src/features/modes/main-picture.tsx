@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { computeFittedRect } from '@/domain/modes/inset-geometry';
+import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
 import { useServices } from '@/services/services-context';
 import { colors } from '@/ui/theme';
 
 import { useReactionClip } from './use-reaction-clip';
-import { useCameraLayout } from '../camera/layout/use-camera-layout';
 
 /** Fills the viewfinder with the camera, or with the whole of the video that Reaction records over. */
 export function MainPicture(): ReactElement {

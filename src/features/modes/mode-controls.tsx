@@ -7,6 +7,8 @@ import type { ComponentProps, ComponentType, ReactElement } from 'react';
 
 import { MODES } from '@/domain/modes/modes';
 import type { CaptureMode } from '@/domain/take/take';
+import { useCameraMode } from '@/features/camera/use-camera-mode';
+import { useRecorderPhase } from '@/features/camera/use-recorder-phase';
 import { useSetting } from '@/store/settings';
 import { StatusPill } from '@/ui/status-pill';
 
@@ -19,8 +21,6 @@ import { ReactionOptions } from './options/reaction-options';
 import { SlowMotionOptions } from './options/slow-motion-options';
 import { TimelapseOptions } from './options/timelapse-options';
 import { useReactionClip } from './use-reaction-clip';
-import { useCameraMode } from '../camera/use-camera-mode';
-import { useRecorderPhase } from '../camera/use-recorder-phase';
 
 interface ModeInterface {
   hint?: ComponentProps<typeof StatusPill>;

@@ -8,9 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useWorkflows } from '@/features/root/workflows-context';
 import { colors } from '@/ui/theme';
-
-import { useWorkflows } from '../root/workflows-context';
 
 /** Darkens the viewfinder for a moment when a photo is taken. Nothing moves, so it always plays. */
 export function PhotoFlash(): ReactElement {

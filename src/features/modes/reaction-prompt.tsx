@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MODES } from '@/domain/modes/modes';
+import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
+import { useCameraMode } from '@/features/camera/use-camera-mode';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { Button } from '@/ui/button';
 import { StateMessage } from '@/ui/state-message';
 import { colors, spacing } from '@/ui/theme';
-
-import { useCameraLayout } from '../camera/layout/use-camera-layout';
-import { useCameraMode } from '../camera/use-camera-mode';
-import { useWorkflows } from '../root/workflows-context';
 
 /** Covers the viewfinder in Reaction until a video is chosen. */
 export function ReactionPrompt(): ReactElement | null {

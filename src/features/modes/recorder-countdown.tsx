@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { CameraRegion } from '@/features/camera/layout/camera-region';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { CountdownDigits } from '@/ui/countdown-digits';
-
-import { CameraRegion } from '../camera/layout/camera-region';
-import { useWorkflows } from '../root/workflows-context';
 
 export function RecorderCountdown(): ReactElement | null {
   const { recorder } = useWorkflows();

@@ -2,14 +2,13 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CameraIconButton } from '@/features/camera/controls/camera-icon-button';
+import { CameraRegion } from '@/features/camera/layout/camera-region';
 import { useServices } from '@/services/services-context';
 import { updateSettings, useSetting } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
 import { AppText } from '@/ui/app-text';
 import { colors, radii, spacing } from '@/ui/theme';
-
-import { CameraIconButton } from '../camera/controls/camera-icon-button';
-import { CameraRegion } from '../camera/layout/camera-region';
 
 const NEXT_DURATIONS_SEC = { 0: 3, 3: 5, 5: 10, 10: 0 } as const;
 

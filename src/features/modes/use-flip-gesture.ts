@@ -1,10 +1,9 @@
 import { type TapGesture, useTapGesture } from 'react-native-gesture-handler';
 
 import { MODES } from '@/domain/modes/modes';
+import { useCameraMode } from '@/features/camera/use-camera-mode';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { useServices } from '@/services/services-context';
-
-import { useCameraMode } from '../camera/use-camera-mode';
-import { useWorkflows } from '../root/workflows-context';
 
 /** The double tap of Vlog. It is disabled in other modes, where it would delay a single tap. */
 export function useFlipGesture(testID: string): TapGesture {

@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 
 import { MODES } from '@/domain/modes/modes';
+import { useCameraMode } from '@/features/camera/use-camera-mode';
+import { useWorkflows } from '@/features/root/workflows-context';
 import type { ReactionClip } from '@/workflows/modes/reaction-clips';
-
-import { useCameraMode } from '../camera/use-camera-mode';
-import { useWorkflows } from '../root/workflows-context';
 
 /** Returns null outside Reaction, and until a video is chosen. */
 export function useReactionClip(): ReactionClip | null {

@@ -1,9 +1,8 @@
 import { planTimelapseIntervals } from '@/domain/modes/timelapse';
+import { useCameraState } from '@/features/camera/use-camera-state';
 import { useIsPro } from '@/store/entitlement';
 import { useSetting } from '@/store/settings';
 import type { TimelapseInterval } from '@capture-engine/contract';
-
-import { useCameraState } from '../camera/use-camera-state';
 
 interface TimelapseSchedule {
   /** Null is Auto, which is all that the free tier has. */

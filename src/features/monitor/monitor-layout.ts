@@ -1,6 +1,5 @@
 import type { DialKind } from '@/domain/exposure/manual-values';
-
-import type { CameraLayout } from '../camera/layout/camera-layout';
+import type { CameraLayout } from '@/features/camera/layout/camera-layout';
 
 export type CellName = DialKind | 'lens' | 'format' | 'level' | 'grid' | 'microphone' | 'storage';
 

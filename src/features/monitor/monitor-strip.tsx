@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DialKind } from '@/domain/exposure/manual-values';
+import { CameraRegion } from '@/features/camera/layout/camera-region';
+import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
+import { useRecorderPhase } from '@/features/camera/use-recorder-phase';
 import { Scrim } from '@/ui/scrim';
 import { spacing } from '@/ui/theme';
 
@@ -14,9 +17,6 @@ import { MicrophoneCell } from './cells/microphone-cell';
 import { IsCompactContext } from './cells/monitor-cell';
 import { StorageCell } from './cells/storage-cell';
 import { type CellName, selectMonitorLayout } from './monitor-layout';
-import { CameraRegion } from '../camera/layout/camera-region';
-import { useCameraLayout } from '../camera/layout/use-camera-layout';
-import { useRecorderPhase } from '../camera/use-recorder-phase';
 
 export interface MonitorStripProps {
   onOpenDial: (kind: DialKind) => void;

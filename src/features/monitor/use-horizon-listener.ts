@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { computeHorizonDegrees } from '@/domain/orientation/resolve-orientation';
+import { useCameraState } from '@/features/camera/use-camera-state';
 import { useServices } from '@/services/services-context';
-
-import { useCameraState } from '../camera/use-camera-state';
 
 /** Reports the result of `computeHorizonDegrees` at 30 Hz while the viewfinder is visible. */
 export function useHorizonListener(listener: (horizonDegrees: number | null) => void): void {

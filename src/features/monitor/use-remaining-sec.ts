@@ -2,10 +2,9 @@ import { useStore } from 'zustand';
 
 import { estimateFormatBitRate } from '@/domain/capture-format/estimate-format-bit-rate';
 import { computeRemainingSec } from '@/domain/take/recording-limits';
-
-import { useCameraState } from '../camera/use-camera-state';
-import { useTimelapseSchedule } from '../modes/use-timelapse-schedule';
-import { useWorkflows } from '../root/workflows-context';
+import { useCameraState } from '@/features/camera/use-camera-state';
+import { useTimelapseSchedule } from '@/features/modes/use-timelapse-schedule';
+import { useWorkflows } from '@/features/root/workflows-context';
 
 /**
  * Returns the recording time that the selected destination holds, or null while it is unknown. From

@@ -1,11 +1,10 @@
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
+import { useCameraState, useIsCameraAvailable } from '@/features/camera/use-camera-state';
+import { useTeleprompterState } from '@/features/teleprompter/use-teleprompter-state';
 import { spacing } from '@/ui/theme';
-
-import { useCameraLayout } from '../camera/layout/use-camera-layout';
-import { useCameraState, useIsCameraAvailable } from '../camera/use-camera-state';
-import { useTeleprompterState } from '../teleprompter/use-teleprompter-state';
 
 /** Clears the header and the control under it. In landscape a toast fits between the buttons. */
 const TOP_OFFSETS = { portrait: 112, landscape: spacing.sm };

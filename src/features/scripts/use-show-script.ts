@@ -1,5 +1,5 @@
-import { useRequirePro } from '../pro/use-require-pro';
-import { useWorkflows } from '../root/workflows-context';
+import { useRequirePro } from '@/features/pro/use-require-pro';
+import { useWorkflows } from '@/features/root/workflows-context';
 
 /** Returns a function that puts a script on the camera, after the purchase of Pro if necessary. */
 export function useShowScript(onOpenCamera: () => void): (scriptId: string) => void {

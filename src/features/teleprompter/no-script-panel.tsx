@@ -2,13 +2,13 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CameraRegion } from '@/features/camera/layout/camera-region';
+import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
 import { Scrim } from '@/ui/scrim';
 import { StateMessage } from '@/ui/state-message';
 import { colors } from '@/ui/theme';
 
 import { MIN_FULL_COLUMN_HEIGHT } from './panel-metrics';
-import { CameraRegion } from '../camera/layout/camera-region';
-import { useCameraLayout } from '../camera/layout/use-camera-layout';
 
 export function NoScriptPanel({ onOpenScripts }: { onOpenScripts: () => void }): ReactElement {
   const { isLandscape, regions } = useCameraLayout();

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
 import { Scrim } from '@/ui/scrim';
 import { colors } from '@/ui/theme';
 
@@ -12,7 +13,6 @@ import { FOOTER_HEIGHT, MIN_FULL_COLUMN_HEIGHT } from './panel-metrics';
 import { ScrollingScript } from './text/scrolling-script';
 import { useReadingLineY } from './use-reading-line-y';
 import { useTeleprompterState } from './use-teleprompter-state';
-import { useCameraLayout } from '../camera/layout/use-camera-layout';
 
 interface ScriptPanelProps {
   scriptId: string;

@@ -2,13 +2,13 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 
 import { MODES } from '@/domain/modes/modes';
+import { CameraIconButton } from '@/features/camera/controls/camera-icon-button';
+import { CameraRegion } from '@/features/camera/layout/camera-region';
 import { useIsPro } from '@/store/entitlement';
 import { updateSettings, useSetting } from '@/store/settings';
 import { useAppStore } from '@/store/store-context';
 
 import { useTeleprompterState } from './use-teleprompter-state';
-import { CameraIconButton } from '../camera/controls/camera-icon-button';
-import { CameraRegion } from '../camera/layout/camera-region';
 
 interface TeleprompterButtonProps {
   onOpenScripts: () => void;

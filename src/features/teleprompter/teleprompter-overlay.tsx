@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { WhileIdle } from '@/features/camera/controls/while-idle';
+import { CameraRegion } from '@/features/camera/layout/camera-region';
 import { CountdownDigits } from '@/ui/countdown-digits';
 
 import { NoScriptPanel } from './no-script-panel';
 import { ScriptPanel } from './script-panel';
 import { useTeleprompterState } from './use-teleprompter-state';
-import { WhileIdle } from '../camera/controls/while-idle';
-import { CameraRegion } from '../camera/layout/camera-region';
 
 interface TeleprompterOverlayProps {
   onOpenScripts: () => void;

@@ -1,10 +1,10 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
 import { useSetting } from '@/store/settings';
 
 import { getLineHeight, HEADER_HEIGHT } from './panel-metrics';
 import { useTeleprompterState } from './use-teleprompter-state';
-import { useCameraLayout } from '../camera/layout/use-camera-layout';
 
 /** As near to the lens as leaves the previous line visible. */
 const PORTRAIT_READING_LINE_Y = 52;

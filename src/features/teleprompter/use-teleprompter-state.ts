@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
+import { useWorkflows } from '@/features/root/workflows-context';
 import type { TeleprompterState } from '@/workflows/teleprompter/teleprompter-state';
-
-import { useWorkflows } from '../root/workflows-context';
 
 /** Renders again only when the selected value changes. */
 export function useTeleprompterState<Value>(selector: (state: TeleprompterState) => Value): Value {

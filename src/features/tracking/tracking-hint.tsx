@@ -11,11 +11,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { LiveTrackingFrame, LiveTrackingStatus } from '@/domain/tracking/live-tracker';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { StatusPill } from '@/ui/status-pill';
 import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 
 import { useIsTrackingActive } from './use-is-tracking-active';
-import { useWorkflows } from '../root/workflows-context';
 
 const TARGET_LOST_MESSAGE = 'Target lost';
 /** Longer than the tracker needs to confirm a person who is in view when the camera starts. */

@@ -6,6 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { CameraScreen } from '@/features/camera/camera-screen';
+import { AppProviders } from '@/features/root/app-providers';
+
 import {
   emptyScene,
   oneWalkerScene,
@@ -14,8 +17,6 @@ import {
 } from '../../../test/fakes/scenes';
 import { advanceTime } from '../../../test/support/screens/advance-time';
 import { launchWorkflows } from '../../../test/support/workflows/launch-workflows';
-import { CameraScreen } from '../camera/camera-screen';
-import { AppProviders } from '../root/app-providers';
 
 jest.mock('../pro/use-require-pro', () => ({ useRequirePro: () => jest.fn() }));
 

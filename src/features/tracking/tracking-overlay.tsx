@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LiveTrackingFrame } from '@/domain/tracking/live-tracker';
 import type { VisiblePerson } from '@/domain/tracking/visible-person';
+import { useCameraLayout } from '@/features/camera/layout/use-camera-layout';
+import { useIsPreviewMirrored } from '@/features/camera/use-camera-state';
+import { useWorkflows } from '@/features/root/workflows-context';
 import { useServices } from '@/services/services-context';
 import { useStoreSharedValue } from '@/ui/use-store-shared-value';
 import type { NormalizedRect } from '@capture-engine/contract';
@@ -12,9 +15,6 @@ import { CropRectangle } from './crop-rectangle';
 import { ObjectBrackets } from './object-brackets';
 import { PersonRings } from './person-rings';
 import { useIsTrackingActive } from './use-is-tracking-active';
-import { useCameraLayout } from '../camera/layout/use-camera-layout';
-import { useIsPreviewMirrored } from '../camera/use-camera-state';
-import { useWorkflows } from '../root/workflows-context';
 
 const selectCropCenterX = (frame: LiveTrackingFrame): number => frame.cropCenterX;
 const selectObjectBox = (frame: LiveTrackingFrame): NormalizedRect | null => frame.objectBox;

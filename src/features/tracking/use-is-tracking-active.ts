@@ -1,4 +1,4 @@
-import { useCameraState, useIsCameraLive } from '../camera/use-camera-state';
+import { useCameraState, useIsCameraLive } from '@/features/camera/use-camera-state';
 
 /** An upright frame is already vertical, so nothing is followed in it. */
 export function useIsTrackingActive(): boolean {

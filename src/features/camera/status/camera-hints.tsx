@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ModeControls } from '@/features/modes/mode-controls';
+import { useTeleprompterState } from '@/features/teleprompter/use-teleprompter-state';
+import { TrackingHint } from '@/features/tracking/tracking-hint';
+
 import { PhotosHint } from './photos-hint';
 import { StorageHint } from './storage-hint';
 import { UprightHint } from './upright-hint';
-import { ModeControls } from '../../modes/mode-controls';
-import { useTeleprompterState } from '../../teleprompter/use-teleprompter-state';
-import { TrackingHint } from '../../tracking/tracking-hint';
 import { WhileDialClosed } from '../controls/while-dial-closed';
 import { WhileIdle } from '../controls/while-idle';
 import { CameraRegion } from '../layout/camera-region';
