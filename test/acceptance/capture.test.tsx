@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getCenterX } from '@/domain/tracking/box-geometry';
 
-import { ACCEPTANCE_PHONES } from './acceptance-phones';
+import { ACCEPTANCE_PHONES, removeFrameRate } from './acceptance-phones';
 import { DRIVE_DIRECTORY_URI } from '../fakes/fake-disk';
 import { DRIVE_SETTINGS } from '../fakes/fake-storage';
 import { PHONES } from '../fakes/phones/phones';
@@ -64,7 +64,7 @@ it.each([...ACCEPTANCE_PHONES, PHONES.old])(
   },
 );
 
-it.each([PHONES.old, PHONES.android])(
+it.each([PHONES.old, removeFrameRate(PHONES.android, 240)])(
   'acceptance 12: Slow-mo offers only 120 fps on a phone without 240 ($model)',
   async (phone) => {
     await renderApp({ phone });
