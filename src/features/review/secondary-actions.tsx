@@ -5,8 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { canRetarget } from '@/domain/take/can-retarget';
-import { getVerticalPolicy } from '@/domain/take/vertical-policy';
 import type { Take, TakeVersion } from '@/domain/take/take';
+import { getVerticalPolicy } from '@/domain/take/vertical-policy';
 import { useWorkflows } from '@/features/root/workflows-context';
 import { DeleteTakesDialog } from '@/features/takes/delete-takes-dialog';
 import { spacing } from '@/ui/theme';

@@ -11,8 +11,6 @@ import { Touchable } from '@/ui/touchable';
 
 import { useCameraMode } from '../use-camera-mode';
 
-const SHORT_TAKE_NOTE = 'Under 10 s is still free';
-
 /** Tells the free tier whether today's Follow is left, and offers Pro after a blocked take. */
 export function FreeFollowPill(): ReactElement | null {
   const usesQuota = MODES[useCameraMode()].vertical === 'automatic';
