@@ -198,7 +198,7 @@ describe('48 MP', () => {
   const launchPhotoCamera = () => launchProCamera({ mode: 'photo', isHighResolutionPhoto: true });
 
   it('is turned off by a manual exposure', async () => {
-    const { services, manualControls, notices } = await launchPhotoCamera();
+    const { services, manualControls } = await launchPhotoCamera();
 
     manualControls.setValue('iso', 800);
     await jest.advanceTimersByTimeAsync(0);
@@ -207,7 +207,7 @@ describe('48 MP', () => {
   });
 
   it('shows a notice when a manual exposure turns it off', async () => {
-    const { services, manualControls, notices } = await launchPhotoCamera();
+    const { manualControls, notices } = await launchPhotoCamera();
 
     manualControls.setValue('iso', 800);
     await jest.advanceTimersByTimeAsync(0);
