@@ -32,6 +32,8 @@ describe.each(ACCEPTANCE_PHONES)('on $model', (phone) => {
     services.purchases.setAccountOwnership('purchase');
     const { workflows } = await renderApp({ services, initialUrl: '/pro' });
     expect(screen.queryByText('Store unreachable; try again')).not.toBeOnTheScreen();
+    // Only Android's store confirms at launch that nothing is owned.
+    const launchVerifiedAt = getEntitlement(workflows.store).verifiedAt;
 
     services.purchases.setOnline(false);
     await pressButton('Restore purchase');
@@ -40,7 +42,7 @@ describe.each(ACCEPTANCE_PHONES)('on $model', (phone) => {
     expect(getEntitlement(workflows.store)).toEqual({
       isPro: false,
       source: 'none',
-      verifiedAt: null,
+      verifiedAt: phone.platform === 'android' ? launchVerifiedAt : null,
     });
   });
 });
