@@ -137,7 +137,7 @@ module.exports = defineConfig([
     rules: restrictImports([nativeModuleImports, frameworkImports]),
   },
   {
-    files: [...UNIT_TEST_FILES, 'test/e2e/**/*.ts'],
+    files: [...UNIT_TEST_FILES, 'test/{e2e,screenshots}/**/*.ts'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
 ]);

@@ -1,11 +1,10 @@
 import { act } from '@testing-library/react-native';
 
+import * as monitorCell from '@/features/monitor/cells/monitor-cell';
 import type { MonitorValues } from '@capture-engine/contract';
 
 import { buildMonitorValues } from '../support/domain/build-monitor-values';
 import { renderApp } from '../support/screens/render-app';
-
-import * as monitorCell from '@/features/monitor/cells/monitor-cell';
 
 // `MonitorCell` is not memoized in Jest, so it renders whenever a cell or the strip does.
 const renderCell = jest.spyOn(monitorCell, 'MonitorCell');

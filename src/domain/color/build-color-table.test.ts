@@ -26,12 +26,12 @@ describe.each([
 
   it('keeps every gray neutral', () => {
     for (const [red, green, blue] of grays) {
-      expect([green, blue]).toEqual([expect.closeTo(red, 3), expect.closeTo(red, 3)]);
+      expect([green, blue]).toEqual([expect.closeTo(red!, 3), expect.closeTo(red!, 3)]);
     }
   });
 
   it('keeps the grays in order', () => {
-    const levels = grays.map(([red]) => red);
+    const levels = grays.map(([red]) => red!);
 
     expect(levels).toEqual([...levels].sort((first, second) => first - second));
   });

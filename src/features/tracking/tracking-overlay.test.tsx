@@ -18,7 +18,8 @@ import {
 import { advanceTime } from '../../../test/support/screens/advance-time';
 import { launchWorkflows } from '../../../test/support/workflows/launch-workflows';
 
-jest.mock('../pro/use-require-pro', () => ({ useRequirePro: () => jest.fn() }));
+// The screen is rendered outside a navigator.
+jest.mock('expo-router', () => ({ useIsFocused: () => true, useRouter: jest.fn() }));
 
 // Queries see only the initial value of an animated `display`, which is `none`.
 configure({ defaultIncludeHiddenElements: true });
@@ -46,7 +47,14 @@ async function renderCamera(scene: Scene) {
         <SafeAreaFrameContext value={FRAME}>
           <SafeAreaInsetsContext value={INSETS}>
             <Profiler id="camera" onRender={onRender}>
-              <CameraScreen isVisible onOpenLibrary={jest.fn()} onOpenTake={jest.fn()} />
+              <CameraScreen
+                isVisible
+                onOpenDial={jest.fn()}
+                onOpenLibrary={jest.fn()}
+                onOpenScripts={jest.fn()}
+                onOpenSettings={jest.fn()}
+                onOpenTake={jest.fn()}
+              />
             </Profiler>
           </SafeAreaInsetsContext>
         </SafeAreaFrameContext>

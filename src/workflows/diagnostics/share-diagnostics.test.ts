@@ -3,7 +3,7 @@ import { launchRecorder, type RecorderApp } from '../../../test/support/workflow
 
 async function readSharedReport({ shareDiagnostics, services }: RecorderApp): Promise<string> {
   await shareDiagnostics();
-  return services.disk.readText(services.sharing.sharedUris[0])!;
+  return services.disk.readText(services.sharing.sharedUris[0]!)!;
 }
 
 it('describes the phone, its formats and the applied configuration', async () => {

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import type { CaptureRequest } from '@/domain/capture-format/capture-request';
 import { CAPTURE_MODES } from '@/domain/modes/modes';
 
