@@ -51,7 +51,7 @@ export const shadows = {
   gridLine: '0 0 0 0.5px rgba(0,0,0,0.3)',
   horizonLine: '0 0 0 1px rgba(0,0,0,0.35)',
   recordButton: '0 0 2px rgba(0,0,0,0.6)',
-  targetRing: '0 0 0 5px rgba(212,255,79,0.2)',
+  targetRing: '0 0 0 1px rgba(0,0,0,0.35), 0 0 0 5px rgba(212,255,79,0.2)',
   draggedCard: `0 8px 24px ${colors.backdrop}`,
 } as const;
 

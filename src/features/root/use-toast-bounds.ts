@@ -13,7 +13,7 @@ const CAMERA_CONTENT_OFFSET = 36;
 
 export type ToastPosition = 'top' | 'bottom';
 
-/** Returns edges between which a toast covers neither the monitor nor the lines being read. */
+/** Returns edges between which a toast clears the monitor, the script and the height of faces. */
 export function useToastBounds(position: ToastPosition): ViewStyle {
   const insets = useSafeAreaInsets();
   const screen = useSafeAreaFrame();
@@ -24,13 +24,13 @@ export function useToastBounds(position: ToastPosition): ViewStyle {
   const sideMargins = { left: spacing.lg, right: spacing.lg };
 
   if (position === 'bottom') return { ...sideMargins, bottom: insets.bottom + spacing.md };
-  if (isTeleprompterOnScreen) {
-    const { left, top, width, height } = isLandscape ? regions.modeChips : regions.content;
-    return { left, width, bottom: screen.height - top - height };
+  if (!isCameraVisible || !isCameraAvailable) {
+    const topOffset = TOP_OFFSETS[isLandscape ? 'landscape' : 'portrait'];
+    return { ...sideMargins, top: insets.top + topOffset };
   }
-  if (isCameraVisible && isCameraAvailable) {
-    const { left, top, width } = regions.centeredContent;
-    return { left, width, top: top + CAMERA_CONTENT_OFFSET };
-  }
-  return { ...sideMargins, top: insets.top + TOP_OFFSETS[isLandscape ? 'landscape' : 'portrait'] };
+  const { top, height } = regions.content;
+  const { left, width } = isLandscape ? regions.modeChips : regions.content;
+  return isLandscape || isTeleprompterOnScreen
+    ? { left, width, bottom: screen.height - top - height }
+    : { left, width, top: top + CAMERA_CONTENT_OFFSET };
 }
