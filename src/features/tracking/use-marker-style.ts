@@ -20,17 +20,33 @@ export const INTERPOLATION = {
 };
 
 const FADE_TIMING = { duration: 180 };
+const EMPTY_RECT = { left: 0, top: 0, width: 0, height: 0 };
 
 export interface Marker {
   /** `rect` is interpolated while this is unchanged. With a new `id`, the marker fades in. */
   id: number;
-  /** A record, because `withTiming` does not accept an interface type. */
-  rect: Record<keyof Rect, number>;
+  rect: Rect;
+}
+
+interface RectTransition {
+  from: Rect;
+  to: Rect;
+}
+
+function interpolateRect({ from, to }: RectTransition, progress: number): Rect {
+  'worklet';
+  return {
+    left: from.left + (to.left - from.left) * progress,
+    top: from.top + (to.top - from.top) * progress,
+    width: from.width + (to.width - from.width) * progress,
+    height: from.height + (to.height - from.height) * progress,
+  };
 }
 
 /** Returns the style of a view that follows `marker`, and takes no touch or focus while it is null. */
 export function useMarkerStyle(marker: DerivedValue<Marker | null>): AnimatedStyle<ViewStyle> {
-  const rect = useSharedValue({ left: 0, top: 0, width: 0, height: 0 });
+  const transition = useSharedValue<RectTransition>({ from: EMPTY_RECT, to: EMPTY_RECT });
+  const progress = useSharedValue(1);
   const opacity = useSharedValue(0);
 
   useAnimatedReaction(
@@ -39,9 +55,17 @@ export function useMarkerStyle(marker: DerivedValue<Marker | null>): AnimatedSty
       if (!current) {
         if (previous) opacity.set(withTiming(0, FADE_TIMING));
       } else if (current.id === previous?.id) {
-        rect.set(withTiming(current.rect, INTERPOLATION));
+        // When `marker` changes on every frame, as during scrubbing, each animation is cancelled
+        // before its first step. Continuing from the displayed position would then never move.
+        const hasAdvanced = progress.get() > 0;
+        const from = hasAdvanced
+          ? interpolateRect(transition.get(), progress.get())
+          : previous.rect;
+        transition.set({ from, to: current.rect });
+        progress.set(0);
+        progress.set(withTiming(1, INTERPOLATION));
       } else {
-        rect.set(current.rect);
+        transition.set({ from: current.rect, to: current.rect });
         opacity.set(0);
         opacity.set(withTiming(1, FADE_TIMING));
       }
@@ -49,7 +73,7 @@ export function useMarkerStyle(marker: DerivedValue<Marker | null>): AnimatedSty
   );
 
   return useAnimatedStyle(() => ({
-    ...rect.get(),
+    ...interpolateRect(transition.get(), progress.get()),
     opacity: opacity.get(),
     display: opacity.get() > 0 ? 'flex' : 'none',
   }));
