@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   type DerivedValue,
   useAnimatedStyle,
@@ -9,33 +9,33 @@ import Animated, {
 
 import type { VisiblePerson } from '@/domain/tracking/visible-person';
 import type { Size } from '@/ui/rect';
-import { colors, radii, shadows, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { colors, radii, shadows } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { type Marker, useMarkerStyle } from './use-marker-style';
+import { computeRingMarker } from './compute-ring-marker';
+import { useMarkerStyle } from './use-marker-style';
 
 const SELECTION_TIMING = { duration: 160 };
 
 interface PersonRingProps {
   person: DerivedValue<VisiblePerson | null>;
   pictureSize: Size;
+  coveredHeight: number;
   label: string;
   onPress: () => void;
 }
 
-function computeRingMarker({ id, ring }: VisiblePerson, pictureSize: Size): Marker {
-  'worklet';
-  const diameter = Math.max(2 * ring.radius * pictureSize.height, TOUCH_TARGET_SIZE);
-  const left = ring.centerX * pictureSize.width - diameter / 2;
-  const top = ring.centerY * pictureSize.height - diameter / 2;
-  return { id, rect: { left, top, width: diameter, height: diameter } };
-}
-
 /** A white ring around a person's head, which turns lime while that person is the target. */
-export function PersonRing({ person, pictureSize, label, onPress }: PersonRingProps): ReactElement {
+export function PersonRing({
+  person,
+  pictureSize,
+  coveredHeight,
+  label,
+  onPress,
+}: PersonRingProps): ReactElement {
   const marker = useDerivedValue(() => {
     const visiblePerson = person.get();
-    return visiblePerson && computeRingMarker(visiblePerson, pictureSize);
+    return visiblePerson && computeRingMarker(visiblePerson, pictureSize, coveredHeight);
   });
   const markerStyle = useMarkerStyle(marker);
   const isTarget = useDerivedValue(() => person.get()?.isTarget ?? false);
@@ -46,23 +46,24 @@ export function PersonRing({ person, pictureSize, label, onPress }: PersonRingPr
 
   return (
     <Animated.View style={[styles.marker, markerStyle]}>
-      <Touchable aria-label={label} onPress={onPress} style={styles.ring} />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.targetRing, targetStyle]} />
+      <Touchable aria-label={label} onPress={onPress} style={styles.touchTarget}>
+        <View style={[styles.circle, styles.ring]} />
+        <Animated.View style={[styles.circle, styles.targetRing, targetStyle]} />
+      </Touchable>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute' },
+  touchTarget: { flex: 1 },
+  circle: { position: 'absolute', width: '100%', aspectRatio: 1, borderRadius: radii.full },
   ring: {
-    flex: 1,
-    borderRadius: radii.full,
     borderWidth: 1.5,
     borderColor: colors.text,
     boxShadow: shadows.marker,
   },
   targetRing: {
-    borderRadius: radii.full,
     borderWidth: 2.5,
     borderColor: colors.accent,
     boxShadow: shadows.targetRing,

@@ -12,6 +12,8 @@ interface PersonRingsProps {
   /** The result of `assignRingSlots`. */
   slots: DerivedValue<RingSlots>;
   pictureSize: Size;
+  /** The points at the top of the picture that other controls cover. */
+  coveredHeight?: number;
   onSelectPerson: (person: VisiblePerson) => void;
 }
 
@@ -19,6 +21,7 @@ function RingSlot({
   slotIndex,
   slots,
   pictureSize,
+  coveredHeight = 0,
   onSelectPerson,
 }: PersonRingsProps & { slotIndex: number }): ReactElement {
   const person = useDerivedValue(() => slots.get()[slotIndex] ?? null);
@@ -35,6 +38,7 @@ function RingSlot({
     <PersonRing
       person={person}
       pictureSize={pictureSize}
+      coveredHeight={coveredHeight}
       label={`Follow ${personName}`}
       onPress={selectPerson}
     />

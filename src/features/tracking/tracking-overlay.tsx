@@ -24,7 +24,7 @@ const selectRingSlots = (frame: LiveTrackingFrame, previousSlots: RingSlots = []
 function TrackingMarkers(): ReactElement {
   const { haptics } = useServices();
   const { liveTracking } = useWorkflows();
-  const { preview } = useCameraLayout().regions;
+  const { preview, monitor } = useCameraLayout().regions;
   const isMirrored = useIsPreviewMirrored();
   const cropCenterX = useStoreSharedValue(liveTracking.state, selectCropCenterX);
   const objectBox = useStoreSharedValue(liveTracking.state, selectObjectBox);
@@ -42,7 +42,12 @@ function TrackingMarkers(): ReactElement {
     >
       <CropRectangle centerX={cropCenterX} pictureSize={preview} />
       <ObjectBrackets box={objectBox} pictureSize={preview} />
-      <PersonRings slots={ringSlots} pictureSize={preview} onSelectPerson={selectPerson} />
+      <PersonRings
+        slots={ringSlots}
+        pictureSize={preview}
+        coveredHeight={monitor.top + monitor.height - preview.top}
+        onSelectPerson={selectPerson}
+      />
     </View>
   );
 }
