@@ -19,7 +19,7 @@ export default function DialRoute(): ReactElement {
       kind={DIAL_KINDS.find((kind) => kind === params.kind) ?? 'shutter'}
       onClose={returnToCamera}
       onOpenDial={(kind) => router.setParams({ kind })}
-      onOpenSettings={() => router.replace('/settings')}
+      onOpenSettings={(section) => router.replace({ pathname: '/settings', params: { section } })}
       onProRequired={offerPro}
     />
   );

@@ -11,8 +11,8 @@ function openDial(kind: DialKind): void {
   router.navigate({ pathname: '/dial', params: { kind } });
 }
 
-function openSettings(): void {
-  router.navigate('/settings');
+function openSettings(section?: string): void {
+  router.navigate({ pathname: '/settings', params: { section } });
 }
 
 function openLibrary(): void {

@@ -20,26 +20,28 @@ import { type CellName, selectMonitorLayout } from './monitor-layout';
 
 export interface MonitorStripProps {
   onOpenDial: (kind: DialKind) => void;
-  onOpenSettings: () => void;
+  onOpenSettings: (section?: 'storage') => void;
 }
 
 /** Each cell subscribes to its own text, so a reading never renders the strip. */
 export function MonitorStrip({ onOpenDial, onOpenSettings }: MonitorStripProps): ReactElement {
   const { isCompact, rows } = selectMonitorLayout(useCameraLayout());
   // Settings would hide the picture, and cannot change a take that has begun.
-  const openSettings = useRecorderPhase() === 'idle' ? onOpenSettings : undefined;
+  const isIdle = useRecorderPhase() === 'idle';
+  const openFormat = isIdle ? (): void => onOpenSettings() : undefined;
+  const openStorage = isIdle ? (): void => onOpenSettings('storage') : undefined;
 
   const cells: Record<CellName, ReactElement> = {
     lens: <LensCell />,
-    format: <FormatCell onPress={openSettings} />,
+    format: <FormatCell onPress={openFormat} />,
     shutter: <DialCell kind="shutter" onOpenDial={onOpenDial} />,
     iso: <DialCell kind="iso" onOpenDial={onOpenDial} />,
     whiteBalance: <DialCell kind="whiteBalance" onOpenDial={onOpenDial} />,
     focus: <DialCell kind="focus" onOpenDial={onOpenDial} />,
     level: <LevelCell />,
     grid: <GridCell />,
-    microphone: <MicrophoneCell onPress={openSettings} />,
-    storage: <StorageCell onPress={openSettings} />,
+    microphone: <MicrophoneCell onPress={openStorage} />,
+    storage: <StorageCell onPress={openStorage} />,
   };
 
   return (

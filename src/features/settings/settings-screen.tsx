@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StoreFailureBanner } from '@/features/root/store-failure-banner';
@@ -17,12 +23,15 @@ import { StorageSection } from './sections/storage-section';
 const MIN_TWO_COLUMN_WIDTH = 660;
 
 interface SettingsScreenProps {
+  /** Whether the list opens scrolled to the storage and sound rows. */
+  startsAtStorage: boolean;
   onBack: () => void;
   onOpenScripts: () => void;
   onOpenPro: () => void;
 }
 
 export function SettingsScreen({
+  startsAtStorage,
   onBack,
   onOpenScripts,
   onOpenPro,
@@ -32,12 +41,21 @@ export function SettingsScreen({
   const hasTwoColumns =
     contentWidth >= MIN_TWO_COLUMN_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
   const columnStyle = hasTwoColumns && styles.column;
+  const listRef = useRef<ScrollView>(null);
+  const isScrollPendingRef = useRef(startsAtStorage);
+
+  function scrollToStorageOnce({ nativeEvent }: LayoutChangeEvent): void {
+    if (!isScrollPendingRef.current) return;
+    isScrollPendingRef.current = false;
+    listRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
 
   return (
     <Screen extendsToBottomEdge>
       <ScreenHeader title="Settings" onBack={onBack} />
       <StoreFailureBanner storeName="preferences" style={styles.banner} />
       <ScrollView
+        ref={listRef}
         style={styles.list}
         contentContainerStyle={[
           styles.content,
@@ -48,7 +66,7 @@ export function SettingsScreen({
         <View style={columnStyle}>
           <CaptureSections />
         </View>
-        <View style={columnStyle}>
+        <View style={columnStyle} onLayout={scrollToStorageOnce}>
           <StorageSection />
           <ControlsSection onOpenScripts={onOpenScripts} />
           <ProSection onOpenPro={onOpenPro} />
