@@ -55,8 +55,8 @@ export function useMarkerStyle(marker: DerivedValue<Marker | null>): AnimatedSty
       if (!current) {
         if (previous) opacity.set(withTiming(0, FADE_TIMING));
       } else if (current.id === previous?.id) {
-        // When `marker` changes on every frame, as during scrubbing, each animation is cancelled
-        // before its first step. Continuing from the displayed position would then never move.
+        // When `marker` changes on every frame, each animation can be cancelled before its first
+        // step. Continuing from the displayed position would then never move the view.
         const hasAdvanced = progress.get() > 0;
         const from = hasAdvanced
           ? interpolateRect(transition.get(), progress.get())
