@@ -54,7 +54,7 @@ export function ModeControls(): ReactElement | null {
   const { label, output, supportsDrive } = MODES[mode];
   const { hint, Options, Status } = MODE_INTERFACES[mode];
   const needsClip = output === 'reaction' && !clip;
-  const isHintPending = useIsHintPending(needsClip ? null : mode);
+  const isHintPending = useIsHintPending(hint && !needsClip ? mode : null);
 
   if (phase === 'recording' && Status) return <Status />;
   if (phase !== 'idle' || needsClip) return null;
