@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import {
   type LayoutChangeEvent,
   ScrollView,
+  type ScrollViewInstance,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -41,7 +42,7 @@ export function SettingsScreen({
   const hasTwoColumns =
     contentWidth >= MIN_TWO_COLUMN_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
   const columnStyle = hasTwoColumns && styles.column;
-  const listRef = useRef<ScrollView>(null);
+  const listRef = useRef<ScrollViewInstance>(null);
   const isScrollPendingRef = useRef(startsAtStorage);
 
   function scrollToStorageOnce({ nativeEvent }: LayoutChangeEvent): void {
