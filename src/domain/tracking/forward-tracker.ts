@@ -4,10 +4,13 @@ import { computeLinkCost } from './link-cost';
 import { observePeople } from './observe-people';
 import { solveAssignment } from './solve-assignment';
 import { extendTrack, isTrackActive, startTrack, type Track } from './track';
+import { zoomTrack } from './zoom-track';
 
 interface ForwardTracker {
   /** Takes frames in increasing time, and returns the tracks that have not ended. */
   update(frame: DetectionFrame): Track[];
+  /** `zoomRatio` is the magnification of the next frame divided by that of the last one. */
+  applyZoom(zoomRatio: number): void;
 }
 
 /** Tracks everyone, because a box that another person explains cannot capture the target. */
@@ -33,5 +36,9 @@ export function createForwardTracker(frameSize: ImageSize): ForwardTracker {
     return tracks;
   }
 
-  return { update };
+  function applyZoom(zoomRatio: number): void {
+    tracks = tracks.map((track) => zoomTrack(track, zoomRatio, aspectRatio));
+  }
+
+  return { update, applyZoom };
 }

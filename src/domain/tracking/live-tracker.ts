@@ -22,6 +22,7 @@ import { MAX_OCCLUSION_MS, TARGET_LOST_TIMEOUT_MS } from './target-segment';
 import type { TargetSelection } from './target-selection';
 import type { Track } from './track';
 import { computeRing, RING_HOLD_MS, type VisiblePerson } from './visible-person';
+import { isZoomJump } from './zoom-track';
 
 export type LiveTrackingStatus = 'searching' | 'following' | 'lost';
 
@@ -36,8 +37,11 @@ export interface LiveTrackingFrame {
 
 /** Selections carry the times of the frames given to `update`. */
 export interface LiveTracker {
-  /** Ignores a frame whose time is invalid or out of order. */
-  update(frame: DetectionFrame): LiveTrackingFrame;
+  /**
+   * `magnification` is that of the selected lens times its zoom factor. Ignores a frame whose time
+   * is invalid or out of order, and those that directly follow a jump in `magnification`.
+   */
+  update(frame: DetectionFrame, magnification?: number): LiveTrackingFrame;
   /** Returns the latest frame, with any selection made since. */
   getFrame(): LiveTrackingFrame;
   /** Returns null, and changes nothing, when the person has gone. */
@@ -55,6 +59,8 @@ export interface LiveTracker {
 const MIN_RING_OBSERVATION_COUNT = 2;
 /** A frame that is older than this is not late: the capture clock has restarted. */
 const MAX_FRAME_DELAY_MS = 1000;
+/** The pause in tracking at a zoom jump, while frames can still show the previous view. */
+const ZOOM_LATENCY_MS = 250;
 
 export function createLiveTracker(frameSize: ImageSize): LiveTracker {
   let tracker = createForwardTracker(frameSize);
@@ -62,6 +68,7 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
   let tracks: Track[] = [];
   let target: LiveTarget | null = null;
   let latestMs: number | null = null;
+  let latestMagnification: number | null = null;
 
   function getAgeMs({ tMs }: { tMs: number }): number {
     return (latestMs ?? tMs) - tMs;
@@ -93,12 +100,18 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
     return { people, objectBox, cropCenterX: crop.getCenterX(), status: getStatus() };
   }
 
-  function update(frame: DetectionFrame): LiveTrackingFrame {
+  function update(frame: DetectionFrame, magnification = 1): LiveTrackingFrame {
     if (!Number.isFinite(frame.tMs)) return getFrame();
     if (getAgeMs(frame) > MAX_FRAME_DELAY_MS) reset();
     if (latestMs !== null && frame.tMs <= latestMs) return getFrame();
     const elapsedMs = -getAgeMs(frame);
+    const zoomRatio = magnification / (latestMagnification ?? magnification);
+    if (isZoomJump(zoomRatio)) {
+      if (elapsedMs < ZOOM_LATENCY_MS) return getFrame();
+      tracker.applyZoom(zoomRatio);
+    }
     latestMs = frame.tMs;
+    latestMagnification = magnification;
     tracks = tracker.update(frame);
     target &&= updateLiveTarget(target, tracks, frame);
     if (getStatus() !== 'following' && !isTargetOccluded()) reselectAutomaticTarget();
@@ -154,6 +167,7 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
     tracks = [];
     target = null;
     latestMs = null;
+    latestMagnification = null;
   }
 
   return {

@@ -5,6 +5,12 @@ import { launchCamera } from '../../../test/support/workflows/launch-camera';
 
 const CENTER = { x: 0.5, y: 0.5 };
 
+function buildPerson(centerX: number, scale: number) {
+  const [width, height] = [0.08 * scale, 0.45 * scale];
+  const box = { x: centerX - width / 2, y: 0.5 - 0.15 * scale, width, height };
+  return { ...twoStandingScene(0)[0]!, box };
+}
+
 async function launchWithTwoPeople() {
   const app = await launchCamera({ scene: twoStandingScene });
   const rightPersonId = app.liveTracking.state.getState().people[1]!.id;
@@ -73,6 +79,21 @@ it('keeps the selection when the frame rate changes', async () => {
   await jest.advanceTimersByTimeAsync(500);
 
   expect(liveTracking.getCurrentSelection()?.kind).toBe('person');
+});
+
+it('keeps the chosen person when a zoom puts them where a neighbor stood', async () => {
+  const { services, cameraSession, liveTracking } = await launchCamera({
+    scene: () => [buildPerson(0.2, 1), buildPerson(0.35, 1)],
+  });
+  liveTracking.selectPerson(liveTracking.state.getState().people[1]!.id);
+
+  cameraSession.setZoomFactor(2);
+  // One more frame shows the previous view.
+  await jest.advanceTimersByTimeAsync(100);
+  services.setScene(() => [buildPerson(0.2, 2)]);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(liveTracking.state.getState().people).toMatchObject([{ isTarget: true }]);
 });
 
 it('clears the selection when the camera flips', async () => {

@@ -49,6 +49,10 @@ function getViewKey({ status, format, controls }: CameraSessionState): string | 
   return `${format.lens.position} ${controls.orientation} ${width / height}`;
 }
 
+function getMagnification({ format, controls }: CameraSessionState): number {
+  return (format?.lens.magnification ?? 1) * controls.zoomFactor;
+}
+
 export function createLiveTracking({
   services: { camera },
   cameraSession,
@@ -107,7 +111,8 @@ export function createLiveTracking({
     state.setState(EMPTY_FRAME);
   });
   camera.addListener('onDetections', (frame) => {
-    if (tracker) state.setState(tracker.update(frame));
+    const magnification = getMagnification(cameraSession.state.getState());
+    if (tracker) state.setState(tracker.update(frame, magnification));
   });
   camera.addListener('onRecordingStarted', () => tracker?.reselectAutomaticTarget());
 
