@@ -10,12 +10,12 @@ import { MAX_TRACK_GAP_MS, type Track } from './track';
 /** Saved for each established track that a link continues: people seldom appear or vanish. */
 const TRACK_END_COST = 9;
 /** The evidence at which a track is as likely to be a person as a run of false detections. */
-const EVEN_ODDS_EVIDENCE = 4;
+const EVEN_ODDS_EVIDENCE = 7;
 
 /** For each factor of e in the length of a gap. */
 const GAP_COST = 3.25;
 /** Taken off `GAP_COST` for each end of the gap at which a nearer person explains it. */
-const OCCLUSION_DISCOUNT = 1.25;
+const OCCLUSION_DISCOUNT = 1;
 
 // For a difference of one body height between mean edges. The top edge shows a person's stature,
 // and the bottom edge their distance, which changes more.

@@ -25,22 +25,22 @@ export interface MotionState {
 }
 
 // The standard deviation of a detector's error, as a fraction of the box's size on that axis.
-const CENTER_NOISE = 0.055;
-const BOTTOM_NOISE = 0.025;
+const CENTER_NOISE = 0.04;
+const BOTTOM_NOISE = 0.02;
 const HEIGHT_NOISE = 0.025;
 const WIDTH_NOISE = 0.15;
 
 // The standard deviation of the real change in one second, in the same unit: people bend, and
 // arms swing.
 const HEIGHT_DRIFT = 0.2;
-const WIDTH_DRIFT = 0.4;
+const WIDTH_DRIFT = 0.5;
 
 // The standard deviation of speed, in body heights per second: a slow walk, which is foreshortened
 // when it leads towards the camera.
 const CENTER_SPEED = 0.3;
-const BOTTOM_SPEED = 0.08;
-/** People keep their direction for about one stride. */
-const VELOCITY_DECAY_SEC = 1.1;
+const BOTTOM_SPEED = 0.12;
+/** People keep their direction for about one step. */
+const VELOCITY_DECAY_SEC = 0.7;
 /** Body heights per second: a run. */
 const MAX_SPEED = 3;
 /** Frame heights by which a box can shift at once, when a limb or the camera moves. */
