@@ -66,6 +66,10 @@ export async function startVideoWriter(
     nextCaptureMs += interval?.intervalMs ?? frameDurationMs;
   }
 
+  async function encodeFrames(endMs: number): Promise<void> {
+    while (nextCaptureMs < endMs) await encodeNextFrame();
+  }
+
   async function encodeUntil(endMs: number): Promise<void> {
     if (audio && endMs > audioEndMs) {
       await encoder.addAudio(
@@ -73,7 +77,7 @@ export async function startVideoWriter(
       );
       audioEndMs = endMs;
     }
-    while (nextCaptureMs < endMs) await encodeNextFrame();
+    await encodeFrames(endMs);
   }
 
   async function readNewBytes(): Promise<Uint8Array> {
@@ -84,6 +88,7 @@ export async function startVideoWriter(
   }
 
   return {
+    encodeFrames,
     async flushFragment(capturedDurationMs) {
       await encodeUntil(capturedDurationMs);
       return readNewBytes();

@@ -70,23 +70,31 @@ export function startFakeRecording(
     listener.onRecordingStarted({ takeId, firstFrameTimeMs, reactionPlayback });
   }
 
+  function queueTask(task: () => Promise<void>): void {
+    writeQueue = writeQueue.then(task).catch((error: unknown) => {
+      writerError ??= { code: 'ERR_WRITE_FAILED', message: String(error) };
+      stop('writer_failed');
+    });
+  }
+
+  function queueEncoding(durationMs: number): void {
+    for (const { encodeFrames } of outputs) {
+      if (encodeFrames) queueTask(() => encodeFrames(durationMs));
+    }
+  }
+
   function queueWrite(durationMs: number, isFinal: boolean): void {
     const detectionLines = unsavedDetectionLines;
     unsavedDetectionLines = '';
     queuedDurationMs = durationMs;
-    writeQueue = writeQueue
-      .then(async () => {
-        for (const output of outputs) await output.write(durationMs, isFinal);
-        if (storage.isReachable(outputUri)) savedDurationMs = durationMs;
-        if (!detectionsUri) return;
-        await process.commitWrite(`append ${detectionsUri}`, () => {
-          disk.appendFile(detectionsUri, detectionLines);
-        });
-      })
-      .catch((error: unknown) => {
-        writerError ??= { code: 'ERR_WRITE_FAILED', message: String(error) };
-        stop('writer_failed');
+    queueTask(async () => {
+      for (const output of outputs) await output.write(durationMs, isFinal);
+      if (storage.isReachable(outputUri)) savedDurationMs = durationMs;
+      if (!detectionsUri) return;
+      await process.commitWrite(`append ${detectionsUri}`, () => {
+        disk.appendFile(detectionsUri, detectionLines);
       });
+    });
   }
 
   function writeSample(): void {
@@ -96,7 +104,7 @@ export function startFakeRecording(
     else if (state.thermalState === 'critical') stop('critical_heat');
     else if (getElapsedMs() - queuedDurationMs >= options.fragmentIntervalSec * 1000) {
       queueWrite(getElapsedMs(), false);
-    }
+    } else queueEncoding(getElapsedMs());
   }
 
   function stop(stopReason: StopReason): void {

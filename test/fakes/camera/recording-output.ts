@@ -4,9 +4,9 @@ import type { CameraDependencies } from './camera-dependencies';
 import { type CameraState, getCameraView } from './camera-state';
 import type { CaptureSession, ResolvedSource } from './validate-configuration';
 import { countTimelapseFrames } from '../media/count-timelapse-frames';
-import type { CameraView } from '../media/media-backend';
+import type { CameraView, VideoWriter } from '../media/media-backend';
 
-export interface RecordingOutput {
+export interface RecordingOutput extends Pick<VideoWriter, 'encodeFrames'> {
   /** Makes the take durable up to `durationMs`. */
   write(durationMs: number, isFinal: boolean): Promise<void>;
   close(): Promise<void>;
@@ -59,6 +59,7 @@ export async function openRecordingOutputs(
     });
 
     return {
+      encodeFrames: writer.encodeFrames,
       close: () => writer.close(),
       async write(durationMs, isFinal) {
         const bytes = await (isFinal

@@ -32,6 +32,8 @@ export interface VideoWriterOptions {
 
 /** Calls never overlap. A write resolves with the bytes to append to the file. */
 export interface VideoWriter {
+  /** Encodes between fragments, as a real camera does, so that little is left to do at the end. */
+  encodeFrames?: (capturedDurationMs: number) => Promise<void>;
   flushFragment(capturedDurationMs: number): Promise<Uint8Array>;
   finishFile(capturedDurationMs: number): Promise<Uint8Array>;
   /** Called once after the last write, however the recording ends. */
