@@ -40,7 +40,7 @@ describe('with the drive missing', () => {
     await renderApp({ settings: DRIVE_SETTINGS });
     await pressButton('Record');
 
-    expect(screen.getByText('Not recording: the drive isn’t connected.')).toBeOnTheScreen();
+    expect(screen.getByText('Not recording: the drive isn’t connected')).toBeOnTheScreen();
   });
 
   it('records to the phone after the user accepts', async () => {

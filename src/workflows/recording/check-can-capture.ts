@@ -19,7 +19,7 @@ function findBlockingCondition(
     // The editor says what else changes, such as a ProRes format that needs the drive.
     const selectPhone = (): void => settingsEditor.applyChanges({ destination: 'internal' }, null);
     return {
-      message: 'Not recording: the drive isn’t connected.',
+      message: 'Not recording: the drive isn’t connected',
       action: { label: 'Use phone', onPress: selectPhone },
     };
   }

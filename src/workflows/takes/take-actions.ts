@@ -54,7 +54,7 @@ export function createTakeActions(dependencies: TakeActionsDependencies): TakeAc
     if (permissions.state.getState().photoLibrary === 'granted') return true;
     notices.showNotice({
       tone: 'warning',
-      message: 'Allow access to Photos to save there.',
+      message: 'Allow access to Photos to save there',
       action: { label: 'Open Settings', onPress: () => void requestAccess() },
     });
     return false;
