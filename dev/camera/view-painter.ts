@@ -12,15 +12,15 @@ interface ViewPainter {
 export function createViewPainter(): ViewPainter {
   let current: { feed: Feed; painter: FeedPainter } | undefined;
 
-  async function close(): Promise<void> {
+  async function closePainter(): Promise<void> {
     await current?.painter.close?.();
   }
 
   return {
-    close,
+    close: closePainter,
     async paintView(context, feed, view, tMs) {
       if (current?.feed !== feed) {
-        await close();
+        await closePainter();
         current = { feed, painter: feed.createPainter() };
       }
       await current.painter.paintFrame(context, feed.getViewport(view), tMs);

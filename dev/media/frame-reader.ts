@@ -31,21 +31,21 @@ export function createFrameReader(track: InputVideoTrack): FrameReader {
     return result?.done ? undefined : result?.value;
   }
 
-  async function close(): Promise<void> {
+  async function closeDecoder(): Promise<void> {
     currentFrame?.close();
     nextFrame?.close();
     await samples?.return();
   }
 
   async function seekTo(timeSec: number): Promise<void> {
-    await close();
+    await closeDecoder();
     samples = sink.samples(timeSec);
     currentFrame = await decodeFrame();
     nextFrame = await decodeFrame();
   }
 
   return {
-    close,
+    close: closeDecoder,
     async readFrame(tMs) {
       const timeSec = Math.max(0, tMs / 1000) + TIMESTAMP_TOLERANCE_SEC;
       const gapSec = timeSec - previousTimeSec;

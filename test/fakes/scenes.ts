@@ -50,7 +50,7 @@ function centerSubject(subject: Subject, centerX: number): Subject {
 }
 
 /** Moves from `fromX` to `toX` and back once in each `periodMs`. */
-function oscillate(tMs: number, fromX: number, toX: number, periodMs: number): number {
+function sampleOscillation(tMs: number, fromX: number, toX: number, periodMs: number): number {
   return fromX + ((toX - fromX) * (1 - Math.cos((2 * Math.PI * tMs) / periodMs))) / 2;
 }
 
@@ -59,7 +59,8 @@ function interpolateWaypoints(waypoints: readonly [Waypoint, ...Waypoint[]], tMs
   const loopTimeMs = tMs % Math.max(...waypoints.map(([waypointMs]) => waypointMs));
   let [fromMs, fromX] = waypoints[0];
   for (const [toMs, toX] of waypoints) {
-    if (loopTimeMs < toMs) return oscillate(loopTimeMs - fromMs, fromX, toX, 2 * (toMs - fromMs));
+    if (loopTimeMs < toMs)
+      return sampleOscillation(loopTimeMs - fromMs, fromX, toX, 2 * (toMs - fromMs));
     [fromMs, fromX] = [toMs, toX];
   }
   return fromX;
@@ -69,7 +70,7 @@ export const emptyScene: Scene = () => [];
 
 /** One person walks from x 0.2 to x 0.8 in 8 s, and back. */
 export const oneWalkerScene: Scene = (tMs) => [
-  centerSubject(TEAL_PERSON, oscillate(tMs, 0.2, 0.8, 16_000)),
+  centerSubject(TEAL_PERSON, sampleOscillation(tMs, 0.2, 0.8, 16_000)),
 ];
 
 /** The larger person stands at x 0.25 and the smaller one at x 0.75. */
@@ -116,7 +117,7 @@ export const twoCrossingScene: Scene = (tMs) => [
 
 /** A ball rolls from x 0.15 to x 0.85 in 6 s, and back. */
 export const movingObjectScene: Scene = (tMs) => [
-  centerSubject(BALL, oscillate(tMs, 0.15, 0.85, 12_000)),
+  centerSubject(BALL, sampleOscillation(tMs, 0.15, 0.85, 12_000)),
 ];
 
 export function combineScenes(...scenes: Scene[]): Scene {

@@ -108,7 +108,7 @@ it('gives keyframes times that increase from 0 for any input', () => {
 it('keeps the live crop finite and inside the frame for any detections', () => {
   const property = fc.property(anyFrames, anyFrameSize, (frames, frameSize) => {
     const tracker = createLiveTracker(frameSize);
-    const centers = frames.map((frame) => tracker.update(frame).cropCenterX);
+    const centers = frames.map((frame) => tracker.trackFrame(frame).cropCenterX);
 
     expect(centers.filter((centerX) => !isInsideFrame(centerX, frameSize))).toEqual([]);
   });

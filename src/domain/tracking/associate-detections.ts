@@ -36,7 +36,7 @@ export function* associateDetections(take: TakeDetections): Generator<void, Take
     const tracker = createForwardTracker(frameSize);
     const trackedFrames: TrackedFrame[] = [];
     for (const frame of sliceTimeRange(frames, shot)) {
-      trackedFrames.push({ tMs: frame.tMs, tracks: tracker.update(frame) });
+      trackedFrames.push({ tMs: frame.tMs, tracks: tracker.trackFrame(frame) });
       objectObservations.push(...readObservations(frame, 'object').slice(0, 1));
       yield;
     }

@@ -8,7 +8,7 @@ import { zoomTrack } from './zoom-track';
 
 interface ForwardTracker {
   /** Takes frames in increasing time, and returns the tracks that have not ended. */
-  update(frame: DetectionFrame): Track[];
+  trackFrame(frame: DetectionFrame): Track[];
   /** `zoomRatio` is the magnification of the next frame divided by that of the last one. */
   applyZoom(zoomRatio: number): void;
 }
@@ -19,7 +19,7 @@ export function createForwardTracker(frameSize: ImageSize): ForwardTracker {
   let tracks: Track[] = [];
   let nextId = 1;
 
-  function update(frame: DetectionFrame): Track[] {
+  function trackFrame(frame: DetectionFrame): Track[] {
     const candidates = observePeople(frame).map((person) => startTrack(person, aspectRatio));
     const activeTracks = tracks.filter((track) => isTrackActive(track, frame.tMs));
     const candidateByTrack = solveAssignment(activeTracks, candidates, computeLinkCost);
@@ -40,5 +40,5 @@ export function createForwardTracker(frameSize: ImageSize): ForwardTracker {
     tracks = tracks.map((track) => zoomTrack(track, zoomRatio, aspectRatio));
   }
 
-  return { update, applyZoom };
+  return { trackFrame, applyZoom };
 }

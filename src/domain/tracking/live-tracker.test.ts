@@ -25,7 +25,7 @@ beforeEach(() => {
 function playScene(...parameters: Parameters<typeof buildFrames>) {
   for (const { detections } of buildFrames(...parameters)) {
     clockMs += 100;
-    tracker.update({ tMs: clockMs, detections });
+    tracker.trackFrame({ tMs: clockMs, detections });
   }
   return tracker.getFrame();
 }
@@ -155,13 +155,13 @@ describe('a tapped person', () => {
   });
 
   it('survives a frame that arrives out of order', () => {
-    tracker.update({ tMs: clockMs - 200, detections: [] });
+    tracker.trackFrame({ tMs: clockMs - 200, detections: [] });
 
     expect(getTargetX()).toBe(0.75);
   });
 
   it('is forgotten at a camera switch', () => {
-    tracker.reset();
+    tracker.resetTracks();
 
     expect(tracker.getCurrentSelection()).toBeNull();
   });

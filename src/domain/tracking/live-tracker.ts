@@ -35,13 +35,13 @@ export interface LiveTrackingFrame {
   status: LiveTrackingStatus;
 }
 
-/** Selections carry the times of the frames given to `update`. */
+/** Selections carry the times of the frames given to `trackFrame`. */
 export interface LiveTracker {
   /**
    * `magnification` is that of the selected lens times its zoom factor. Ignores a frame whose time
    * is invalid or out of order, and those that directly follow a jump in `magnification`.
    */
-  update(frame: DetectionFrame, magnification?: number): LiveTrackingFrame;
+  trackFrame(frame: DetectionFrame, magnification?: number): LiveTrackingFrame;
   /** Returns the latest frame, with any selection made since. */
   getFrame(): LiveTrackingFrame;
   /** Returns null, and changes nothing, when the person has gone. */
@@ -52,7 +52,7 @@ export interface LiveTracker {
   /** For the start of a recording, whose automatic target is the largest person at that time. */
   reselectAutomaticTarget(): void;
   /** Forgets all people and the selection. For a camera switch. */
-  reset(): void;
+  resetTracks(): void;
 }
 
 /** A box that is seen only once gets no ring, so that false detections do not flash. */
@@ -100,9 +100,9 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
     return { people, objectBox, cropCenterX: crop.getCenterX(), status: getStatus() };
   }
 
-  function update(frame: DetectionFrame, magnification = 1): LiveTrackingFrame {
+  function trackFrame(frame: DetectionFrame, magnification = 1): LiveTrackingFrame {
     if (!Number.isFinite(frame.tMs)) return getFrame();
-    if (getAgeMs(frame) > MAX_FRAME_DELAY_MS) reset();
+    if (getAgeMs(frame) > MAX_FRAME_DELAY_MS) resetTracks();
     if (latestMs !== null && frame.tMs <= latestMs) return getFrame();
     const elapsedMs = -getAgeMs(frame);
     const zoomRatio = magnification / (latestMagnification ?? magnification);
@@ -112,7 +112,7 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
     }
     latestMs = frame.tMs;
     latestMagnification = magnification;
-    tracks = tracker.update(frame);
+    tracks = tracker.trackFrame(frame);
     target &&= updateLiveTarget(target, tracks, frame);
     if (getStatus() !== 'following' && !isTargetOccluded()) reselectAutomaticTarget();
     const followedTarget = getStatus() === 'following' ? target : null;
@@ -161,7 +161,7 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
       : { ...common, appearance, point: { x: getCenterX(box), y: getCenterY(box) } };
   }
 
-  function reset(): void {
+  function resetTracks(): void {
     tracker = createForwardTracker(frameSize);
     crop = createLiveCrop(frameSize);
     tracks = [];
@@ -171,12 +171,12 @@ export function createLiveTracker(frameSize: ImageSize): LiveTracker {
   }
 
   return {
-    update,
+    trackFrame,
     getFrame,
     selectPerson,
     selectObject,
     getCurrentSelection,
     reselectAutomaticTarget,
-    reset,
+    resetTracks,
   };
 }

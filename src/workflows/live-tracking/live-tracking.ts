@@ -112,7 +112,7 @@ export function createLiveTracking({
   });
   camera.addListener('onDetections', (frame) => {
     const magnification = getMagnification(cameraSession.state.getState());
-    if (tracker) state.setState(tracker.update(frame, magnification));
+    if (tracker) state.setState(tracker.trackFrame(frame, magnification));
   });
   camera.addListener('onRecordingStarted', () => tracker?.reselectAutomaticTarget());
 

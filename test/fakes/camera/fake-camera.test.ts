@@ -35,7 +35,7 @@ const OPTIONS: RecordingOptions = {
   timelapse: null,
 };
 
-async function record(
+async function recordVideo(
   durationMs: number,
   { outputUri = OPTIONS.outputUri, phone = PHONES.midRange } = {},
 ) {
@@ -59,7 +59,7 @@ it('rejects a frame rate that the format does not list', async () => {
 });
 
 it('rejects a configuration change while recording', async () => {
-  const { services } = await record(500);
+  const { services } = await recordVideo(500);
 
   await expect(services.camera.applyConfiguration(CONFIGURATION)).rejects.toMatchObject({
     code: 'ERR_INVALID_STATE',
@@ -67,7 +67,7 @@ it('rejects a configuration change while recording', async () => {
 });
 
 it('writes a file as long as the recording', async () => {
-  const { services } = await record(2500);
+  const { services } = await recordVideo(2500);
 
   await services.camera.stopRecording();
   await jest.advanceTimersByTimeAsync(0);
@@ -84,7 +84,7 @@ it.each<[StopReason, (services: FakeServices) => void]>([
   ['low_battery', ({ battery }) => battery.setStatus({ level: 0.05 })],
   ['critical_heat', ({ camera }) => camera.setThermalState('critical')],
 ])('ends the recording once with stopReason=%s', async (stopReason, causeStop) => {
-  const { services, results } = await record(2500);
+  const { services, results } = await recordVideo(2500);
 
   causeStop(services);
   await jest.advanceTimersByTimeAsync(1000);
@@ -93,7 +93,7 @@ it.each<[StopReason, (services: FakeServices) => void]>([
 });
 
 it('reports the last flushed fragment when the drive is removed', async () => {
-  const { services, results } = await record(2500, { outputUri: 'file:///drive/source.mov' });
+  const { services, results } = await recordVideo(2500, { outputUri: 'file:///drive/source.mov' });
 
   services.storage.disconnectDrive();
   await jest.advanceTimersByTimeAsync(0);
@@ -102,7 +102,7 @@ it('reports the last flushed fragment when the drive is removed', async () => {
 });
 
 it('leaves the complete fragments when the process is killed', async () => {
-  const { services } = await record(2500);
+  const { services } = await recordVideo(2500);
 
   services.process.kill();
   await jest.advanceTimersByTimeAsync(5000);
@@ -117,7 +117,7 @@ it.each([
 ])(
   'reports areDetectionsComplete=$areDetectionsComplete on $phone.platform',
   async ({ phone, areDetectionsComplete }) => {
-    const { services, results } = await record(2500, { phone });
+    const { services, results } = await recordVideo(2500, { phone });
 
     await services.camera.stopRecording();
     await jest.advanceTimersByTimeAsync(0);

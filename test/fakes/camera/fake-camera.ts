@@ -52,7 +52,7 @@ export function createFakeCamera(dependencies: CameraDependencies): FakeCamera {
   let sampleInterval: Subscription | null = null;
 
   appState.addForegroundListener((isInForeground) => {
-    if (!isInForeground) recording?.stop('backgrounded');
+    if (!isInForeground) recording?.stopRecording('backgrounded');
   });
 
   function getRunningSession(): CaptureSession | null {
@@ -101,7 +101,9 @@ export function createFakeCamera(dependencies: CameraDependencies): FakeCamera {
   }
 
   return {
-    ...createCameraHardware(phone, state, emit, (stopReason) => recording?.stop(stopReason)),
+    ...createCameraHardware(phone, state, emit, (stopReason) =>
+      recording?.stopRecording(stopReason),
+    ),
     ...createFakePhotoCapture(dependencies, state, requireRunningSession),
     addListener,
     getPermission: (permission) => permissions[permission].getPermission(),
@@ -152,7 +154,7 @@ export function createFakeCamera(dependencies: CameraDependencies): FakeCamera {
         throw createEngineError('ERR_WRITE_FAILED', String(error));
       }
     },
-    stopRecording: () => runAsync(() => recording?.stop('requested')),
+    stopRecording: () => runAsync(() => recording?.stopRecording('requested')),
     getRecordingState: () =>
       Promise.resolve({ activeTakeId: recording?.takeId ?? null, lastResult }),
     async switchCamera(source) {

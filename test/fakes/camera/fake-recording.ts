@@ -19,7 +19,7 @@ export interface FakeRecording {
   getRecordedBytes(): number;
   addDetections(frame: DetectionFrame): void;
   /** The first reason wins. */
-  stop(stopReason: StopReason): void;
+  stopRecording(stopReason: StopReason): void;
 }
 
 export function startFakeRecording(
@@ -46,7 +46,7 @@ export function startFakeRecording(
   const writerReady = openRecordingOutputs(dependencies, state, session, options);
   const sampleInterval = process.startInterval(writeSample, SAMPLE_INTERVAL_MS);
   const volumeSubscription = storage.addListener('onStorageVolumeChange', () => {
-    if (!storage.isReachable(outputUri)) stop('drive_removed');
+    if (!storage.isReachable(outputUri)) stopRecording('drive_removed');
   });
   let writeQueue = writerReady.then(writeFirstFrame, removeSubscriptions);
 
@@ -73,7 +73,7 @@ export function startFakeRecording(
   function queueTask(task: () => Promise<void>): void {
     writeQueue = writeQueue.then(task).catch((error: unknown) => {
       writerError ??= { code: 'ERR_WRITE_FAILED', message: String(error) };
-      stop('writer_failed');
+      stopRecording('writer_failed');
     });
   }
 
@@ -99,15 +99,16 @@ export function startFakeRecording(
 
   function writeSample(): void {
     const { level, isCharging } = battery.status;
-    if (storage.getFreeBytes(outputUri) < options.minFreeBytes) stop('storage_full');
-    else if (!isCharging && level !== null && level <= options.minBatteryLevel) stop('low_battery');
-    else if (state.thermalState === 'critical') stop('critical_heat');
+    if (storage.getFreeBytes(outputUri) < options.minFreeBytes) stopRecording('storage_full');
+    else if (!isCharging && level !== null && level <= options.minBatteryLevel)
+      stopRecording('low_battery');
+    else if (state.thermalState === 'critical') stopRecording('critical_heat');
     else if (getElapsedMs() - queuedDurationMs >= options.fragmentIntervalSec * 1000) {
       queueWrite(getElapsedMs(), false);
     } else queueEncoding(getElapsedMs());
   }
 
-  function stop(stopReason: StopReason): void {
+  function stopRecording(stopReason: StopReason): void {
     if (isStopping) return;
     isStopping = true;
     removeSubscriptions();
@@ -134,7 +135,7 @@ export function startFakeRecording(
   return {
     takeId,
     writerReady,
-    stop,
+    stopRecording,
     getRecordedBytes: () => disk.getSizeBytes(outputUri) ?? 0,
     addDetections({ tMs, detections }) {
       if (firstFrameTimeMs === null || isStopping || !detectionsUri) return;
