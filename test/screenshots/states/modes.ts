@@ -13,7 +13,7 @@ const chooseFirstTakeAsClip: Action = async (page) => {
   const bytes = await page.evaluate(() => {
     const { services, workflows } = window.dev;
     const [take] = Object.values(workflows.store.library.tables.getTable('takes'));
-    return services.disk.readFile(services.files.getUri(take!.sourcePath))!;
+    return services.disk.readFile(services.files.getUri(take!.sourcePath as string))!;
   });
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton('Choose video')(page);
