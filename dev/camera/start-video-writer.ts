@@ -66,10 +66,6 @@ export async function startVideoWriter(
     nextCaptureMs += interval?.intervalMs ?? frameDurationMs;
   }
 
-  async function encodeFrames(endMs: number): Promise<void> {
-    while (nextCaptureMs < endMs) await encodeNextFrame();
-  }
-
   async function encodeUntil(endMs: number): Promise<void> {
     if (audio && endMs > audioEndMs) {
       await encoder.addAudio(
@@ -77,7 +73,7 @@ export async function startVideoWriter(
       );
       audioEndMs = endMs;
     }
-    await encodeFrames(endMs);
+    while (nextCaptureMs < endMs) await encodeNextFrame();
   }
 
   async function readNewBytes(): Promise<Uint8Array> {
@@ -88,7 +84,8 @@ export async function startVideoWriter(
   }
 
   return {
-    encodeFrames,
+    // A whole number of milliseconds is a whole number of audio samples.
+    encodeFrames: (capturedDurationMs) => encodeUntil(Math.floor(capturedDurationMs)),
     async flushFragment(capturedDurationMs) {
       await encodeUntil(capturedDurationMs);
       return readNewBytes();
