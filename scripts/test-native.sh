@@ -15,7 +15,7 @@ bash scripts/run-swift.sh swift format lint --strict --parallel --recursive \
   "$module_directory/Package.swift" "$module_directory/ios" "$module_directory/ios-tests"
 
 echo "Swift: core tests"
-bash scripts/run-swift.sh swift test --package-path "$module_directory"
+bash scripts/run-swift.sh swift test --disable-swift-testing --package-path "$module_directory"
 
 echo "Kotlin: syntax and style"
 ktlint --relative "$module_directory/android/src/**/*.kt" "bench/**/*.kt"
